@@ -1,4 +1,4 @@
-import getDistance from 'geolib/es/getDistance';
+import { getDistance } from 'geolib';
 import { z } from 'zod';
 
 export const coordinatesSchema = z.object({
