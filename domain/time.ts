@@ -3,7 +3,7 @@ import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import type { QueuedRequest } from './schemas';
 
 const STATE_UTC_OFFSET_MS = 330 * millisecondsInMinute;
-const MAX_CAPTURE_AGE_MS = 60 * millisecondsInDay;
+export const MAX_CAPTURE_AGE_MS = 60 * millisecondsInDay;
 
 /** Returns the yyyy-MM-dd date of `instant` at +05:30, whatever the time zone of the process. */
 export function getCalendarDate(instant: Date | string): string {

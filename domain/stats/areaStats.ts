@@ -1,0 +1,56 @@
+import type { AreaPath, AreaType, GpPath } from '../areas/area';
+
+export const ALL_TIME_PERIOD = 'allTime';
+
+/** Every document holds every counter, because a Firestore sum() skips documents that lack a summed field. */
+export const COUNTER_NAMES = [
+  'receivedCount',
+  'openCount',
+  'overdueCount',
+  'resolvedOnTimeCount',
+  'resolvedLateCount',
+  'rejectedCount',
+  'rejectedLateCount',
+  'withdrawnCount',
+  'reopenedCount',
+  'doorToDoorCount',
+  'sweepingCount',
+  'drainageCount',
+  'cscCount',
+  'rrcDumpCount',
+] as const;
+export type Counts = Record<(typeof COUNTER_NAMES)[number], number>;
+
+interface AreaStatsKey extends AreaPath {
+  id: string;
+  areaId: string;
+  areaType: AreaType;
+  /** Null for a district. */
+  parentId: string | null;
+  /** A yyyy-MM month, or "allTime". */
+  period: string;
+}
+
+/** Document `areaStats/{areaId}_{period}`. */
+export type AreaStats = AreaStatsKey & Counts;
+
+export function createAreaStatsId(areaId: string, period: string): string {
+  return `${areaId}_${period}`;
+}
+
+/** Returns the six documents in which a record counts: its GP, block and district, for `month` and for all time. */
+export function getAreaStatsKeys({ districtId, blockId, gpId }: GpPath, month: string): AreaStatsKey[] {
+  const areas = [
+    { areaId: gpId, areaType: 'gp', parentId: blockId, districtId, blockId, gpId },
+    { areaId: blockId, areaType: 'block', parentId: districtId, districtId, blockId, gpId: null },
+    { areaId: districtId, areaType: 'district', parentId: null, districtId, blockId: null, gpId: null },
+  ] as const;
+  return areas.flatMap((area) =>
+    [month, ALL_TIME_PERIOD].map((period) => ({ ...area, period, id: createAreaStatsId(area.areaId, period) })),
+  );
+}
+
+/** Returns `after` minus `before` for every counter. An omitted counter is 0. */
+export function subtractCounts(after: Partial<Counts>, before: Partial<Counts>): Counts {
+  return Object.fromEntries(COUNTER_NAMES.map((name) => [name, (after[name] ?? 0) - (before[name] ?? 0)])) as Counts;
+}

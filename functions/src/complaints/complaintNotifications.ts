@@ -1,0 +1,35 @@
+import type { Complaint, ComplaintStatus } from '@/domain/complaints/complaint';
+
+import type { ServerContext } from '../core/context';
+import { notifyOfficers, notifyUser } from '../notifications/notify';
+import { createComplaintMessage, type ComplaintMessageKind } from './complaintMessages';
+
+type KindByRecipient = Partial<Record<'citizen' | 'assignee' | 'vdo', ComplaintMessageKind>>;
+
+const MESSAGE_KINDS_BY_STATUS: Record<ComplaintStatus, KindByRecipient> = {
+  submitted: { vdo: 'complaintSubmitted' },
+  verified: { citizen: 'complaintVerified' },
+  rejected: { citizen: 'complaintRejected' },
+  assigned: { citizen: 'complaintAssigned', assignee: 'workAssigned' },
+  inProgress: {},
+  resolved: { citizen: 'complaintResolved' },
+  reopened: { vdo: 'complaintReopened' },
+  closed: {},
+  withdrawn: {},
+};
+
+/** Sends the notifications for the status that `complaint` has just reached. */
+export async function notifyStatusChange(context: ServerContext, complaint: Complaint): Promise<void> {
+  const { citizenId, assigneeId, status } = complaint;
+  const kinds = MESSAGE_KINDS_BY_STATUS[status];
+
+  if (kinds.citizen) {
+    await notifyUser(context, citizenId, createComplaintMessage(kinds.citizen, complaint));
+  }
+  if (kinds.assignee && assigneeId) {
+    await notifyUser(context, assigneeId, createComplaintMessage(kinds.assignee, complaint));
+  }
+  if (kinds.vdo) {
+    await notifyOfficers(context, 'vdo', complaint, createComplaintMessage(kinds.vdo, complaint));
+  }
+}

@@ -1,0 +1,65 @@
+import * as logger from 'firebase-functions/logger';
+
+import type { OfficialUser } from '@/domain/accounts/user';
+import type { GpPath } from '@/domain/areas/area';
+import { DEFAULT_LANGUAGE, type LocalizedText } from '@/domain/language';
+import type { NotificationData } from '@/domain/notification';
+
+import { getCollection } from '../core/collections';
+import type { ServerContext } from '../core/context';
+
+// These functions run after a commit and never throw: the change stands when a delivery fails.
+
+const AREA_FIELD_BY_ROLE = { vdo: 'gpId', bdo: 'blockId', ceo: 'districtId' } as const;
+
+export interface Message {
+  title: LocalizedText;
+  body: LocalizedText;
+  data: NotificationData;
+}
+
+type Recipient = Pick<OfficialUser, 'id' | 'language' | 'pushEnabled'>;
+
+export async function notifyUser(context: ServerContext, userId: string, message: Message): Promise<void> {
+  try {
+    const user = (await getCollection(context, 'users').doc(userId).get()).data();
+    // A citizen has no user document until registerCitizen arrives.
+    await sendMessage(context, user ?? { id: userId, language: DEFAULT_LANGUAGE, pushEnabled: true }, message);
+  } catch (error) {
+    logFailure(`userId "${userId}"`, message, error);
+  }
+}
+
+/** Notifies each active officer of `role` whose area contains `path`. */
+export async function notifyOfficers(
+  context: ServerContext,
+  role: keyof typeof AREA_FIELD_BY_ROLE,
+  path: GpPath,
+  message: Message,
+): Promise<void> {
+  const areaField = AREA_FIELD_BY_ROLE[role];
+  const handleError = (error: unknown): void => logFailure(`role "${role}" of "${path[areaField]}"`, message, error);
+
+  try {
+    const { docs } = await getCollection(context, 'users')
+      .where('role', '==', role)
+      .where(areaField, '==', path[areaField])
+      .where('isActive', '==', true)
+      .get();
+    await Promise.all(docs.map((officer) => sendMessage(context, officer.data(), message).catch(handleError)));
+  } catch (error) {
+    handleError(error);
+  }
+}
+
+async function sendMessage(
+  context: ServerContext,
+  { id, language, pushEnabled }: Recipient,
+  { title, body, data }: Message,
+): Promise<void> {
+  if (pushEnabled) await context.pushSender.send(id, title[language], body[language], data);
+}
+
+function logFailure(recipientDescription: string, message: Message, error: unknown): void {
+  logger.error(`Notification "${message.data.kind}" to ${recipientDescription} failed`, error);
+}
