@@ -1,0 +1,22 @@
+import { t } from 'i18next';
+
+import { complaintStatusSchema } from '@/domain/complaints/complaint';
+import { REFUSAL_REASONS, type Refusal } from '@/domain/refusals';
+
+import { getRefusal } from './errors';
+
+/** Returns a refusal's cause in the user's language. */
+export function describeRefusal(refusal: Refusal): string {
+  const currentStatus = complaintStatusSchema.safeParse(refusal.currentStatus).data;
+  if (refusal.reason === 'staleStatus' && currentStatus) {
+    return t('uploads.staleStatus', { status: t(`complaintStatus.${currentStatus}`) });
+  }
+  const reason = REFUSAL_REASONS.find((knownReason) => knownReason === refusal.reason);
+  return t(`refusals.${reason ?? 'invalidRequest'}`, { limit: refusal.limit });
+}
+
+/** Returns why a request that needs a connection failed, in the user's language. */
+export function describeRequestError(error: unknown): string {
+  const refusal = getRefusal(error);
+  return refusal ? describeRefusal(refusal) : t('common.unreachable');
+}

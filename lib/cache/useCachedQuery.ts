@@ -1,0 +1,115 @@
+import { useEffect, useRef, useState } from 'react';
+import type { ZodType } from 'zod';
+import { useStore } from 'zustand';
+
+import type { Backend } from '@/context/backend';
+import type { Unsubscribe } from '@/context/device';
+import type { CacheEntry } from '@/context/offline';
+import { useServices } from '@/context/services';
+import { logError } from '@/lib/logError';
+import { CITIZEN_OWNER_ID } from '@/lib/session/identity';
+import { useOptionalIdentity } from '@/lib/session/useIdentity';
+
+const OFFLINE_TIMEOUT_MS = 10_000;
+
+export interface QueryObserver {
+  /** Reports data that the server confirmed. The hook validates it. */
+  onData(data: unknown): void;
+  onDisconnect(): void;
+  onError(error: unknown): void;
+}
+
+export interface QuerySource<T> {
+  /** Identifies the data: two sources with one key must ask for the same thing. */
+  key: string;
+  schema: ZodType<T>;
+  /** Whether the rules allow the read before sign-in. */
+  isPublic?: boolean;
+  /** A change subscribes again while the data stays on screen. */
+  limit?: number;
+  subscribe(backend: Backend, observer: QueryObserver): Unsubscribe;
+}
+
+export interface CachedQuery<T> {
+  /** Undefined until either storage or the server has supplied it. */
+  data: T | undefined;
+  updatedAt: string | null;
+  status: 'loading' | 'live' | 'offline' | 'error';
+  error: unknown;
+  refresh(): void;
+}
+
+interface QueryState<T> {
+  cacheKey: string;
+  entry: CacheEntry<T> | undefined;
+  isLive: boolean;
+  hasTimedOut: boolean;
+  error: unknown;
+}
+
+/** Serves stored data first and then the server's, which it stores. A null `source` stays in `loading`. */
+export function useCachedQuery<T>(source: QuerySource<T> | null): CachedQuery<T> {
+  const { cache, connection, session } = useServices();
+  const identity = useOptionalIdentity();
+  const isConnected = useStore(connection.store, (state) => state.isConnected);
+  const restartCount = useStore(connection.store, (state) => state.restartCount);
+
+  const ownerId = identity?.ownerId ?? CITIZEN_OWNER_ID;
+  const cacheKey = `${ownerId}/${source?.key}`;
+  const canSubscribe = source?.isPublic === true || Boolean(identity?.uid);
+
+  function readStoredState(): QueryState<T> {
+    const entry = source ? cache.read(ownerId, source.key, source.schema) : undefined;
+    return { cacheKey, entry, isLive: false, hasTimedOut: false, error: null };
+  }
+
+  const [lastState, setState] = useState(readStoredState);
+  const state = lastState.cacheKey === cacheKey ? lastState : readStoredState();
+  if (state !== lastState) setState(state);
+
+  const sourceRef = useRef(source);
+  useEffect(() => {
+    sourceRef.current = source;
+  });
+
+  useEffect(() => {
+    if (!sourceRef.current || !canSubscribe) return;
+    const { key, schema, subscribe } = sourceRef.current;
+    const updateState = (changes: Partial<QueryState<T>>): void =>
+      setState((previous) => (previous.cacheKey === cacheKey ? { ...previous, ...changes } : previous));
+
+    updateState({ isLive: false, hasTimedOut: false, error: null });
+    return subscribe(session.getBackend(ownerId), {
+      onData(data) {
+        const result = schema.safeParse(data);
+        if (!result.success) return updateState({ error: result.error });
+        const entry = { data: result.data, updatedAt: new Date().toISOString() };
+        updateState({ entry, isLive: true, hasTimedOut: false, error: null });
+        cache.write(ownerId, key, entry).catch(logError);
+      },
+      onDisconnect: () => updateState({ isLive: false }),
+      onError: (error) => updateState({ isLive: false, error }),
+    });
+  }, [cache, session, ownerId, cacheKey, canSubscribe, source?.limit, restartCount]);
+
+  const isWaiting = source !== null && !state.isLive;
+  useEffect(() => {
+    if (!isWaiting) return;
+    const timer = setTimeout(() => setState((previous) => ({ ...previous, hasTimedOut: true })), OFFLINE_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [isWaiting, cacheKey, restartCount]);
+
+  return {
+    data: state.entry?.data,
+    updatedAt: state.entry?.updatedAt ?? null,
+    status: getQueryStatus(state, isConnected),
+    error: state.error,
+    refresh: connection.restart,
+  };
+}
+
+function getQueryStatus(state: QueryState<unknown>, isConnected: boolean): CachedQuery<unknown>['status'] {
+  if (state.error) return 'error';
+  if (state.isLive) return 'live';
+  return state.hasTimedOut || !isConnected ? 'offline' : 'loading';
+}

@@ -1,0 +1,44 @@
+import { useRef, useState } from 'react';
+
+import { useServices } from '@/context/services';
+import type { Position } from '@/domain/position';
+
+import { requestPosition, type PositionResult } from './requestPosition';
+
+export type PositionStatus = PositionResult['status'] | 'searching';
+
+export interface PhotoPosition {
+  status: PositionStatus;
+  /** Starts a search, unless one is running. Call it as the camera opens, so that the fix is ready by Submit. */
+  startSearch(): void;
+  /** Resolves when the running search ends, which is within 15 s. */
+  waitForPosition(): Promise<Position | null>;
+}
+
+/** The position at which a draft's photo is taken. A restored draft keeps its own, since the user may have moved. */
+export function usePhotoPosition(
+  storedPosition: Position | null,
+  onChange: (position: Position | null) => void,
+): PhotoPosition {
+  const { location } = useServices().device;
+  const [status, setStatus] = useState<PositionStatus>(storedPosition ? 'found' : 'unavailable');
+  const search = useRef(Promise.resolve(storedPosition));
+
+  async function searchPosition(): Promise<Position | null> {
+    setStatus('searching');
+    const result = await requestPosition(location);
+    const position = result.status === 'found' ? result.position : null;
+    setStatus(result.status);
+    onChange(position);
+    return position;
+  }
+
+  return {
+    status,
+    startSearch() {
+      // The permission prompt restarts the camera, which must not prompt again.
+      if (status !== 'searching' && status !== 'denied') search.current = searchPosition();
+    },
+    waitForPosition: () => search.current,
+  };
+}

@@ -1,0 +1,38 @@
+import type { Api, MediaSize } from '@/context/backend';
+import type { FileStore } from '@/context/device';
+import type { MediaCache } from '@/context/offline';
+
+const MAX_CACHED_FILE_COUNT = 500;
+// File names hold 255 bytes. The end of a media URL is what distinguishes it.
+const URL_SUFFIX_LENGTH = 150;
+
+export function createMediaCache(files: FileStore, downloadMedia: Api['downloadMedia']): MediaCache {
+  const pendingUris = new Map<string, Promise<string | null>>();
+
+  async function loadUri(fileName: string, ownerId: string, url: string, size: MediaSize): Promise<string | null> {
+    const storedUri = await files.getUri(fileName);
+    if (storedUri) return storedUri;
+    await files.write(fileName, await downloadMedia(ownerId, url, size));
+    return files.getUri(fileName);
+  }
+
+  return {
+    getUri(ownerId, url, size) {
+      const fileName = `${ownerId}_${size}_${url.replace(/[^\w.-]/g, '_').slice(-URL_SUFFIX_LENGTH)}`;
+      const pendingUri =
+        pendingUris.get(fileName) ?? loadUri(fileName, ownerId, url, size).finally(() => pendingUris.delete(fileName));
+      pendingUris.set(fileName, pendingUri);
+      return pendingUri;
+    },
+
+    async clear(ownerId) {
+      const fileNames = (await files.list()).filter((fileName) => fileName.startsWith(`${ownerId}_`));
+      await Promise.all(fileNames.map(files.remove));
+    },
+  };
+}
+
+export async function trimMediaCache(files: FileStore): Promise<void> {
+  const oldestNames = (await files.list()).slice(0, -MAX_CACHED_FILE_COUNT);
+  await Promise.all(oldestNames.map(files.remove));
+}
