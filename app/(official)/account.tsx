@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LanguageField } from '@/components/account/LanguageField';
+import { SignOutButton } from '@/components/account/SignOutButton';
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen, ScrollContent } from '@/components/ui/Screen';
+import { useHomeAreaLabel } from '@/lib/areas/useHomeAreaLabel';
+import { useOfficial } from '@/lib/session/useIdentity';
+
+export default function AccountScreen(): ReactElement {
+  const { t } = useTranslation();
+  const official = useOfficial();
+  const areaLabel = useHomeAreaLabel();
+
+  return (
+    <Screen title={t('account.title')}>
+      <ScrollContent>
+        <Card>
+          <ListRow icon="account-outline" title={official.name} description={t(`roles.${official.role}`)} />
+          <ListRow icon="badge-account-outline" title={t('login.officialId')} description={official.officialId} />
+          <ListRow icon="map-marker-outline" title={t('account.area')} description={areaLabel} />
+        </Card>
+        <Card>
+          <LanguageField />
+          <ListRow icon="cloud-upload-outline" title={t('uploads.title')} onPress={() => router.push('/uploads')} />
+        </Card>
+        <SignOutButton />
+      </ScrollContent>
+    </Screen>
+  );
+}

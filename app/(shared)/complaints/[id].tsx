@@ -1,0 +1,47 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ComplaintFooter } from '@/components/complaints/detail/ComplaintFooter';
+import { ComplaintSummary } from '@/components/complaints/detail/ComplaintSummary';
+import { Timeline } from '@/components/complaints/detail/Timeline';
+import { CachedView } from '@/components/data/CachedView';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { formatComplaintNumber } from '@/domain/complaints/complaintNumber';
+import { getAllowedStatuses } from '@/domain/complaints/stateMachine';
+import { useComplaint } from '@/lib/complaints/useComplaint';
+import { useIdentity } from '@/lib/session/useIdentity';
+
+export default function ComplaintScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { id, notice } = useLocalSearchParams<{ id: string; notice?: 'duplicate' }>();
+  const { role } = useIdentity();
+  const query = useComplaint(id);
+  const { data } = query;
+
+  return (
+    <Screen
+      title={data ? t(`complaintTypes.${data.type}`) : t('complaints.complaint')}
+      subtitle={data?.number ? t('complaints.number', { number: formatComplaintNumber(data.number) }) : undefined}
+      footer={data && getAllowedStatuses(data, role).length > 0 && <ComplaintFooter complaint={data} />}
+    >
+      <CachedView query={query}>
+        {(complaint) => (
+          <>
+            {notice === 'duplicate' && (
+              <Notice
+                tone="info"
+                icon="content-copy"
+                title={t('complaintDetail.duplicateTitle')}
+                message={t('complaintDetail.duplicateMessage')}
+              />
+            )}
+            <ComplaintSummary complaint={complaint} />
+            <Timeline complaint={complaint} />
+          </>
+        )}
+      </CachedView>
+    </Screen>
+  );
+}

@@ -1,0 +1,1 @@
+export { NewComplaintFlow as default } from '@/components/complaints/filing/NewComplaintFlow';

@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BottomTabs } from '@/components/navigation/BottomTabs';
+
+export default function SupervisorTabsLayout(): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <BottomTabs
+      tabs={[{ name: 'today', title: t('tabs.today'), icon: 'calendar-check-outline', activeIcon: 'calendar-check' }]}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { JobCard } from '@/components/complaints/list/JobCard';
+import { CachedList } from '@/components/data/CachedList';
+import { TabScreen } from '@/components/navigation/TabScreen';
+import { EmptyState } from '@/components/ui/MessageState';
+import { Text } from '@/components/ui/Text';
+import { useArea } from '@/lib/areas/useAreas';
+import { useAssignedComplaints } from '@/lib/complaints/roleLists';
+import { useFormat } from '@/lib/i18n/useFormat';
+import { useCurrentPosition } from '@/lib/location/useCurrentPosition';
+import { useIdentity } from '@/lib/session/useIdentity';
+
+export default function TodayScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { formatPattern, formatAreaName } = useFormat();
+  const gp = useArea(useIdentity().area.gpId).data;
+  const jobs = useAssignedComplaints();
+  const currentPosition = useCurrentPosition();
+  const count = jobs.data?.length ?? 0;
+  const subtitleParts = [formatPattern(new Date(), 'EEEE, d MMMM'), gp && formatAreaName(gp)];
+
+  return (
+    <TabScreen title={t('tabs.today')} subtitle={subtitleParts.filter(Boolean).join(' · ')}>
+      <CachedList
+        query={jobs}
+        header={count > 0 ? <Text variant="title">{t('today.jobs', { count })}</Text> : null}
+        renderItem={(complaint) => <JobCard complaint={complaint} currentPosition={currentPosition} />}
+        emptyState={<EmptyState title={t('today.emptyTitle')} message={t('today.emptyMessage')} />}
+      />
+    </TabScreen>
+  );
+}

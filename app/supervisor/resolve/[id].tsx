@@ -1,0 +1,25 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ResolutionForm } from '@/components/complaints/actions/ResolutionForm';
+import { QueryFallback } from '@/components/data/QueryFallback';
+import { Screen, ScrollContent } from '@/components/ui/Screen';
+import { useComplaint } from '@/lib/complaints/useComplaint';
+
+export default function ResolveScreen(): ReactElement {
+  const { t } = useTranslation();
+  const query = useComplaint(useLocalSearchParams<{ id: string }>().id);
+  // The form keeps the complaint as it was opened, so a reassignment meanwhile is reported and does not close it.
+  const [complaint, setComplaint] = useState(query.data);
+  if (!complaint && query.data) setComplaint(query.data);
+
+  if (complaint) return <ResolutionForm complaint={complaint} />;
+  return (
+    <Screen title={t('resolution.title')}>
+      <ScrollContent>
+        <QueryFallback query={query} />
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { StatusChip } from '@/components/ui/StatusChip';
+import { DeliveryChip } from '@/components/uploads/DeliveryChip';
+import type { Complaint, ComplaintStatus } from '@/domain/complaints/complaint';
+import { isOverdue } from '@/domain/complaints/deadlines';
+import { countCalendarDays } from '@/domain/time';
+import type { ComplaintView } from '@/lib/complaints/complaintView';
+
+import { STATUS_APPEARANCES } from './appearance';
+
+export function ComplaintStatusChip({ status }: { status: ComplaintStatus }): ReactElement {
+  const { t } = useTranslation();
+  return <StatusChip {...STATUS_APPEARANCES[status]} label={t(`complaintStatus.${status}`)} />;
+}
+
+/** The status, and whether the server has it yet. */
+export function ProgressChips({ complaint }: { complaint: ComplaintView }): ReactElement {
+  const { status, submissionStatus, hasPendingChange } = complaint;
+  if (submissionStatus !== 'sent' && status === 'submitted') return <DeliveryChip status={submissionStatus} />;
+  return (
+    <>
+      <ComplaintStatusChip status={status} />
+      {hasPendingChange && <DeliveryChip status="pending" />}
+    </>
+  );
+}
+
+export function DueChip({ complaint }: { complaint: Complaint }): ReactElement {
+  const { t } = useTranslation();
+  const now = new Date();
+  const count = Math.abs(countCalendarDays(now, complaint.dueAt));
+
+  if (isOverdue(complaint, now)) {
+    const label = count === 0 ? t('complaints.overdue') : t('complaints.overdueDays', { count });
+    return <StatusChip tone="danger" icon="clock-alert-outline" label={label} />;
+  }
+  const label = count === 0 ? t('complaints.dueToday') : t('complaints.dueInDays', { count });
+  return <StatusChip tone="neutral" icon="clock-outline" label={label} />;
+}
+
+/** What an officer should notice about a complaint. */
+export function AlertChips({ complaint }: { complaint: Complaint }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      {isOverdue(complaint, new Date()) && <DueChip complaint={complaint} />}
+      {complaint.isFlagged && (
+        <StatusChip tone="danger" icon="flag" label={t('complaints.flagged', { count: complaint.reopenCount })} />
+      )}
+    </>
+  );
+}

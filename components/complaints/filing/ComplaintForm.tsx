@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DraftScreen } from '@/components/drafts/DraftScreen';
+import { Button } from '@/components/ui/Button';
+import { Field, FieldError } from '@/components/ui/Field';
+import { ScrollContent } from '@/components/ui/Screen';
+import { TextField } from '@/components/ui/TextField';
+import { MAX_NOTE_LENGTH } from '@/domain/limits';
+import { useHomeAreaLabel } from '@/lib/areas/useHomeAreaLabel';
+import type { ComplaintDraft } from '@/lib/complaints/useComplaintDraft';
+import { getDuplicatePath } from '@/lib/complaints/useDuplicateRedirect';
+import type { PhotoPosition } from '@/lib/location/usePhotoPosition';
+import { navigateBack } from '@/lib/ui/navigateBack';
+import { playHaptic, showToast } from '@/lib/ui/toast';
+import { useAction } from '@/lib/ui/useAction';
+
+import { ConfirmGpSheet } from './ConfirmGpSheet';
+import { PhotoStrip } from './PhotoStrip';
+import { PositionLine } from './PositionLine';
+import { TypeTiles } from './TypeTiles';
+
+interface ComplaintFormProps {
+  draft: ComplaintDraft;
+  photoPosition: PhotoPosition;
+  onAddPhoto: () => void;
+}
+
+export function ComplaintForm({ draft, photoPosition, onAddPhoto }: ComplaintFormProps): ReactElement {
+  const { t } = useTranslation();
+  const areaLabel = useHomeAreaLabel();
+  const [showsErrors, setShowsErrors] = useState(false);
+  const [isConfirmingGp, setIsConfirmingGp] = useState(false);
+  const { photoUrls, type, note } = draft.values;
+
+  const submit = useAction(async () => {
+    if (!type || photoUrls.length === 0) {
+      playHaptic('error');
+      return setShowsErrors(true);
+    }
+    const position = await photoPosition.waitForPosition();
+    if (!position && !isConfirmingGp) return setIsConfirmingGp(true);
+
+    const duplicate = position && draft.findDuplicate(type, position);
+    if (duplicate) {
+      await draft.discard();
+      return router.replace(getDuplicatePath(duplicate.id));
+    }
+    await draft.submit(type, position);
+    navigateBack();
+    showToast('success', t('filing.saved'));
+  });
+
+  return (
+    <DraftScreen
+      title={t('filing.newComplaint')}
+      subtitle={areaLabel}
+      draft={draft}
+      isEmpty={photoUrls.length === 0 && note === ''}
+      footer={<Button icon="send" label={t('common.submit')} isLoading={submit.isRunning} onPress={submit.run} />}
+    >
+      <ScrollContent>
+        <PhotoStrip urls={photoUrls} onAdd={onAddPhoto} onChange={(urls) => draft.update({ photoUrls: urls })} />
+        {showsErrors && photoUrls.length === 0 && <FieldError message={t('filing.photoRequired')} />}
+        <Field label={t('filing.chooseType')}>
+          {showsErrors && !type && <FieldError message={t('filing.typeRequired')} />}
+          <TypeTiles value={type} onChange={(selectedType) => draft.update({ type: selectedType })} />
+        </Field>
+        <TextField
+          label={t('filing.note')}
+          multiline
+          maxLength={MAX_NOTE_LENGTH}
+          value={note}
+          onChangeText={(text) => draft.update({ note: text })}
+        />
+        <PositionLine status={photoPosition.status} position={draft.values.position} />
+      </ScrollContent>
+      {isConfirmingGp && <ConfirmGpSheet onConfirm={submit.run} onClose={() => setIsConfirmingGp(false)} />}
+    </DraftScreen>
+  );
+}

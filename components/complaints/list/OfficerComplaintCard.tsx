@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+
+import { ASSIGNED_STATUSES } from '@/domain/complaints/complaint';
+import type { ComplaintView } from '@/lib/complaints/complaintView';
+import { useFormat } from '@/lib/i18n/useFormat';
+import { useIdentity } from '@/lib/session/useIdentity';
+
+import { ComplaintActions } from '../actions/ComplaintActions';
+import { AlertChips, ProgressChips } from '../ComplaintChips';
+import { ComplaintCard } from './ComplaintCard';
+
+export function OfficerComplaintCard({ complaint }: { complaint: ComplaintView }): ReactElement {
+  const { formatAge, formatAreaName } = useFormat();
+  const { role } = useIdentity();
+
+  const captionParts = [
+    role !== 'vdo' && formatAreaName(complaint.gpName),
+    complaint.status === 'reopened' ? `“${complaint.concernReason}”` : formatAge(complaint.createdAt),
+    ASSIGNED_STATUSES.includes(complaint.status) && complaint.assigneeName,
+  ];
+
+  return (
+    <ComplaintCard
+      complaint={complaint}
+      caption={captionParts.filter(Boolean).join(' · ')}
+      chips={
+        <>
+          <ProgressChips complaint={complaint} />
+          <AlertChips complaint={complaint} />
+        </>
+      }
+      actions={<ComplaintActions complaint={complaint} />}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { FLOATING_BUTTON_CLEARANCE_DP } from '@/components/ui/FloatingButton';
+import type { CachedQuery } from '@/lib/cache/useCachedQuery';
+import { layout } from '@/styles/layout';
+
+import { QueryFallback } from './QueryFallback';
+import { QueryRefreshControl } from './QueryRefreshControl';
+import { SyncBanner } from './SyncBanner';
+
+interface CachedListProps<Item> {
+  query: CachedQuery<Item[]> & { loadMore?: () => void };
+  renderItem: (item: Item) => ReactElement;
+  emptyState: ReactElement;
+  header?: ReactElement | null;
+  hasFloatingButton?: boolean;
+  /** False inside a sheet, from which the banner could not lead to the Uploads screen. */
+  hasSyncBanner?: boolean;
+}
+
+/** A paged list with its loading, empty, error and offline states. */
+export function CachedList<Item extends { id: string }>(props: CachedListProps<Item>): ReactElement {
+  const { query, renderItem, emptyState, header, hasFloatingButton = false, hasSyncBanner = true } = props;
+
+  return (
+    <View style={layout.fill}>
+      {hasSyncBanner && <SyncBanner query={query} />}
+      <FlatList
+        data={query.data}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item }) => renderItem(item)}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={layout.stack}
+        ListEmptyComponent={query.data ? emptyState : <QueryFallback query={query} />}
+        onEndReached={query.loadMore}
+        onEndReachedThreshold={0.5}
+        refreshControl={<QueryRefreshControl query={query} />}
+        // Each mounted row downloads a thumbnail, so few rows are kept beyond the screen.
+        initialNumToRender={6}
+        windowSize={5}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[layout.content, hasFloatingButton && styles.clearance]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  clearance: { paddingBottom: FLOATING_BUTTON_CLEARANCE_DP },
+});

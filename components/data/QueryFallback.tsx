@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { MessageState } from '@/components/ui/MessageState';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { getRefusal } from '@/lib/api/errors';
+import type { CachedQuery } from '@/lib/cache/useCachedQuery';
+
+/** Stands in for a query's data while there is none: loading, offline or failed. */
+export function QueryFallback({ query }: { query: CachedQuery<unknown> }): ReactElement {
+  const { t } = useTranslation();
+  const retryButton = <Button icon="refresh" label={t('common.retry')} onPress={query.refresh} />;
+
+  if (query.status === 'offline') {
+    return (
+      <MessageState
+        icon="cloud-off-outline"
+        tone="pending"
+        title={t('sync.offlineTitle')}
+        message={t('sync.offlineMessage')}
+      >
+        {retryButton}
+      </MessageState>
+    );
+  }
+  if (query.status === 'error') {
+    const message = getRefusal(query.error) ? t('sync.deniedMessage') : t('sync.errorMessage');
+    return (
+      <MessageState icon="alert-circle-outline" tone="danger" title={t('sync.errorTitle')} message={message}>
+        {retryButton}
+      </MessageState>
+    );
+  }
+  return <Skeleton />;
+}

@@ -1,0 +1,80 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { Tabs } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { layout } from '@/styles/layout';
+import { colors, MAX_BAR_FONT_SCALE, spacing } from '@/styles/tokens';
+import { fonts } from '@/styles/typography';
+
+interface BottomTab {
+  /** The route's name in the layout's directory. */
+  name: string;
+  title: string;
+  icon: IconName;
+  activeIcon: IconName;
+}
+
+export function BottomTabs({ tabs }: { tabs: BottomTab[] }): ReactElement {
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} tabs={tabs} />}>
+      {tabs.map(({ name, title }) => (
+        <Tabs.Screen key={name} name={name} options={{ title }} />
+      ))}
+    </Tabs>
+  );
+}
+
+// The stock bar has a fixed height and equal columns, which cut five Hindi or English labels at 320 dp.
+function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & { tabs: BottomTab[] }): ReactElement {
+  const { primary, primaryContainer } = useTheme().colors;
+
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {tabs.map(({ name, title, icon, activeIcon }) => {
+        const isActive = state.routes[state.index]?.name === name;
+        const color = isActive ? primary : colors.secondaryText;
+        return (
+          <Touchable
+            key={name}
+            role="tab"
+            aria-selected={isActive}
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}
+          >
+            <View
+              style={[
+                layout.center,
+                styles.indicator,
+                { backgroundColor: isActive ? primaryContainer : colors.surface },
+              ]}
+            >
+              <Icon name={isActive ? activeIcon : icon} color={color} />
+            </View>
+            <Text
+              variant="tab"
+              color={color}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              style={isActive && styles.activeLabel}
+            >
+              {title}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  indicator: { width: 56, height: 32, borderRadius: 16 },
+  activeLabel: { fontFamily: fonts.semibold },
+});

@@ -1,0 +1,44 @@
+import { router, usePathname } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useServices } from '@/context/services';
+import { getNotificationPath } from '@/lib/notifications/getNotificationPath';
+import { useNotificationAnnouncer } from '@/lib/notifications/useNotificationAnnouncer';
+import { radius, spacing } from '@/styles/tokens';
+
+import { NotificationCard } from './NotificationCard';
+
+/** Keeps the app bar's buttons reachable while a banner shows. */
+const TOP_OFFSET_DP = 68;
+
+/** Shows new notifications above every screen, and opens the record of a tapped system notification. */
+export function NotificationHost(): ReactElement | null {
+  const { notifier } = useServices().device;
+  const insets = useSafeAreaInsets();
+  const { banner, dismissBanner } = useNotificationAnnouncer();
+  // On a cold start the index route first redirects to the role's home, which would replace the opened record.
+  const hasLeftIndex = usePathname() !== '/';
+
+  useEffect(() => {
+    if (hasLeftIndex) return notifier.subscribeToTaps((data) => router.push(getNotificationPath(data)));
+  }, [notifier, hasLeftIndex]);
+
+  if (!banner) return null;
+  return (
+    <View role="alert" style={[styles.banner, { top: insets.top + TOP_OFFSET_DP }]}>
+      <NotificationCard notification={banner} onOpen={dismissBanner} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    position: 'absolute',
+    left: spacing.sm,
+    right: spacing.sm,
+    borderRadius: radius.md,
+    boxShadow: '0 6px 16px rgba(24, 33, 43, 0.3)',
+  },
+});

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MAX_NOTE_LENGTH } from '@/domain/limits';
+
+import { Chip, ChipGroup } from './Chips';
+import { Field, type FieldProps } from './Field';
+import { Input } from './TextField';
+
+interface ChoiceNoteFieldProps extends FieldProps {
+  choices: string[];
+  value: string;
+  onChange: (note: string) => void;
+}
+
+/** A note that one tap on a common wording fills in, and that can also be typed. */
+export function ChoiceNoteField({ choices, value, onChange, ...field }: ChoiceNoteFieldProps): ReactElement {
+  const { t } = useTranslation();
+
+  function selectChoice(choice: string): void {
+    const hasTypedText = value.trim() !== '' && !choices.includes(value);
+    onChange(hasTypedText ? `${value.trim()} ${choice}`.slice(0, MAX_NOTE_LENGTH) : choice);
+  }
+
+  return (
+    <Field {...field}>
+      <ChipGroup>
+        {choices.map((choice) => (
+          <Chip
+            key={choice}
+            label={choice}
+            icon={choice === value ? 'check' : undefined}
+            isSelected={choice === value}
+            onPress={() => selectChoice(choice)}
+          />
+        ))}
+      </ChipGroup>
+      <Input
+        multiline
+        aria-label={field.label}
+        placeholder={t('reason.placeholder')}
+        maxLength={MAX_NOTE_LENGTH}
+        isInvalid={field.error !== undefined}
+        value={value}
+        onChangeText={onChange}
+      />
+    </Field>
+  );
+}

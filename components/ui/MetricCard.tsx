@@ -1,0 +1,38 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { spacing, tones, type Tone } from '@/styles/tokens';
+
+import { Card } from './Card';
+import { Text } from './Text';
+
+const MIN_WIDTH_DP = 84;
+
+interface MetricCardProps {
+  value: string;
+  label: string;
+  tone?: Tone;
+  onPress?: () => void;
+}
+
+export function MetricCard({ value, label, tone, onPress }: MetricCardProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Card onPress={onPress} style={[styles.card, { flexBasis: MIN_WIDTH_DP * fontScale }]}>
+      <Text variant="metric" color={tone && tones[tone].text} numberOfLines={1} adjustsFontSizeToFit>
+        {value}
+      </Text>
+      <Text variant="caption">{label}</Text>
+    </Card>
+  );
+}
+
+/** Three metric cards to a row, or fewer with large text. */
+export function MetricRow({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.row}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, gap: 0 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});

@@ -1,0 +1,54 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { navigateBack } from '@/lib/ui/navigateBack';
+import { layout } from '@/styles/layout';
+import { colors, spacing } from '@/styles/tokens';
+
+import { AppBar, type AppBarProps } from './AppBar';
+
+export interface ScreenProps extends AppBarProps {
+  children: ReactNode;
+  /** Stays above the keyboard and the home bar. */
+  footer?: ReactNode;
+}
+
+/** A screen that was pushed onto another: an app bar with a back button, the content and an optional footer. */
+export function Screen({ children, footer, onBack = navigateBack, ...appBar }: ScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
+
+  return (
+    // The keyboard covers the bottom inset, so that much of it needs no room.
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.screen}>
+      <AppBar {...appBar} onBack={onBack} />
+      <View style={layout.fill}>{children}</View>
+      {Boolean(footer) && <Footer>{footer}</Footer>}
+      <View style={{ height: insets.bottom, backgroundColor: footer ? colors.surface : colors.background }} />
+    </KeyboardAvoidingView>
+  );
+}
+
+export function Footer({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.footer}>{children}</View>;
+}
+
+export function ScrollContent({ children, ref }: { children: ReactNode; ref?: Ref<ScrollView> }): ReactElement {
+  return (
+    <ScrollView ref={ref} tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={layout.content}>
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+});

@@ -1,0 +1,71 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { layout } from '@/styles/layout';
+import { colors, radius, spacing } from '@/styles/tokens';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { ToastHost } from './ToastHost';
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+  footer?: ReactNode;
+  /** False when `children` is a list that scrolls by itself. */
+  isScrollable?: boolean;
+}
+
+/** A bottom sheet that is open while mounted. The backdrop and Android's back button close it. */
+export function Sheet({ title, onClose, children, footer, isScrollable = true }: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { paddingTop: insets.top + spacing.xl }]}>
+        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View style={[styles.sheet, !isScrollable && layout.fill, { paddingBottom: insets.bottom }]}>
+          <View style={[layout.row, styles.header]}>
+            <Text variant="heading" role="heading" style={layout.fill}>
+              {title}
+            </Text>
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          </View>
+          {isScrollable ? (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+          {footer !== undefined && <View style={styles.content}>{footer}</View>}
+        </View>
+        {/* A modal is a window of its own, which would hide the root's toast. */}
+        <ToastHost />
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.backdrop },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
+  header: { paddingVertical: spacing.sm, paddingLeft: spacing.lg, paddingRight: spacing.xs },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+});

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+
+import { colors } from '@/styles/tokens';
+import { textVariants, type TextVariant } from '@/styles/typography';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  /** Defaults to the secondary text colour for captions, and to the main one otherwise. */
+  color?: string;
+  align?: TextStyle['textAlign'];
+}
+
+export function Text({ variant = 'body', color, align, style, ...props }: TextProps): ReactElement {
+  const defaultColor = variant === 'caption' ? colors.secondaryText : colors.text;
+  return (
+    <NativeText {...props} style={[textVariants[variant], { color: color ?? defaultColor, textAlign: align }, style]} />
+  );
+}
