@@ -1,0 +1,9 @@
+import type { SystemNotifier } from '@/context/device';
+
+/** Prints system notifications where there is no notification tray: in Expo Go and in the browser. */
+export const consoleNotifier: SystemNotifier = {
+  requestPermission: async () => {},
+  show: async ({ title, body }) => console.info(`System notification: ${title}: ${body}`),
+  dismissAll: async () => {},
+  subscribeToTaps: () => () => {},
+};
