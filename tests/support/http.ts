@@ -6,7 +6,7 @@ import { FUNCTIONS_REGION } from '@/domain/region';
 import { createCitizen, type TestCitizen, type TestOfficial } from './users';
 
 const AUTH_URL = `http://127.0.0.1:${EMULATOR_PORTS.auth}/identitytoolkit.googleapis.com/v1`;
-export const FUNCTIONS_URL = `http://127.0.0.1:${EMULATOR_PORTS.functions}/${DEV_PROJECT_ID}/${FUNCTIONS_REGION}`;
+const FUNCTIONS_URL = `http://127.0.0.1:${EMULATOR_PORTS.functions}/${DEV_PROJECT_ID}/${FUNCTIONS_REGION}`;
 
 export interface Session {
   uid: string;

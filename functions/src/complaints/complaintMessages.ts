@@ -1,18 +1,11 @@
 import { getAreaName } from '@/domain/areas/area';
-import type { Complaint, ComplaintType } from '@/domain/complaints/complaint';
+import type { Complaint } from '@/domain/complaints/complaint';
 import { formatComplaintNumber } from '@/domain/complaints/complaintNumber';
 import { AUTO_CLOSE_PERIOD_DAYS } from '@/domain/complaints/deadlines';
+import { COMPLAINT_TYPE_NAMES } from '@/domain/complaints/typeNames';
 import type { Language, LocalizedText } from '@/domain/language';
 
 import type { Message } from '../notifications/notify';
-
-const TYPE_NAMES: Record<ComplaintType, LocalizedText> = {
-  doorToDoor: { en: 'Waste collection', hi: 'घर-घर कचरा संग्रहण' },
-  sweeping: { en: 'Road sweeping', hi: 'सड़क की सफ़ाई' },
-  drainage: { en: 'Drainage', hi: 'नाली की सफ़ाई' },
-  csc: { en: 'Common service centre', hi: 'सामान्य सेवा केंद्र' },
-  rrcDump: { en: 'Dumping yard', hi: 'कचरा केंद्र' },
-};
 
 interface MessageTemplate {
   title: LocalizedText;
@@ -22,14 +15,14 @@ interface MessageTemplate {
 const TEMPLATES = {
   complaintSubmitted: {
     title: { en: 'New complaint', hi: 'नई शिकायत' },
-    getDetail: () => ({ en: 'See the photo and verify it.', hi: 'फ़ोटो देखकर सत्यापित करें।' }),
+    getDetail: () => ({ en: 'See the photo and verify it.', hi: 'फ़ोटो देखकर जाँच करें।' }),
   },
   complaintVerified: {
-    title: { en: 'Complaint verified', hi: 'शिकायत सत्यापित हुई' },
+    title: { en: 'Complaint verified', hi: 'शिकायत की जाँच हुई' },
     getDetail: () => ({ en: 'It goes to a supervisor next.', hi: 'अब यह सुपरवाइज़र को सौंपी जाएगी।' }),
   },
   complaintRejected: {
-    title: { en: 'Complaint rejected', hi: 'शिकायत अस्वीकार हुई' },
+    title: { en: 'Complaint rejected', hi: 'शिकायत नामंज़ूर हुई' },
     getDetail: ({ rejectReason }) => ({ en: `Reason: ${rejectReason}`, hi: `कारण: ${rejectReason}` }),
   },
   complaintAssigned: {
@@ -51,14 +44,14 @@ const TEMPLATES = {
     }),
   },
   complaintReopened: {
-    title: { en: 'Complaint reopened', hi: 'शिकायत फिर से खोली गई' },
+    title: { en: 'Complaint reopened', hi: 'शिकायत फिर खुली' },
     getDetail: ({ concernReason }) => ({ en: `Reason: ${concernReason}`, hi: `कारण: ${concernReason}` }),
   },
   complaintFlagged: {
     title: { en: 'A complaint needs your attention', hi: 'एक शिकायत पर ध्यान दें' },
     getDetail: ({ gpName, reopenCount }) => ({
       en: `Reopened ${reopenCount} times in ${getAreaName(gpName, 'en')}.`,
-      hi: `${getAreaName(gpName, 'hi')} में ${reopenCount} बार फिर से खोली गई।`,
+      hi: `${getAreaName(gpName, 'hi')} में ${reopenCount} बार फिर खुली।`,
     }),
   },
 } satisfies Record<string, MessageTemplate>;
@@ -69,7 +62,7 @@ export function createComplaintMessage(kind: ComplaintMessageKind, complaint: Co
   const { title, getDetail }: MessageTemplate = TEMPLATES[kind];
   const number = formatComplaintNumber(complaint.number ?? '');
   const createBody = (language: Language): string =>
-    `${TYPE_NAMES[complaint.type][language]} (${number}) · ${getDetail(complaint)[language]}`;
+    `${COMPLAINT_TYPE_NAMES[language][complaint.type]} (${number}) · ${getDetail(complaint)[language]}`;
 
   return { title, body: { en: createBody('en'), hi: createBody('hi') }, data: { kind, complaintId: complaint.id } };
 }

@@ -2,7 +2,10 @@ import { HttpsError, type FunctionsErrorCode } from 'firebase-functions/https';
 
 import type { Refusal, RefusalReason } from '@/domain/refusals';
 
-const ERROR_CODE_BY_REASON: Record<RefusalReason, FunctionsErrorCode> = {
+/** `mediaMissing` arises only on the phone, when a queued photo's file is gone. */
+type ServerReason = Exclude<RefusalReason, 'mediaMissing'>;
+
+const ERROR_CODE_BY_REASON: Record<ServerReason, FunctionsErrorCode> = {
   invalidRequest: 'invalid-argument',
   notAllowed: 'permission-denied',
   outsideArea: 'permission-denied',
@@ -18,11 +21,10 @@ const ERROR_CODE_BY_REASON: Record<RefusalReason, FunctionsErrorCode> = {
   invalidMedia: 'invalid-argument',
   mediaTooLarge: 'invalid-argument',
   unknownMedia: 'invalid-argument',
-  mediaMissing: 'not-found',
   officialIdTaken: 'already-exists',
 };
 
 /** Creates the error for a request that can never succeed. The app translates `reason`; `message` is for logs. */
-export function createRefusal(reason: RefusalReason, message: string, details?: Omit<Refusal, 'reason'>): HttpsError {
+export function createRefusal(reason: ServerReason, message: string, details?: Omit<Refusal, 'reason'>): HttpsError {
   return new HttpsError(ERROR_CODE_BY_REASON[reason], message, { reason, ...details });
 }

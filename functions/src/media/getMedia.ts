@@ -20,7 +20,7 @@ export const getMedia = defineHandler({ roles: ROLES, schema: mediaQuerySchema }
   if (media.ownerId !== actor.uid) await assertCanReadParent(context, actor, media.parent);
 
   const content = await context.mediaStore.get(data.size === 'thumbnail' ? media.thumbnailUrl : media.url);
-  if (!content) throw createRefusal('mediaMissing', `The MediaStore has no file for url "${data.url}"`);
+  if (!content) throw createRefusal('notFound', `The MediaStore has no file for url "${data.url}"`);
   return { content, contentType: media.contentType };
 });
 
