@@ -9,6 +9,7 @@ import type { AppConfig } from './context/services';
 export interface ReleaseConfig {
   app: AppConfig;
   firebase: FirebaseOptions;
+  hasGoogleMapsKey: boolean;
 }
 
 function requireVariable(name: string): string {
@@ -18,7 +19,9 @@ function requireVariable(name: string): string {
 }
 
 export default function createConfig({ config }: ConfigContext): Partial<ExpoConfig> {
+  const androidGoogleMapsApiKey = env.GOOGLE_MAPS_API_KEY;
   const releaseConfig: ReleaseConfig = {
+    hasGoogleMapsKey: Boolean(androidGoogleMapsApiKey),
     firebase: { projectId: requireVariable('FIREBASE_PROJECT_ID'), apiKey: requireVariable('FIREBASE_API_KEY') },
     app: {
       stateName: { en: requireVariable('STATE_NAME'), hi: requireVariable('STATE_NAME_HI') },
@@ -26,5 +29,9 @@ export default function createConfig({ config }: ConfigContext): Partial<ExpoCon
       officialEmailDomain: requireVariable('OFFICIAL_EMAIL_DOMAIN'),
     },
   };
-  return { ...config, extra: { ...config.extra, ...releaseConfig } };
+  return {
+    ...config,
+    plugins: [...(config.plugins ?? []), ['react-native-maps', { androidGoogleMapsApiKey }]],
+    extra: { ...config.extra, ...releaseConfig },
+  };
 }

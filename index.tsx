@@ -11,11 +11,11 @@ import { createPhoneDevice } from '@/lib/device/phoneDevice';
 import { systemNotifier } from '@/lib/device/systemNotifier';
 import { createServices } from '@/lib/services';
 
-const { app, firebase } = Constants.expoConfig?.extra as ReleaseConfig;
+const { app, firebase, hasGoogleMapsKey } = Constants.expoConfig?.extra as ReleaseConfig;
 
 const services = createServices({
   config: app,
-  device: createPhoneDevice(systemNotifier),
+  device: createPhoneDevice({ notifier: systemNotifier, hasGoogleMapsKey }),
   backends: createBackends(firebase, getReactNativePersistence(AsyncStorage)),
 });
 

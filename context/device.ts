@@ -1,7 +1,8 @@
 import type { ComponentType, Ref } from 'react';
 
+import type { Language } from '@/domain/language';
 import type { NotificationData, UserNotification } from '@/domain/notification';
-import type { Position } from '@/domain/position';
+import type { Coordinates, Position } from '@/domain/position';
 
 export type Unsubscribe = () => void;
 export type Bytes = Uint8Array<ArrayBuffer>;
@@ -84,6 +85,65 @@ export interface SystemNotifier {
   subscribeToTaps(listener: (data: NotificationData) => void): Unsubscribe;
 }
 
+export interface MapMarker extends Coordinates {
+  id: string;
+  title: string;
+  description?: string;
+  color: string;
+}
+
+export interface MarkerMapProps {
+  /** At least one. The map fills its parent and fits them all. */
+  markers: MapMarker[];
+}
+
+export interface SharedFile {
+  fileName: string;
+  mimeType: string;
+  content: string;
+  encoding: 'utf8' | 'base64';
+}
+
+/** Each method opens the system share sheet. */
+export interface Sharing {
+  shareText(text: string): Promise<void>;
+  shareFile(file: SharedFile): Promise<void>;
+  /** Renders `html` on A4 pages. */
+  sharePdf(document: { fileName: string; html: string }): Promise<void>;
+}
+
+export interface PickedFile {
+  name: string;
+  byteCount: number;
+  readBase64(): Promise<string>;
+}
+
+/** Each method resolves to null when the user cancels. */
+export interface Pickers {
+  pickImageUri(): Promise<string | null>;
+  pickFile(): Promise<PickedFile | null>;
+}
+
+export interface Speech {
+  hasVoice(language: Language): Promise<boolean>;
+  /** Resolves when the speech ends or is stopped. */
+  speak(text: string, language: Language): Promise<void>;
+  stop(): void;
+}
+
+export interface Recorder {
+  /** Resolves to false when the microphone is not permitted. */
+  start(): Promise<boolean>;
+  /** Resolves to the recording as MP4 audio. */
+  stop(): Promise<Bytes>;
+}
+
+export interface Audio {
+  useRecorder(): Recorder;
+  /** Returns a function that stops the playback and frees the player; call it after `onEnd` too. */
+  play(uri: string, onEnd: () => void): Unsubscribe;
+}
+
 /** What the app needs from the phone. Dev entries and tests replace the parts that their platform lacks. */
 export interface Device {
   storage: KeyValueStorage;
@@ -94,6 +154,12 @@ export interface Device {
   camera: Camera;
   location: LocationProvider;
   notifier: SystemNotifier;
+  sharing: Sharing;
+  pickers: Pickers;
+  speech: Speech;
+  audio: Audio;
+  /** Null in an Android build without a Maps key, where mounting a map would crash the app. */
+  MarkerMap: ComponentType<MarkerMapProps> | null;
   decodeImage(uri: string): Promise<Bitmap>;
   uploadBytes(request: UploadRequest): Promise<UploadResponse>;
   createUuid(): string;

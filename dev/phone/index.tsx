@@ -23,7 +23,8 @@ const [emulatorHost = '127.0.0.1'] = Constants.expoConfig?.hostUri?.split(':') ?
 
 const services = createServices({
   config: devConfig,
-  device: createPhoneDevice(loadNotifier()),
+  // Expo Go has a Maps key of its own.
+  device: createPhoneDevice({ notifier: loadNotifier(), hasGoogleMapsKey: isRunningInExpoGo() }),
   backends: createEmulatorBackends(emulatorHost, getReactNativePersistence(AsyncStorage)),
 });
 

@@ -6,7 +6,7 @@ import { useCachedList, type CachedListQuery } from '@/lib/cache/useCachedList';
 import type { CachedQuery } from '@/lib/cache/useCachedQuery';
 
 /** More than any area has children, so that search covers them all. */
-const CHILD_AREA_PAGE_SIZE = 200;
+const CHILD_AREA_PAGE_SIZE = 1000;
 
 export function useArea(areaId: string | null): CachedQuery<Area | null> {
   return useCachedDocument(areaId ? { path: `areas/${areaId}`, schema: areaSchema, isPublic: true } : null);

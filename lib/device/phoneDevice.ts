@@ -1,16 +1,31 @@
 import { Directory, Paths } from 'expo-file-system';
-import { BackHandler, Linking } from 'react-native';
+import { BackHandler, Linking, Platform } from 'react-native';
 
 import type { Device, SystemNotifier } from '@/context/device';
 
+import { createAudio } from './audio';
+import { pickFile } from './filePicker';
 import { consumeFile, createFileStore } from './fileStore';
 import { createImageDecoder } from './imageDecoder';
+import { pickImageUri } from './imagePicker';
+import { MarkerMap } from './MarkerMap';
 import { portableDevice } from './portableDevice';
+import { sharing } from './sharing';
 
-export function createPhoneDevice(notifier: SystemNotifier): Device {
+interface PhoneOptions {
+  notifier: SystemNotifier;
+  hasGoogleMapsKey: boolean;
+}
+
+export function createPhoneDevice({ notifier, hasGoogleMapsKey }: PhoneOptions): Device {
   return {
     ...portableDevice,
     notifier,
+    sharing,
+    pickers: { pickImageUri, pickFile },
+    audio: createAudio(consumeFile),
+    // iOS shows Apple's map, which needs no key.
+    MarkerMap: Platform.OS === 'ios' || hasGoogleMapsKey ? MarkerMap : null,
     documentFiles: createFileStore(new Directory(Paths.document, 'unsent-media')),
     cacheFiles: createFileStore(new Directory(Paths.cache, 'downloaded-media')),
     decodeImage: createImageDecoder(consumeFile),

@@ -7,6 +7,7 @@ import type { Device } from '@/context/device';
 
 import { camera } from './camera';
 import { location } from './location';
+import { speech } from './speech';
 import { uploadBytes } from './uploadBytes';
 
 // The app's own requests show whether the server is reachable; NetInfo's probe would spend data on a third party.
@@ -17,6 +18,7 @@ export const portableDevice = {
   storage: AsyncStorage,
   camera,
   location,
+  speech,
   uploadBytes,
   createUuid: randomUUID,
   subscribeToNetwork: (listener) => NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
