@@ -17,7 +17,11 @@ function createScreenProject(platform) {
     displayName: `screens-${platform}`,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/tests/screens/**/*.test.{ts,tsx}'],
-    moduleNameMapper,
+    // Only Auth's React Native build can keep a user in the phone's storage.
+    moduleNameMapper: {
+      ...moduleNameMapper,
+      '^firebase/auth$': '<rootDir>/node_modules/@firebase/auth/dist/rn/index.js',
+    },
     // Screens talk to the real emulators, which takes Node's network stack and Firebase's Node build.
     testEnvironment: 'node',
     testEnvironmentOptions: { customExportConditions: ['node', 'require', 'react-native'] },

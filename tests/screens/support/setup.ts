@@ -1,1 +1,14 @@
 import 'react-native-gesture-handler/jestSetup';
+
+import { configure } from '@testing-library/react-native';
+import { setLogLevel } from 'firebase/firestore';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+// The SDK logs every failed connection, and these tests cut connections on purpose.
+setLogLevel('silent');
+
+// Listeners update screens whenever the emulators answer, which is outside any act() scope by nature.
+beforeAll(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});

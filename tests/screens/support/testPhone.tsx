@@ -1,0 +1,111 @@
+import { act, renderRouter } from 'expo-router/testing-library';
+import { deleteApp, getApps } from 'firebase/app';
+import { getReactNativePersistence } from 'firebase/auth';
+
+import { AppProviders } from '@/components/navigation/AppProviders';
+import type { Services } from '@/context/services';
+import { devConfig } from '@/dev/client/devConfig';
+import { createEmulatorBackends } from '@/dev/client/emulatorBackends';
+import { saveCitizenLocation } from '@/lib/account/profile';
+import { createServices } from '@/lib/services';
+import { hideToast } from '@/lib/ui/toast';
+import type { TestAreas } from '@/tests/support/areas';
+import { createNetwork } from '@/tests/support/phone/network';
+import { createCitizen, type TestOfficial } from '@/tests/support/users';
+
+import { createTestDevice } from './testDevice';
+
+export type TestPhone = Awaited<ReturnType<typeof createPhone>>;
+
+let currentPhone: TestPhone | undefined;
+
+async function disposeCurrentPhone(): Promise<void> {
+  await currentPhone?.killApp();
+  currentPhone?.network.close();
+  currentPhone = undefined;
+}
+afterEach(disposeCurrentPhone);
+
+/** A phone with a fresh install. Its storage outlives `killApp`. One phone runs at a time: this disposes of the last. */
+export async function createPhone() {
+  await disposeCurrentPhone();
+  const { device, events, takePicture } = createTestDevice();
+  const network = await createNetwork();
+  let services: Services | undefined;
+  let unmountApp: (() => void) | undefined;
+
+  /** Builds the services as an entry point does, without starting them. */
+  function getServices(): Services {
+    services ??= createServices({
+      config: devConfig,
+      device,
+      backends: createEmulatorBackends('127.0.0.1', getReactNativePersistence(device.storage), network.ports),
+    });
+    return services;
+  }
+
+  async function launchApp(initialUrl = '/'): Promise<void> {
+    const wrapper = ({ children }) => <AppProviders services={getServices()}>{children}</AppProviders>;
+    await getServices().start();
+    unmountApp = renderRouter('./app', { initialUrl, wrapper }).unmount;
+    // renderRouter installs fake timers, under which no request to the emulators would finish.
+    jest.useRealTimers();
+    await act(async () => {});
+  }
+
+  async function killApp(): Promise<void> {
+    unmountApp?.();
+    hideToast();
+    services?.stop();
+    services = unmountApp = undefined;
+    await Promise.all(getApps().map(deleteApp));
+  }
+
+  const phone = {
+    device,
+    network,
+    takePicture,
+    getServices,
+    launchApp,
+    killApp,
+    async restartApp(initialUrl?: string) {
+      await killApp();
+      await launchApp(initialUrl);
+    },
+    emitEvent: (
+      eventName: 'network' | 'foreground' | 'backButton' | 'codeScanned' | 'notificationTap',
+      value?: unknown,
+    ) => act(async () => void events.emit(eventName, value)),
+    async setAirplaneMode(isOn: boolean) {
+      network.setMode(isOn ? 'offline' : 'online');
+      await phone.emitEvent('network', !isOn);
+    },
+    /** The phone's citizen, as an actor for the factories in tests/support. */
+    getCitizen: () => createCitizen(getServices().session.store.getState().citizenUid),
+  };
+  currentPhone = phone;
+  return phone;
+}
+
+/** A fresh install set to English. */
+export async function createEnglishPhone(): Promise<TestPhone> {
+  const phone = await createPhone();
+  await phone.getServices().start();
+  await phone.getServices().session.update({ language: 'en' });
+  return phone;
+}
+
+/** An English phone whose citizen is registered in `gp`. */
+export async function createCitizenPhone({ district, block, gp }: TestAreas): Promise<TestPhone> {
+  const phone = await createEnglishPhone();
+  await saveCitizenLocation(phone.getServices(), { district, block, gp });
+  await phone.getServices().queue.flush();
+  return phone;
+}
+
+/** An English phone on which `official` is signed in. */
+export async function createOfficialPhone({ officialId, password }: TestOfficial): Promise<TestPhone> {
+  const phone = await createEnglishPhone();
+  await phone.getServices().session.signInOfficial(officialId, password);
+  return phone;
+}
