@@ -1,0 +1,13 @@
+import { closeResolvedComplaints } from '@/functions/src/complaints/closeResolvedComplaints';
+import { flagReopenedComplaints } from '@/functions/src/complaints/flagReopenedComplaints';
+import type { ServerContext } from '@/functions/src/core/context';
+import { deleteUnattachedMedia } from '@/functions/src/media/deleteUnattachedMedia';
+
+const SCHEDULED_HANDLERS = [closeResolvedComplaints, flagReopenedComplaints, deleteUnattachedMedia];
+
+/** Runs each scheduled handler once, because the emulator never fires `onSchedule` functions. */
+export async function runScheduledHandlers(context: ServerContext): Promise<void> {
+  for (const handler of SCHEDULED_HANDLERS) {
+    await handler(context, new Date()).catch((error: unknown) => console.error(`${handler.name} failed`, error));
+  }
+}
