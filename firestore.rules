@@ -1,6 +1,6 @@
 rules_version = '2';
 
-// Whatever is not allowed here is denied. Cloud Functions make every write except the two updates below.
+// Whatever is not allowed here is denied. Cloud Functions make every write except an owner's own, below.
 service cloud.firestore {
   match /databases/{database}/documents {
     function hasUid(uid) {
@@ -44,6 +44,19 @@ service cloud.firestore {
       ) && hasCurrentClaims();
     }
 
+    function isAdministratorOf(data) {
+      return isOfficerOf(data) && request.auth.token.isAdmin;
+    }
+
+    // For records of a supervisor's work.
+    function isSupervisorOrOfficerOf(data) {
+      return (hasUid(data.userId) && hasCurrentClaims()) || isOfficerOf(data);
+    }
+
+    function isInstant(value) {
+      return value.matches('[0-9]{4}-[0-9]{2}-[0-9]{2}T[0-9]{2}:[0-9]{2}:[0-9]{2}[.][0-9]{3}Z');
+    }
+
     function changesOnly(fields) {
       return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
     }
@@ -56,6 +69,22 @@ service cloud.firestore {
       allow read: if isOfficerOf(resource.data);
       // An area has no document for a month without activity.
       allow get: if resource == null && hasCurrentClaims();
+    }
+
+    match /attendance/{scanId} {
+      allow read: if isSupervisorOrOfficerOf(resource.data);
+    }
+
+    match /attendanceDays/{dayId} {
+      allow read: if isSupervisorOrOfficerOf(resource.data);
+    }
+
+    match /auditLog/{entryId} {
+      allow read: if isAdministratorOf(resource.data);
+    }
+
+    match /checklists/{version} {
+      allow read: if hasCurrentClaims();
     }
 
     match /complaints/{complaintId} {
@@ -80,22 +109,78 @@ service cloud.firestore {
       }
     }
 
+    match /contractors/{contractorId} {
+      allow read: if isCitizen() || hasCurrentClaims();
+    }
+
+    match /events/{eventId} {
+      allow read: if isCitizen() || hasCurrentClaims();
+    }
+
+    match /feedback/{feedbackId} {
+      allow read: if isAdministratorOf(resource.data);
+    }
+
+    match /holidays/{holidayId} {
+      allow read: if hasCurrentClaims();
+    }
+
+    match /inspections/{inspectionId} {
+      allow read: if isOfficerOf(resource.data);
+    }
+
     match /notifications/{notificationId} {
       allow read: if isOwner(resource.data.userId);
       allow update: if isOwner(resource.data.userId) && changesOnly(['readAt']) &&
-        request.resource.data.readAt.matches('[0-9]{4}-[0-9]{2}-[0-9]{2}T[0-9]{2}:[0-9]{2}:[0-9]{2}[.][0-9]{3}Z');
+        isInstant(request.resource.data.readAt);
     }
 
     match /postings/{postingId} {
-      allow read: if (hasUid(resource.data.userId) && hasCurrentClaims()) || isOfficerOf(resource.data);
+      allow read: if isSupervisorOrOfficerOf(resource.data);
+    }
+
+    match /projects/{projectId} {
+      allow read: if isCitizen() || hasCurrentClaims();
+    }
+
+    match /savedSchemes/{savedId} {
+      allow read: if isCitizen() && hasUid(resource.data.userId);
+      allow create, update: if isCitizen() && hasUid(request.resource.data.userId) &&
+        savedId == request.auth.uid + '_' + request.resource.data.schemeId &&
+        request.resource.data.keys().hasOnly(['userId', 'schemeId', 'savedAt']) &&
+        isInstant(request.resource.data.savedAt) &&
+        exists(/databases/$(database)/documents/schemes/$(request.resource.data.schemeId));
+      // A repeated delete finds no document, and must still succeed.
+      allow delete: if isCitizen() && (resource == null || hasUid(resource.data.userId));
+    }
+
+    match /schemes/{schemeId} {
+      allow read: if true;
+    }
+
+    match /sites/{siteId} {
+      allow read: if isOfficerOf(resource.data) ||
+        (hasRole('supervisor') && resource.data.gpId == request.auth.token.gpId && hasCurrentClaims());
     }
 
     match /users/{userId} {
+      // The values of domain/schemes/eligibility.ts.
+      function isEligibility(answers) {
+        return answers.size() == 3 &&
+          (answers.householdType == null || (answers.householdType.size() in [1, 2, 3, 4, 5, 6] &&
+            answers.householdType.hasOnly(
+              ['smallFarmer', 'otherFarmer', 'landlessLabourer', 'womanHeaded', 'disabledMember', 'other']))) &&
+          answers.category in [null, 'sc', 'st', 'obc', 'general'] &&
+          answers.incomeBand in [null, 'bpl', 'upTo15000', 'above15000'];
+      }
+
       // No claim is checked: this document is how the app learns of a transfer or deactivation.
       allow get: if hasUid(userId);
       allow read: if resource.data.role == 'supervisor' && resource.data.isActive == true && isOfficerOf(resource.data);
-      allow update: if isOwner(userId) && changesOnly(['language', 'pushEnabled']) &&
-        request.resource.data.language in ['hi', 'en'] && request.resource.data.pushEnabled is bool;
+      allow read: if resource.data.role in ['supervisor', 'vdo', 'bdo', 'ceo', 'smd'] && isAdministratorOf(resource.data);
+      allow update: if isOwner(userId) && changesOnly(['language', 'pushEnabled', 'eligibility']) &&
+        request.resource.data.language in ['hi', 'en'] && request.resource.data.pushEnabled is bool &&
+        (!('eligibility' in request.resource.data) || (isCitizen() && isEligibility(request.resource.data.eligibility)));
     }
   }
 }

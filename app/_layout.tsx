@@ -32,6 +32,9 @@ export default function RootLayout(): ReactElement {
         <Stack.Protected guard={official !== null}>
           <Stack.Screen name="(official)" />
         </Stack.Protected>
+        <Stack.Protected guard={official?.isAdmin === true}>
+          <Stack.Screen name="admin" />
+        </Stack.Protected>
         {ROLES.map((role) => (
           <Stack.Protected key={role} guard={identity?.role === role}>
             <Stack.Screen name={role} />

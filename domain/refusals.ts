@@ -19,6 +19,17 @@ export const REFUSAL_REASONS = [
   'unknownMedia',
   'mediaMissing',
   'officialIdTaken',
+  'photoReused',
+  'complaintNotOpen',
+  'notPosted',
+  'notVoidable',
+  'incompleteInspection',
+  'lastAdministrator',
+  'recordInUse',
+  'alreadyExists',
+  'editConflict',
+  'rangeTooLong',
+  'tooManyRows',
 ] as const;
 export type RefusalReason = (typeof REFUSAL_REASONS)[number];
 

@@ -1,11 +1,7 @@
+import { COMPLAINT_TYPE_NAMES } from '@/domain/complaints/typeNames';
+
 const en = {
-  complaintTypes: {
-    doorToDoor: 'Waste not collected',
-    sweeping: 'Road sweeping',
-    drainage: 'Drainage',
-    csc: 'Common service centre',
-    rrcDump: 'Dumping yard (RRC)',
-  },
+  complaintTypes: COMPLAINT_TYPE_NAMES.en,
   complaintStatus: {
     submitted: 'Submitted',
     verified: 'Verified',
@@ -87,13 +83,7 @@ const en = {
 };
 
 const hi: typeof en = {
-  complaintTypes: {
-    doorToDoor: 'घर से कचरा नहीं उठा',
-    sweeping: 'सड़क की सफ़ाई',
-    drainage: 'नाली की सफ़ाई',
-    csc: 'सामुदायिक सेवा केंद्र',
-    rrcDump: 'कचरा घर (RRC)',
-  },
+  complaintTypes: COMPLAINT_TYPE_NAMES.hi,
   complaintStatus: {
     submitted: 'दर्ज हुई',
     verified: 'जाँच हुई',

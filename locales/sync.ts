@@ -34,6 +34,11 @@ const en = {
       markNotificationsRead: 'Notifications read',
       submitComplaint: 'New complaint',
       transitionComplaint: 'Complaint update',
+      recordAttendance: 'Attendance scan',
+      voidAttendance: 'Attendance cancelled',
+      submitInspection: 'Inspection',
+      setSchemeSaved: 'Saved scheme',
+      submitFeedback: 'Feedback',
     },
   },
   notifications: {
@@ -82,6 +87,11 @@ const hi: typeof en = {
       markNotificationsRead: 'पढ़ी हुई सूचनाएँ',
       submitComplaint: 'नई शिकायत',
       transitionComplaint: 'शिकायत में बदलाव',
+      recordAttendance: 'हाज़िरी का स्कैन',
+      voidAttendance: 'हाज़िरी रद्द',
+      submitInspection: 'निरीक्षण',
+      setSchemeSaved: 'सेव की हुई योजना',
+      submitFeedback: 'सुझाव',
     },
   },
   notifications: {

@@ -10,6 +10,11 @@ export const OPERATION_ICONS: Record<OperationName, IconName> = {
   markNotificationsRead: 'bell-check-outline',
   submitComplaint: 'camera-outline',
   transitionComplaint: 'clipboard-edit-outline',
+  recordAttendance: 'qrcode-scan',
+  voidAttendance: 'calendar-remove-outline',
+  submitInspection: 'clipboard-check-outline',
+  setSchemeSaved: 'star-outline',
+  submitFeedback: 'message-text-outline',
 };
 
 /** Returns what the user entered, one line each, so that they can recognise a queued write and redo a failed one. */
@@ -26,6 +31,14 @@ export function describeOperation(operation: Operation): (string | null | undefi
         payload.note,
       ];
     }
+    case 'recordAttendance':
+      return [operation.display.siteName];
+    case 'voidAttendance':
+      return [operation.display.userName, operation.payload.reason];
+    case 'submitInspection':
+      return [operation.display.siteName, operation.payload.remarks];
+    case 'submitFeedback':
+      return [operation.payload.text];
     default:
       return [];
   }

@@ -2,13 +2,21 @@ import type { ServerContext } from '@/functions/src/core/context';
 
 import { seedAccounts } from './seedAccounts';
 import { seedAreas } from './seedAreas';
+import { seedAttendance } from './seedAttendance';
 import { seedComplaints } from './seedComplaints';
+import { seedContent } from './seedContent';
+import { seedInspections } from './seedInspections';
+import { seedSites } from './seedSites';
 
 /** One step per feature, in dependency order. */
 const SEED_STEPS: Record<string, (context: ServerContext, now: Date) => Promise<void>> = {
   areas: seedAreas,
   accounts: seedAccounts,
   complaints: seedComplaints,
+  content: seedContent,
+  sites: seedSites,
+  attendance: seedAttendance,
+  inspections: seedInspections,
 };
 
 /** Runs each step that this database has not had yet, so saved data keeps its edits and still gets a new step. */

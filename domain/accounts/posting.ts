@@ -8,6 +8,7 @@ export const postingSchema = z.object({
   id: idSchema,
   userId: idSchema,
   userName: z.string(),
+  contractorId: idSchema.nullable(),
   ...gpPathSchema.shape,
   startDate: z.iso.date(),
   /** Null while the posting lasts. */

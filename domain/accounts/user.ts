@@ -2,15 +2,15 @@ import { z } from 'zod';
 
 import { gpPathSchema } from '../areas/area';
 import { languageSchema } from '../language';
-import { MAX_NAME_LENGTH } from '../limits';
-import { idSchema, instantSchema } from '../schemas';
+import { idSchema, instantSchema, nameSchema } from '../schemas';
+import { eligibilitySchema } from '../schemes/eligibility';
 import { officialIdSchema } from './officialId';
 import { officialClaimsSchema, officialRoleSchema } from './roles';
 
 const preferencesSchema = z.object({ language: languageSchema, pushEnabled: z.boolean() });
 
 /** The fields of `users/{uid}` that its owner may write. */
-export const profileUpdateSchema = preferencesSchema.partial();
+export const profileUpdateSchema = preferencesSchema.extend({ eligibility: eligibilitySchema }).partial();
 export type ProfileUpdate = z.infer<typeof profileUpdateSchema>;
 
 /** Document `users/{uid}` of a citizen. */
@@ -19,6 +19,7 @@ export const citizenUserSchema = z.object({
   role: z.literal('citizen'),
   isAdmin: z.literal(false),
   ...gpPathSchema.shape,
+  eligibility: eligibilitySchema.optional(),
   ...preferencesSchema.shape,
   createdAt: instantSchema,
 });
@@ -34,6 +35,8 @@ export const officialUserSchema = z.object({
   ...preferencesSchema.shape,
   /** Complaints assigned to this supervisor and not yet resolved. */
   openComplaintCount: z.number(),
+  /** The contractor who employs this supervisor, if any. */
+  contractorId: idSchema.nullable(),
   createdAt: instantSchema,
 });
 export type OfficialUser = z.infer<typeof officialUserSchema>;
@@ -43,7 +46,7 @@ export type RegisterCitizenRequest = z.infer<typeof registerCitizenSchema>;
 
 export const createAccountSchema = z.object({
   officialId: officialIdSchema,
-  name: z.string().trim().min(1).max(MAX_NAME_LENGTH),
+  name: nameSchema,
   role: officialRoleSchema,
   areaId: idSchema.nullish(),
   isAdmin: z.boolean(),

@@ -55,3 +55,9 @@ export function isWithinArea(path: AreaPath, scope: AreaPath): boolean {
   const scopeId = getAreaId(scope);
   return scopeId === null || [path.gpId, path.blockId, path.districtId].includes(scopeId);
 }
+
+/** Returns the type of the areas directly under the state, a district or a block. */
+export function getChildAreaType({ districtId, blockId }: AreaPath): AreaType {
+  if (blockId) return 'gp';
+  return districtId ? 'block' : 'district';
+}

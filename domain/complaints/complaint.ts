@@ -57,6 +57,10 @@ export const complaintSchema = z.object({
   isFlagged: z.boolean(),
   /** 0 until overdue; then 1 (VDO), 2 (BDO) and 3 (CEO). */
   escalationLevel: z.number(),
+  /** `needsAttention(complaint)`, which the server stores so that one query lists these complaints. */
+  needsAttention: z.boolean(),
+  /** From 1 to 5, given by the citizen on closing. */
+  rating: z.number().nullable(),
   capturedAt: instantSchema,
   createdAt: instantSchema,
   updatedAt: instantSchema,

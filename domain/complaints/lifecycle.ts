@@ -32,6 +32,8 @@ export function createComplaint(submission: ComplaintSubmission, context: Submis
     reopenCount: 0,
     isFlagged: false,
     escalationLevel: 0,
+    needsAttention: false,
+    rating: null,
     updatedAt: context.createdAt,
     dueAt: addDaysToInstant(context.createdAt, RESOLUTION_PERIOD_DAYS),
   };

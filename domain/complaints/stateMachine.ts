@@ -1,6 +1,6 @@
 import type { Role } from '../accounts/roles';
 import type { Complaint, ComplaintStatus } from './complaint';
-import { BDO_ESCALATION_LEVEL } from './deadlines';
+import { needsAttention } from './deadlines';
 import type { TargetStatus } from './requests';
 
 interface TransitionRule {
@@ -32,8 +32,7 @@ type ComplaintState = Pick<Complaint, 'status' | 'isFlagged' | 'escalationLevel'
 
 /** Returns the statuses to which `role` may move `complaint`, given that the actor may read it. */
 export function getAllowedStatuses(complaint: ComplaintState, role: Role | 'system'): TargetStatus[] {
-  const isWithBdo = complaint.isFlagged || complaint.escalationLevel >= BDO_ESCALATION_LEVEL;
-  const effectiveRole = role === 'bdo' && isWithBdo ? 'vdo' : role;
+  const effectiveRole = role === 'bdo' && needsAttention(complaint) ? 'vdo' : role;
   return TRANSITION_RULES.filter((rule) => rule.from === complaint.status && rule.role === effectiveRole).map(
     (rule) => rule.to,
   );

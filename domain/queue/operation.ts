@@ -1,9 +1,13 @@
 import { z } from 'zod';
 
 import { profileUpdateSchema, registerCitizenSchema } from '../accounts/user';
+import { recordAttendanceOperationSchema, voidAttendanceOperationSchema } from '../attendance/attendance';
 import { complaintSchema } from '../complaints/complaint';
 import { complaintSubmissionSchema, complaintTransitionSchema } from '../complaints/requests';
+import { submitFeedbackOperationSchema } from '../feedback/feedback';
+import { submitInspectionOperationSchema } from '../inspections/inspection';
 import { idSchema } from '../schemas';
+import { setSchemeSavedOperationSchema } from '../schemes/scheme';
 
 /**
  * A write that the upload queue can carry. `payload` is sent to the server.
@@ -23,6 +27,11 @@ export const operationSchema = z.discriminatedUnion('name', [
     payload: complaintTransitionSchema,
     display: complaintSchema.pick({ type: true, number: true, assigneeName: true }),
   }),
+  recordAttendanceOperationSchema,
+  voidAttendanceOperationSchema,
+  submitInspectionOperationSchema,
+  setSchemeSavedOperationSchema,
+  submitFeedbackOperationSchema,
 ]);
 export type Operation = z.infer<typeof operationSchema>;
 export type OperationName = Operation['name'];

@@ -18,6 +18,12 @@ export const COUNTER_NAMES = [
   'drainageCount',
   'cscCount',
   'rrcDumpCount',
+  'attentionCount',
+  'ratingCount',
+  'ratingSum',
+  'inspectionCount',
+  'inspectionScoreSum',
+  'presentDayCount',
 ] as const;
 export type Counts = Record<(typeof COUNTER_NAMES)[number], number>;
 
@@ -32,7 +38,10 @@ interface AreaStatsKey extends AreaPath {
 }
 
 /** Document `areaStats/{areaId}_{period}`. */
-export type AreaStats = AreaStatsKey & Counts;
+export interface AreaStats extends AreaStatsKey, Counts {
+  /** Supervisors present on each yyyy-MM-dd date, holidays included. Only a GP's monthly documents have it. */
+  presentCountByDate?: Record<string, number>;
+}
 
 export function createAreaStatsId(areaId: string, period: string): string {
   return `${areaId}_${period}`;

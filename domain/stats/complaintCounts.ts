@@ -1,4 +1,5 @@
 import { OPEN_STATUSES, type Complaint } from '../complaints/complaint';
+import { needsAttention } from '../complaints/deadlines';
 import type { Counts } from './areaStats';
 
 /** Returns what `complaint` contributes to the statistics of its areas in its current state. */
@@ -18,5 +19,8 @@ export function getComplaintCounts(complaint: Complaint): Partial<Counts> {
     rejectedLateCount: Number(status === 'rejected' && complaint.updatedAt > dueAt),
     withdrawnCount: Number(status === 'withdrawn'),
     reopenedCount: Number(complaint.reopenCount > 0),
+    attentionCount: Number(needsAttention(complaint)),
+    ratingCount: Number(complaint.rating !== null),
+    ratingSum: complaint.rating ?? 0,
   };
 }

@@ -2,10 +2,19 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { createAccountFunctions } from './accounts';
+import { createAdminFunctions } from './admin';
+import { createAttendanceFunctions } from './attendance';
 import { createComplaintFunctions } from './complaints';
 import type { CloudFunctions } from './core/cloudFunctions';
 import type { ServerContext, ServerServices } from './core/context';
+import { createEventFunctions } from './events';
+import { createExportFunctions } from './exports';
+import { createFeedbackFunctions } from './feedback';
+import { createImportFunctions } from './imports';
+import { createInspectionFunctions } from './inspections';
 import { createMediaFunctions } from './media';
+import { createOversightFunctions } from './oversight';
+import { createSiteFunctions } from './sites';
 
 /** Returns every Cloud Function by its deployed name. The entry must have initialised the default Firebase app. */
 export function createFunctions(services: ServerServices): CloudFunctions {
@@ -13,7 +22,16 @@ export function createFunctions(services: ServerServices): CloudFunctions {
 
   return {
     ...createAccountFunctions(context),
+    ...createAdminFunctions(context),
+    ...createAttendanceFunctions(context),
     ...createComplaintFunctions(context),
+    ...createEventFunctions(context),
+    ...createExportFunctions(context),
+    ...createFeedbackFunctions(context),
+    ...createImportFunctions(context),
+    ...createInspectionFunctions(context),
     ...createMediaFunctions(context),
+    ...createOversightFunctions(context),
+    ...createSiteFunctions(context),
   };
 }

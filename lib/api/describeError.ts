@@ -12,7 +12,7 @@ export function describeRefusal(refusal: Refusal): string {
     return t('uploads.staleStatus', { status: t(`complaintStatus.${currentStatus}`) });
   }
   const reason = REFUSAL_REASONS.find((knownReason) => knownReason === refusal.reason);
-  return t(`refusals.${reason ?? 'invalidRequest'}`, { limit: refusal.limit });
+  return t(`refusals.${reason ?? 'invalidRequest'}`, { limit: refusal.limit?.toLocaleString('en-IN') });
 }
 
 /** Returns why a request that needs a connection failed, in the user's language. */

@@ -78,3 +78,13 @@ export function useComplaintsByNumber(digits: string): CachedListQuery<Complaint
     .map((entry) => applyQueuedTransitions(entry, items, role));
   return storedMatches.length > 0 ? { ...complaints, data: storedMatches } : complaints;
 }
+
+export function useResolvedComplaints(): CachedListQuery<ComplaintView> {
+  const { uid } = useIdentity();
+  return useComplaintList({
+    key: 'assigned',
+    filters: [where('assigneeId', '==', uid)],
+    statuses: ['resolved', 'closed'],
+    sortField: 'updatedAt',
+  });
+}

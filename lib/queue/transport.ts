@@ -39,6 +39,13 @@ function getDocumentWrite({ name, payload }: Operation, capturedAt: string): Doc
           transaction.update(doc(firestore, 'notifications', id), { readAt: capturedAt });
         }
       };
+    case 'setSchemeSaved':
+      return ({ transaction, firestore, uid }) => {
+        const { schemeId, isSaved } = payload;
+        const savedRef = doc(firestore, 'savedSchemes', `${uid}_${schemeId}`);
+        if (isSaved) transaction.set(savedRef, { userId: uid, schemeId, savedAt: capturedAt });
+        else transaction.delete(savedRef);
+      };
     default:
       return null;
   }

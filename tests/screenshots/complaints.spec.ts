@@ -17,7 +17,7 @@ defineTour('filing a complaint', async (app, capture) => {
   await pressButton(t('filing.newComplaint'));
   await expect(getControl('button', t('media.takePhoto'))).toBeEnabled();
   await capture('citizen-camera');
-  await pressButton(t('media.takePhoto'));
+  await app.takePhoto();
   await getControl('radio', t('complaintTypes.drainage')).click();
   await capture('citizen-new-complaint');
   await pressButton(t('common.back'));
@@ -101,7 +101,7 @@ defineTour('supervisor jobs', async (app, capture) => {
 
   setCameraImage(await renderPicture('drainage', 'clean'));
   await pressButton(t('actions.resolved'));
-  await pressButton(t('media.takePhoto'));
+  await app.takePhoto();
   await getControl('checkbox', t('resolution.choices.1')).click();
   await capture('supervisor-resolve');
 });

@@ -38,6 +38,7 @@ export async function provisionAccount(
     language: DEFAULT_LANGUAGE,
     pushEnabled: true,
     openComplaintCount: 0,
+    contractorId: null,
     createdAt: now.toISOString(),
   };
   const userRef = getCollection(context, 'users').doc(user.id);
@@ -69,6 +70,7 @@ function startPosting(context: ServerContext, transaction: Transaction, supervis
     id: postingRef.id,
     userId: supervisor.id,
     userName: supervisor.name,
+    contractorId: supervisor.contractorId,
     startDate: getCalendarDate(now),
     endDate: null,
   });

@@ -1,8 +1,8 @@
 import type { Actor } from '@/domain/accounts/roles';
-import { getAreaId, isWithinArea } from '@/domain/areas/area';
 import { canReadComplaint } from '@/domain/complaints/access';
 import type { Complaint } from '@/domain/complaints/complaint';
 
+import { assertWithinArea } from '../areas/assertWithinArea';
 import { createRefusal } from '../core/refusal';
 
 export function assertCanReadComplaint(actor: Actor, complaint: Complaint): void {
@@ -11,8 +11,6 @@ export function assertCanReadComplaint(actor: Actor, complaint: Complaint): void
   if (actor.role === 'citizen') {
     throw createRefusal('notAllowed', `Complaint "${complaint.id}" belongs to another citizen`);
   }
-  if (!isWithinArea(complaint, actor)) {
-    throw createRefusal('outsideArea', `Complaint "${complaint.id}" is outside "${getAreaId(actor)}"`);
-  }
+  assertWithinArea(actor, complaint);
   throw createRefusal('notAssignee', `Complaint "${complaint.id}" is not assigned to uid "${actor.uid}"`);
 }

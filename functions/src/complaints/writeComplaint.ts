@@ -1,6 +1,7 @@
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
 import { ASSIGNED_STATUSES, type Complaint, type ComplaintEvent } from '@/domain/complaints/complaint';
+import { needsAttention } from '@/domain/complaints/deadlines';
 import { applyTransition, createTransitionEvent, type TransitionContext } from '@/domain/complaints/lifecycle';
 import type { ComplaintTransition } from '@/domain/complaints/requests';
 import { getComplaintCounts } from '@/domain/stats/complaintCounts';
@@ -24,7 +25,7 @@ export function writeComplaint(
   { before, after, event }: ComplaintChange,
 ): void {
   const complaintRef = getCollection(context, 'complaints').doc(after.id);
-  transaction.set(complaintRef, after);
+  transaction.set(complaintRef, { ...after, needsAttention: needsAttention(after) });
   if (event) transaction.create(complaintRef.collection('events').doc(event.id), event);
 
   updateOpenComplaintCounts(context, transaction, { before, after });

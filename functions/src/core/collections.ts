@@ -2,14 +2,23 @@ import type { CollectionReference } from 'firebase-admin/firestore';
 
 import type { Posting } from '@/domain/accounts/posting';
 import type { CitizenUser, OfficialUser } from '@/domain/accounts/user';
+import type { AuditEntry } from '@/domain/admin/auditEntry';
 import type { Area } from '@/domain/areas/area';
+import type { Attendance, AttendanceDay } from '@/domain/attendance/attendance';
+import type { Holiday } from '@/domain/attendance/holiday';
 import type { Complaint } from '@/domain/complaints/complaint';
+import type { Contractor, Project } from '@/domain/contractors/contractor';
+import type { EventDelivery, LocalEvent } from '@/domain/events/event';
+import type { Feedback } from '@/domain/feedback/feedback';
+import type { Checklist } from '@/domain/inspections/checklist';
+import type { Inspection } from '@/domain/inspections/inspection';
 import type { UserNotification } from '@/domain/notification';
+import type { Scheme } from '@/domain/schemes/scheme';
+import type { Site } from '@/domain/sites/site';
 import type { AreaStats } from '@/domain/stats/areaStats';
 
 import type { RecentComplaints } from '../complaints/recentComplaints';
 import type { MediaRecord } from '../media/mediaRecords';
-import type { AuditEntry } from './auditLog';
 import type { ServerContext } from './context';
 import type { DailyUsage } from './dailyLimit';
 import type { ProcessedRequest } from './idempotency';
@@ -17,16 +26,29 @@ import type { ProcessedRequest } from './idempotency';
 interface DocumentByCollection {
   areas: Area;
   areaStats: AreaStats;
+  attendance: Attendance;
+  attendanceDays: AttendanceDay;
   auditLog: AuditEntry;
+  checklists: Checklist;
   complaintNumbers: { id: string; complaintId: string };
   complaints: Complaint;
+  contractors: Contractor;
   dailyUsage: DailyUsage;
+  eventDeliveries: EventDelivery;
+  events: LocalEvent;
+  feedback: Feedback;
+  holidays: Holiday;
+  inspections: Inspection;
   media: MediaRecord;
   mediaFiles: { id: string; content: Buffer };
   notifications: UserNotification;
   postings: Posting;
   processedRequests: ProcessedRequest;
+  projects: Project;
   recentComplaints: RecentComplaints;
+  schemes: Scheme;
+  sites: Site;
+  siteSecrets: { id: string; qrSecret: string };
   users: CitizenUser | OfficialUser;
 }
 

@@ -22,6 +22,17 @@ const ERROR_CODE_BY_REASON: Record<ServerReason, FunctionsErrorCode> = {
   mediaTooLarge: 'invalid-argument',
   unknownMedia: 'invalid-argument',
   officialIdTaken: 'already-exists',
+  photoReused: 'failed-precondition',
+  complaintNotOpen: 'failed-precondition',
+  notPosted: 'failed-precondition',
+  notVoidable: 'failed-precondition',
+  incompleteInspection: 'invalid-argument',
+  lastAdministrator: 'failed-precondition',
+  recordInUse: 'failed-precondition',
+  alreadyExists: 'already-exists',
+  editConflict: 'aborted',
+  rangeTooLong: 'invalid-argument',
+  tooManyRows: 'invalid-argument',
 };
 
 /** Creates the error for a request that can never succeed. The app translates `reason`; `message` is for logs. */

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { ROLES, type Actor } from '@/domain/accounts/roles';
 import { mediaUrlSchema } from '@/domain/schemas';
 
+import { assertWithinArea } from '../areas/assertWithinArea';
 import { assertCanReadComplaint } from '../complaints/complaintAccess';
 import type { HttpCall } from '../core/cloudFunctions';
 import { getCollection } from '../core/collections';
@@ -34,7 +35,12 @@ export async function serveGetMedia(context: ServerContext, { request, response,
 }
 
 async function assertCanReadParent(context: ServerContext, actor: Actor, parent: MediaParent | null): Promise<void> {
-  const complaint = parent && (await getCollection(context, parent.collection).doc(parent.id).get()).data();
-  if (!complaint) throw createRefusal('notAllowed', 'Only its owner can read an upload that has no parent');
-  assertCanReadComplaint(actor, complaint);
+  const record = parent && (await getCollection(context, parent.collection).doc(parent.id).get()).data();
+  if (!record) throw createRefusal('notAllowed', 'Only its owner can read an upload that has no parent');
+  if ('citizenId' in record) return assertCanReadComplaint(actor, record);
+
+  if (actor.role === 'citizen' || actor.role === 'supervisor' || (parent.collection === 'feedback' && !actor.isAdmin)) {
+    throw createRefusal('notAllowed', `uid "${actor.uid}" cannot read collection "${parent.collection}"`);
+  }
+  assertWithinArea(actor, record);
 }

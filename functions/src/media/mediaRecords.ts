@@ -9,7 +9,7 @@ import type { DeferredWrite } from '../core/transaction';
 
 /** The record that an upload is attached to. Its readers may read the upload. */
 export interface MediaParent {
-  collection: 'complaints';
+  collection: 'complaints' | 'inspections' | 'feedback';
   id: string;
 }
 

@@ -59,6 +59,12 @@ export async function openAppPage(browser: Browser, options: AppOptions = {}) {
     getText: (text: string | RegExp) => page.getByText(text, { exact: true }).filter({ visible: true }).first(),
     openTab: (name: string | RegExp) => getControl('tab', name).click(),
 
+    async takePhoto(): Promise<void> {
+      // In a browser the camera reports that it is ready before its first frame, which would give a black photo.
+      await page.waitForFunction(() => document.querySelector('video')?.currentTime > 0.2);
+      await pressButton(t('media.takePhoto'));
+    },
+
     /** Registers in the nearest GP and resolves to the citizen's uid. */
     async continueAsCitizen(): Promise<string> {
       await pressButton(t('welcome.continueAsCitizen'));

@@ -1,9 +1,9 @@
 import type { AppPage } from './appPage';
 
 /** The four taps from the Complaints tab. */
-export async function fileDrainageComplaint({ t, getControl, pressButton }: AppPage): Promise<void> {
+export async function fileDrainageComplaint({ t, getControl, pressButton, takePhoto }: AppPage): Promise<void> {
   await pressButton(t('filing.newComplaint'));
-  await pressButton(t('media.takePhoto'));
+  await takePhoto();
   await getControl('radio', t('complaintTypes.drainage')).click();
   await pressButton(t('common.submit'));
 }
@@ -14,10 +14,10 @@ export async function verifyAndAssign({ t, pressButton }: AppPage, supervisorNam
   await pressButton(new RegExp(supervisorName));
 }
 
-export async function startAndResolve({ t, getControl, pressButton }: AppPage): Promise<void> {
+export async function startAndResolve({ t, getControl, pressButton, takePhoto }: AppPage): Promise<void> {
   await pressButton(t('actions.inProgress'));
   await pressButton(t('actions.resolved'));
-  await pressButton(t('media.takePhoto'));
+  await takePhoto();
   await getControl('checkbox', t('resolution.choices.1')).click();
   await pressButton(t('resolution.submit'));
 }

@@ -1,0 +1,26 @@
+import { z } from 'zod';
+
+import { gpPathSchema } from '../areas/area';
+import { MAX_NAME_LENGTH } from '../limits';
+import { coordinatesSchema } from '../position';
+import { idSchema } from '../schemas';
+
+export const DEFAULT_SITE_RADIUS_M = 100;
+const MIN_SITE_RADIUS_M = 10;
+const MAX_SITE_RADIUS_M = 2000;
+const MAX_SECTION_COUNT = 50;
+
+export const saveSiteSchema = z.object({
+  id: idSchema,
+  gpId: idSchema,
+  name: z.string().trim().min(1).max(MAX_NAME_LENGTH),
+  ...coordinatesSchema.shape,
+  radiusM: z.int().min(MIN_SITE_RADIUS_M).max(MAX_SITE_RADIUS_M).default(DEFAULT_SITE_RADIUS_M),
+  /** The checklist sections that apply to the site; null for all of them. */
+  sectionIds: z.array(idSchema).min(1).max(MAX_SECTION_COUNT).nullable().default(null),
+  isArchived: z.boolean().default(false),
+});
+
+/** Document `sites/{id}`. Its QR secret is in `siteSecrets/{id}`, which no client reads. */
+export const siteSchema = saveSiteSchema.extend(gpPathSchema.shape);
+export type Site = z.infer<typeof siteSchema>;

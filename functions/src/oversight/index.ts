@@ -1,0 +1,6 @@
+import type { CloudFunctions } from '../core/cloudFunctions';
+import type { ServerContext } from '../core/context';
+
+export function createOversightFunctions(context: ServerContext): CloudFunctions {
+  return {};
+}
