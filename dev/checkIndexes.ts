@@ -10,7 +10,7 @@ import { runScheduledHandlers } from './scheduledHandlers';
  * Queries with only equality filters, which Firestore serves without a composite index.
  * The report cannot tell them from a query that sorts by its last field, so each is listed here.
  */
-const EQUALITY_ONLY_QUERIES = ['users: gpId, isActive, role'];
+const EQUALITY_ONLY_QUERIES = ['areas: isArchived, parentId', 'users: gpId, isActive, role'];
 
 async function fetchUsageReport(): Promise<unknown> {
   const project = `projects/${DEV_PROJECT_ID}`;
