@@ -2,7 +2,15 @@ import { getComplaintCounts } from './complaintCounts';
 
 const dueAt = '2026-03-08T06:00:00.000Z';
 const afterDueAt = '2026-03-08T06:00:00.001Z';
-const complaint = { type: 'drainage', dueAt, updatedAt: dueAt, resolvedAt: null, reopenCount: 0, escalationLevel: 0 };
+const complaint = {
+  type: 'drainage',
+  dueAt,
+  updatedAt: dueAt,
+  resolvedAt: null,
+  reopenCount: 0,
+  rating: null,
+  escalationLevel: 0,
+};
 
 it.each([
   [{ status: 'submitted' }, ['openCount']],
