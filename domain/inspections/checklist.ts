@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { localizedNameSchema, localizedTextSchema } from '../language';
 import { idSchema, instantSchema } from '../schemas';
+import type { Site } from '../sites/site';
 
 const MAX_SECTION_COUNT = 20;
 const MAX_QUESTIONS_PER_SECTION = 20;
@@ -22,3 +23,15 @@ export const checklistSchema = z.object({
   createdAt: instantSchema,
 });
 export type Checklist = z.infer<typeof checklistSchema>;
+export type ChecklistSection = z.infer<typeof sectionSchema>;
+export type ChecklistQuestion = z.infer<typeof questionSchema>;
+
+/** Returns the sections that apply to `site`: those it lists, or all when `checklist` has none of them. */
+export function listSiteSections(checklist: Checklist, site: Pick<Site, 'sectionIds'>): ChecklistSection[] {
+  const listedSections = checklist.sections.filter((section) => site.sectionIds?.includes(section.id));
+  return listedSections.length > 0 ? listedSections : checklist.sections;
+}
+
+export function listQuestions(sections: ChecklistSection[]): ChecklistQuestion[] {
+  return sections.flatMap((section) => section.questions);
+}

@@ -1,6 +1,7 @@
-import type { CloudFunctions } from '../core/cloudFunctions';
+import { createCallableFunction, type CloudFunctions } from '../core/cloudFunctions';
 import type { ServerContext } from '../core/context';
+import { submitInspection } from './submitInspection';
 
 export function createInspectionFunctions(context: ServerContext): CloudFunctions {
-  return {};
+  return { submitInspection: createCallableFunction(context, submitInspection) };
 }

@@ -1,0 +1,25 @@
+import { listIncompleteQuestions } from '@/domain/inspections/answers';
+import { listQuestions, listSiteSections, type Checklist } from '@/domain/inspections/checklist';
+import type { Answer } from '@/domain/inspections/inspection';
+import type { Site } from '@/domain/sites/site';
+
+import { createRefusal } from '../core/refusal';
+
+/** Refuses `answers` unless they complete each section of `site` and each other section that they begin. */
+export function assertValidAnswers(checklist: Checklist, site: Site, answers: Answer[]): void {
+  const knownIds = new Set(listQuestions(checklist.sections).map((question) => question.id));
+  const answeredIds = new Set(answers.map((answer) => answer.questionId).filter((id) => knownIds.has(id)));
+  if (answeredIds.size !== answers.length) {
+    throw createRefusal('invalidRequest', `A questionId is repeated or not in checklist version ${checklist.version}`);
+  }
+
+  // An administrator can remove a section from the site while an inspection that covers it is queued.
+  const siteSections = listSiteSections(checklist, site);
+  const requiredSections = checklist.sections.filter(
+    (section) => siteSections.includes(section) || section.questions.some(({ id }) => answeredIds.has(id)),
+  );
+  const incompleteIds = listIncompleteQuestions(listQuestions(requiredSections), answers).map(({ id }) => id);
+  if (incompleteIds.length > 0) {
+    throw createRefusal('incompleteInspection', `items lacks an answer or photoUrl for ${incompleteIds.join(', ')}`);
+  }
+}
