@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { gpPathSchema } from '../areas/area';
+import { areaNameSchema, gpPathSchema } from '../areas/area';
 import { MAX_NAME_LENGTH } from '../limits';
 import { coordinatesSchema } from '../position';
 import { idSchema } from '../schemas';
@@ -24,3 +24,9 @@ export const saveSiteSchema = z.object({
 /** Document `sites/{id}`. Its QR secret is in `siteSecrets/{id}`, which no client reads. */
 export const siteSchema = saveSiteSchema.extend(gpPathSchema.shape);
 export type Site = z.infer<typeof siteSchema>;
+
+/** The response of `getSiteCodes`. */
+export const siteCodesSchema = z.object({
+  sites: z.array(z.object({ id: idSchema, name: z.string(), gpName: areaNameSchema, qrPayload: z.string() })),
+});
+export type SiteCodes = z.infer<typeof siteCodesSchema>;
