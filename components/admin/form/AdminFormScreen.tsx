@@ -1,0 +1,67 @@
+import { Stack } from 'expo-router';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { AppBarProps } from '@/components/ui/AppBar';
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { FieldError } from '@/components/ui/Field';
+import { Screen, ScrollContent } from '@/components/ui/Screen';
+import { describeRequestError } from '@/lib/api/describeError';
+import { navigateBack } from '@/lib/ui/navigateBack';
+import { useAction } from '@/lib/ui/useAction';
+import { useBackHandler } from '@/lib/ui/useBackHandler';
+
+interface AdminFormScreenProps<Values extends FieldValues, Output> extends Omit<AppBarProps, 'onBack'> {
+  form: UseFormReturn<Values, unknown, Output>;
+  /** Receives valid values and leaves the screen. If it rejects, the cause is shown and the input stays. */
+  onSubmit: (values: Output) => Promise<void>;
+  submitLabel?: string;
+  children: ReactNode;
+}
+
+/** A form with its button in the footer. Going back asks before it drops changes. */
+export function AdminFormScreen<Values extends FieldValues, Output>(
+  props: AdminFormScreenProps<Values, Output>,
+): ReactElement {
+  const { t } = useTranslation();
+  const { form, onSubmit, submitLabel = t('common.save'), children, ...appBar } = props;
+  const { isDirty, errors } = useFormState({ control: form.control });
+  const [isLeaving, setIsLeaving] = useState(false);
+  const submit = useAction(() => form.handleSubmit((values) => onSubmit(values))(), describeRequestError);
+
+  function handleBack(): void {
+    if (submit.isRunning) return;
+    if (isDirty) setIsLeaving(true);
+    else navigateBack();
+  }
+  useBackHandler(handleBack);
+
+  return (
+    <Screen
+      {...appBar}
+      onBack={handleBack}
+      footer={
+        <>
+          {Object.keys(errors).length > 0 && <FieldError message={t('admin.form.hasErrors')} />}
+          <Button label={submitLabel} isLoading={submit.isRunning} onPress={submit.run} />
+        </>
+      }
+    >
+      {/* The iOS back swipe does not pass through handleBack. */}
+      <Stack.Screen options={{ gestureEnabled: !isDirty }} />
+      <ScrollContent>{children}</ScrollContent>
+      {isLeaving && (
+        <ConfirmSheet
+          title={t('admin.form.leaveTitle')}
+          message={t('admin.form.leaveMessage')}
+          confirmLabel={t('common.discard')}
+          isDestructive
+          onConfirm={navigateBack}
+          onClose={() => setIsLeaving(false)}
+        />
+      )}
+    </Screen>
+  );
+}
