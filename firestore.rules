@@ -109,6 +109,12 @@ service cloud.firestore {
       }
     }
 
+    // Rules cannot hide fields, so a supporter reads this copy and never the complaint.
+    match /complaintSummaries/{complaintId} {
+      allow get: if isCitizen() &&
+        exists(/databases/$(database)/documents/supports/$(request.auth.uid + '_' + complaintId));
+    }
+
     match /contractors/{contractorId} {
       allow read: if isCitizen() || hasCurrentClaims();
     }
@@ -161,6 +167,10 @@ service cloud.firestore {
     match /sites/{siteId} {
       allow read: if isOfficerOf(resource.data) ||
         (hasRole('supervisor') && resource.data.gpId == request.auth.token.gpId && hasCurrentClaims());
+    }
+
+    match /supports/{supportId} {
+      allow read: if isCitizen() && hasUid(resource.data.citizenId);
     }
 
     match /users/{userId} {

@@ -7,6 +7,9 @@ export const MAX_PHOTO_EDGE_PX = 1280;
 export const MAX_PHOTO_BYTES = 500_000;
 export const THUMBNAIL_EDGE_PX = 320;
 
+export const MAX_VOICE_NOTE_SECONDS = 30;
+export const MAX_VOICE_NOTE_BYTES = 150_000;
+
 export const MAX_IMPORT_BYTES = 10_000_000;
 export const MAX_IMPORT_ROW_COUNT = 100_000;
 

@@ -6,6 +6,7 @@ import { idSchema, instantSchema } from './schemas';
 export const notificationDataSchema = z.object({
   kind: z.string(),
   complaintId: idSchema.optional(),
+  supportedComplaintId: idSchema.optional(),
   eventId: idSchema.optional(),
 });
 export type NotificationData = z.infer<typeof notificationDataSchema>;

@@ -16,6 +16,7 @@ export const REFUSAL_REASONS = [
   'invalidAssignee',
   'invalidMedia',
   'mediaTooLarge',
+  'voiceNoteTooLong',
   'unknownMedia',
   'mediaMissing',
   'officialIdTaken',

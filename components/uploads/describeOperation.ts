@@ -10,6 +10,7 @@ export const OPERATION_ICONS: Record<OperationName, IconName> = {
   markNotificationsRead: 'bell-check-outline',
   submitComplaint: 'camera-outline',
   transitionComplaint: 'clipboard-edit-outline',
+  supportComplaint: 'home-group',
   recordAttendance: 'qrcode-scan',
   voidAttendance: 'calendar-remove-outline',
   submitInspection: 'clipboard-check-outline',
@@ -31,6 +32,8 @@ export function describeOperation(operation: Operation): (string | null | undefi
         payload.note,
       ];
     }
+    case 'supportComplaint':
+      return [t(`complaintTypes.${operation.display.type}`)];
     case 'recordAttendance':
       return [operation.display.siteName];
     case 'voidAttendance':

@@ -39,21 +39,30 @@ export const complaintSchema = z.object({
   type: complaintTypeSchema,
   note: z.string().nullable(),
   photoUrls: z.array(z.string()),
+  voiceNoteUrl: z.string().nullable(),
   lat: z.number().nullable(),
   lng: z.number().nullable(),
   accuracyM: z.number().nullable(),
+  /** The grid cell of the position while the complaint is open, by which neighbours find it. */
+  openGridCell: z.string().nullable(),
+  /** Other citizens who have the same problem. */
+  supporterCount: z.number(),
   status: complaintStatusSchema,
   assigneeId: idSchema.nullable(),
   assigneeName: z.string().nullable(),
   rejectReason: z.string().nullable(),
   resolutionNote: z.string().nullable(),
   resolutionPhotoUrl: z.string().nullable(),
+  /** How far from the complaint the after photo was taken. */
+  proofDistanceM: z.number().nullable(),
+  proofFlag: z.enum(['distant', 'mocked', 'noPosition']).nullable(),
   /** Server time of the current resolution, so a phone clock cannot backdate it; null again after a reopening. */
   resolvedAt: instantSchema.nullable(),
   /** Set only while the status is `resolved`. */
   autoCloseAt: instantSchema.nullable(),
   concernReason: z.string().nullable(),
   reopenCount: z.number(),
+  /** Whether it is with the BDO, because it was reopened 3 times or was filed in a GP without a VDO. */
   isFlagged: z.boolean(),
   /** 0 until overdue; then 1 (VDO), 2 (BDO) and 3 (CEO). */
   escalationLevel: z.number(),

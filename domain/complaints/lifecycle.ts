@@ -1,6 +1,7 @@
 import { addDaysToInstant } from '../time';
 import type { Complaint, ComplaintEvent } from './complaint';
 import { AUTO_CLOSE_PERIOD_DAYS, RESOLUTION_PERIOD_DAYS } from './deadlines';
+import { checkProof } from './proof';
 import type { ComplaintSubmission, ComplaintTransition } from './requests';
 
 // The server stores what these functions return; the phone calls them to show queued changes before they are sent.
@@ -17,15 +18,20 @@ export function createComplaint(submission: ComplaintSubmission, context: Submis
     type: submission.type,
     note: submission.note || null,
     photoUrls: submission.photoUrls,
+    voiceNoteUrl: submission.voiceNoteUrl ?? null,
     lat: submission.position?.lat ?? null,
     lng: submission.position?.lng ?? null,
     accuracyM: submission.position?.accuracyM ?? null,
+    openGridCell: null,
+    supporterCount: 0,
     status: 'submitted',
     assigneeId: null,
     assigneeName: null,
     rejectReason: null,
     resolutionNote: null,
     resolutionPhotoUrl: null,
+    proofDistanceM: null,
+    proofFlag: null,
     resolvedAt: null,
     autoCloseAt: null,
     concernReason: null,
@@ -88,11 +94,14 @@ function getTransitionFields(
       return {
         resolutionNote: transition.note,
         resolutionPhotoUrl: transition.photoUrl,
+        ...checkProof(complaint, transition.position ?? null),
         resolvedAt: context.at,
         autoCloseAt: addDaysToInstant(context.at, AUTO_CLOSE_PERIOD_DAYS),
       };
     case 'reopened':
       return { concernReason: transition.note, reopenCount: complaint.reopenCount + 1, resolvedAt: null };
+    case 'closed':
+      return { rating: transition.rating ?? null };
     default:
       return {};
   }

@@ -10,6 +10,7 @@ export const complaintSubmissionSchema = z.object({
   type: complaintTypeSchema,
   note: noteSchema.nullish(),
   photoUrls: z.array(mediaUrlSchema).min(1).max(MAX_COMPLAINT_PHOTO_COUNT),
+  voiceNoteUrl: mediaUrlSchema.nullish(),
   position: positionSchema,
 });
 export type ComplaintSubmission = z.infer<typeof complaintSubmissionSchema>;
@@ -20,6 +21,9 @@ export const submissionResultSchema = z.object({
 });
 export type SubmissionResult = z.infer<typeof submissionResultSchema>;
 
+export const RATINGS = [1, 2, 3, 4, 5] as const;
+export type Rating = (typeof RATINGS)[number];
+
 const baseTransitionSchema = z.object({
   complaintId: idSchema,
   fromStatus: complaintStatusSchema,
@@ -27,7 +31,8 @@ const baseTransitionSchema = z.object({
 });
 
 export const complaintTransitionSchema = z.discriminatedUnion('toStatus', [
-  baseTransitionSchema.extend({ toStatus: z.enum(['verified', 'inProgress', 'closed', 'withdrawn']) }),
+  baseTransitionSchema.extend({ toStatus: z.enum(['verified', 'inProgress', 'withdrawn']) }),
+  baseTransitionSchema.extend({ toStatus: z.literal('closed'), rating: z.literal(RATINGS).nullish() }),
   baseTransitionSchema.extend({ toStatus: z.enum(['rejected', 'reopened']), note: requiredNoteSchema }),
   baseTransitionSchema.extend({ toStatus: z.literal('assigned'), assigneeId: idSchema }),
   baseTransitionSchema.extend({

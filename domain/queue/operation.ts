@@ -4,6 +4,7 @@ import { profileUpdateSchema, registerCitizenSchema } from '../accounts/user';
 import { recordAttendanceOperationSchema, voidAttendanceOperationSchema } from '../attendance/attendance';
 import { complaintSchema } from '../complaints/complaint';
 import { complaintSubmissionSchema, complaintTransitionSchema } from '../complaints/requests';
+import { supportComplaintOperationSchema } from '../complaints/support';
 import { submitFeedbackOperationSchema } from '../feedback/feedback';
 import { submitInspectionOperationSchema } from '../inspections/inspection';
 import { idSchema } from '../schemas';
@@ -27,6 +28,7 @@ export const operationSchema = z.discriminatedUnion('name', [
     payload: complaintTransitionSchema,
     display: complaintSchema.pick({ type: true, number: true, assigneeName: true }),
   }),
+  supportComplaintOperationSchema,
   recordAttendanceOperationSchema,
   voidAttendanceOperationSchema,
   submitInspectionOperationSchema,

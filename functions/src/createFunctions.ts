@@ -15,6 +15,7 @@ import { createInspectionFunctions } from './inspections';
 import { createMediaFunctions } from './media';
 import { createOversightFunctions } from './oversight';
 import { createSiteFunctions } from './sites';
+import { createSupportFunctions } from './supports';
 
 /** Returns every Cloud Function by its deployed name. The entry must have initialised the default Firebase app. */
 export function createFunctions(services: ServerServices): CloudFunctions {
@@ -33,5 +34,6 @@ export function createFunctions(services: ServerServices): CloudFunctions {
     ...createMediaFunctions(context),
     ...createOversightFunctions(context),
     ...createSiteFunctions(context),
+    ...createSupportFunctions(context),
   };
 }

@@ -2,10 +2,10 @@ import { GP_PATH } from './support/callers';
 import { getDocument, listDocuments, setUpRulesTest, testAccess, testNoClientWrites } from './support/rulesTest';
 
 const collectionNames = [
-  'auditLog',
   'complaintNumbers',
   'dailyUsage',
   'media',
+  'mediaDigests',
   'mediaFiles',
   'processedRequests',
   'recentComplaints',

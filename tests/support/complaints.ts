@@ -1,13 +1,14 @@
 import type { Actor } from '@/domain/accounts/roles';
 import type { Complaint, ComplaintStatus } from '@/domain/complaints/complaint';
 import type { ComplaintSubmission, ComplaintTransition, TargetStatus } from '@/domain/complaints/requests';
+import type { Position } from '@/domain/position';
 import type { QueuedRequest } from '@/domain/schemas';
 import { submitComplaint } from '@/functions/src/complaints/submitComplaint';
 import { transitionComplaint } from '@/functions/src/complaints/transitionComplaint';
 
 import { readComplaint } from './documents';
 import { uploadPhoto } from './photos';
-import { createQueuedFields } from './requests';
+import { createPosition, createQueuedFields } from './requests';
 import type { StaffedGp } from './staffedGp';
 import { createCitizen, type TestCitizen } from './users';
 
@@ -20,6 +21,8 @@ interface TransitionOptions extends Partial<QueuedRequest> {
   note?: string;
   assigneeId?: string;
   photoUrl?: string;
+  position?: Position | null;
+  rating?: number;
 }
 
 const PREVIOUS_STATUS: Record<TargetStatus, ComplaintStatus> = {
@@ -75,6 +78,7 @@ export async function changeStatus(
     note: DEFAULT_NOTES[toStatus],
     assigneeId: toStatus === 'assigned' ? supervisor.uid : undefined,
     photoUrl: toStatus === 'resolved' ? await uploadPhoto(context, actor, { now }) : undefined,
+    position: createPosition(),
     ...overrides,
   } as ComplaintTransition & QueuedRequest;
 

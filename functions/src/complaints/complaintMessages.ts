@@ -54,15 +54,36 @@ const TEMPLATES = {
       hi: `${getAreaName(gpName, 'hi')} में ${reopenCount} बार फिर खुली।`,
     }),
   },
+  complaintWithoutVdo: {
+    title: { en: 'A complaint needs your attention', hi: 'एक शिकायत पर ध्यान दें' },
+    getDetail: ({ gpName }) => ({
+      en: `${getAreaName(gpName, 'en')} has no village officer, so it has come to you.`,
+      hi: `${getAreaName(gpName, 'hi')} में ग्राम अधिकारी नहीं है, इसलिए यह आपके पास आई है।`,
+    }),
+  },
+  proofFlagged: {
+    title: { en: 'Check this after photo', hi: 'बाद की इस फ़ोटो को जाँचें' },
+    getDetail: ({ proofDistanceM }) =>
+      proofDistanceM === null
+        ? { en: 'Its location could not be confirmed.', hi: 'इसकी जगह पक्की नहीं हो सकी।' }
+        : { en: `It was taken ${proofDistanceM} m away.`, hi: `यह ${proofDistanceM} मीटर दूर खींची गई।` },
+  },
 } satisfies Record<string, MessageTemplate>;
 
 export type ComplaintMessageKind = keyof typeof TEMPLATES;
 
 export function createComplaintMessage(kind: ComplaintMessageKind, complaint: Complaint): Message {
   const { title, getDetail }: MessageTemplate = TEMPLATES[kind];
-  const number = formatComplaintNumber(complaint.number ?? '');
-  const createBody = (language: Language): string =>
-    `${COMPLAINT_TYPE_NAMES[language][complaint.type]} (${number}) · ${getDetail(complaint)[language]}`;
+  return {
+    title,
+    body: createComplaintBody(complaint, getDetail(complaint)),
+    data: { kind, complaintId: complaint.id },
+  };
+}
 
-  return { title, body: { en: createBody('en'), hi: createBody('hi') }, data: { kind, complaintId: complaint.id } };
+/** Leads `detail` with the complaint's type and number. */
+export function createComplaintBody({ type, number }: Complaint, detail: LocalizedText): LocalizedText {
+  const createBody = (language: Language): string =>
+    `${COMPLAINT_TYPE_NAMES[language][type]} (${formatComplaintNumber(number ?? '')}) · ${detail[language]}`;
+  return { en: createBody('en'), hi: createBody('hi') };
 }

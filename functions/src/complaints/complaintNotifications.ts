@@ -2,6 +2,7 @@ import type { Complaint, ComplaintStatus } from '@/domain/complaints/complaint';
 
 import type { ServerContext } from '../core/context';
 import { notifyOfficers, notifyUser } from '../notifications/notify';
+import { notifySupporters } from '../supports/notifySupporters';
 import { createComplaintMessage, type ComplaintMessageKind } from './complaintMessages';
 
 type KindByRecipient = Partial<Record<'citizen' | 'assignee' | 'vdo', ComplaintMessageKind>>;
@@ -32,4 +33,11 @@ export async function notifyStatusChange(context: ServerContext, complaint: Comp
   if (kinds.vdo) {
     await notifyOfficers(context, 'vdo', complaint, createComplaintMessage(kinds.vdo, complaint));
   }
+  if (status === 'submitted' && complaint.isFlagged) {
+    await notifyOfficers(context, 'bdo', complaint, createComplaintMessage('complaintWithoutVdo', complaint));
+  }
+  if (status === 'resolved' && complaint.proofFlag) {
+    await notifyOfficers(context, 'vdo', complaint, createComplaintMessage('proofFlagged', complaint));
+  }
+  await notifySupporters(context, complaint);
 }

@@ -10,6 +10,7 @@ import { runIdempotentTransaction } from '../core/idempotency';
 import { prepareMediaAttachment } from '../media/mediaRecords';
 import { notifyStatusChange } from './complaintNotifications';
 import { prepareComplaintNumber } from './complaintNumbers';
+import { hasActiveVdo } from './hasActiveVdo';
 import { prepareDuplicateCheck } from './recentComplaints';
 import { writeComplaint } from './writeComplaint';
 
@@ -18,9 +19,9 @@ export const submitComplaint = defineHandler(
   (context, call) =>
     runIdempotentTransaction<SubmissionResult>(context, 'submitComplaint', call, async (transaction) => {
       const { actor, data, now } = call;
-      const gp = await readGp(context, data.gpId);
+      const [gp, hasVdo] = await Promise.all([readGp(context, data.gpId), hasActiveVdo(context, data.gpId)]);
       const { number, reserveNumber } = await prepareComplaintNumber(context, transaction, data.requestId);
-      const complaint = createComplaint(data, {
+      const newComplaint = createComplaint(data, {
         id: data.requestId,
         number,
         citizenId: actor.uid,
@@ -30,21 +31,29 @@ export const submitComplaint = defineHandler(
         capturedAt: (correctCaptureTime(data, now) ?? now).toISOString(),
         createdAt: now.toISOString(),
       });
+      // The flag hands the complaint to the BDO.
+      const complaint = { ...newComplaint, isFlagged: !hasVdo };
 
       const { existingId, addToRecent } = await prepareDuplicateCheck(context, transaction, complaint);
       if (existingId) return { result: { outcome: 'duplicate', complaintId: existingId } };
 
       const countUsage = await prepareDailyUsage(context, transaction, call, 'complaints');
+      const attachment = { ownerId: actor.uid, parent: { collection: 'complaints', id: complaint.id } } as const;
       const attachPhotos = await prepareMediaAttachment(context, transaction, {
+        ...attachment,
         urls: complaint.photoUrls,
-        ownerId: actor.uid,
-        parent: { collection: 'complaints', id: complaint.id },
+      });
+      const attachVoiceNote = await prepareMediaAttachment(context, transaction, {
+        ...attachment,
+        urls: complaint.voiceNoteUrl ? [complaint.voiceNoteUrl] : [],
+        contentType: 'audio/mp4',
       });
 
       reserveNumber();
       addToRecent();
       countUsage();
       attachPhotos();
+      attachVoiceNote();
       writeComplaint(context, transaction, { before: null, after: complaint, event: createSubmissionEvent(complaint) });
 
       return {

@@ -12,6 +12,7 @@ import type { ServerContext } from '../core/context';
 import { defineHandler } from '../core/handler';
 import { runIdempotentTransaction } from '../core/idempotency';
 import { createRefusal } from '../core/refusal';
+import { assertPhotoIsNew } from '../media/assertPhotoIsNew';
 import { prepareMediaAttachment } from '../media/mediaRecords';
 import { assertCanReadComplaint } from './complaintAccess';
 import { notifyStatusChange } from './complaintNotifications';
@@ -34,6 +35,7 @@ export const transitionComplaint = defineHandler(
         ownerId: actor.uid,
         parent: { collection: 'complaints', id: complaint.id },
       });
+      if (data.toStatus === 'resolved') await assertPhotoIsNew(context, transaction, data.photoUrl);
 
       attachPhoto();
       if (data.toStatus === 'withdrawn') removeFromRecent(context, transaction, complaint);

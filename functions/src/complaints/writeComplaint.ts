@@ -1,9 +1,10 @@
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
 import { ASSIGNED_STATUSES, type Complaint, type ComplaintEvent } from '@/domain/complaints/complaint';
-import { needsAttention } from '@/domain/complaints/deadlines';
 import { applyTransition, createTransitionEvent, type TransitionContext } from '@/domain/complaints/lifecycle';
+import { updateQueryFields } from '@/domain/complaints/queryFields';
 import type { ComplaintTransition } from '@/domain/complaints/requests';
+import { complaintSummarySchema } from '@/domain/complaints/support';
 import { getComplaintCounts } from '@/domain/stats/complaintCounts';
 import { getCalendarMonth } from '@/domain/time';
 
@@ -25,7 +26,8 @@ export function writeComplaint(
   { before, after, event }: ComplaintChange,
 ): void {
   const complaintRef = getCollection(context, 'complaints').doc(after.id);
-  transaction.set(complaintRef, { ...after, needsAttention: needsAttention(after) });
+  transaction.set(complaintRef, updateQueryFields(after));
+  transaction.set(getCollection(context, 'complaintSummaries').doc(after.id), complaintSummarySchema.parse(after));
   if (event) transaction.create(complaintRef.collection('events').doc(event.id), event);
 
   updateOpenComplaintCounts(context, transaction, { before, after });

@@ -7,6 +7,7 @@ import type { Area } from '@/domain/areas/area';
 import type { Attendance, AttendanceDay } from '@/domain/attendance/attendance';
 import type { Holiday } from '@/domain/attendance/holiday';
 import type { Complaint } from '@/domain/complaints/complaint';
+import type { ComplaintSummary, Support } from '@/domain/complaints/support';
 import type { Contractor, Project } from '@/domain/contractors/contractor';
 import type { EventDelivery, LocalEvent } from '@/domain/events/event';
 import type { Feedback } from '@/domain/feedback/feedback';
@@ -18,7 +19,7 @@ import type { Site } from '@/domain/sites/site';
 import type { AreaStats } from '@/domain/stats/areaStats';
 
 import type { RecentComplaints } from '../complaints/recentComplaints';
-import type { MediaRecord } from '../media/mediaRecords';
+import type { MediaParent, MediaRecord } from '../media/mediaRecords';
 import type { ServerContext } from './context';
 import type { DailyUsage } from './dailyLimit';
 import type { ProcessedRequest } from './idempotency';
@@ -32,6 +33,7 @@ interface DocumentByCollection {
   checklists: Checklist;
   complaintNumbers: { id: string; complaintId: string };
   complaints: Complaint;
+  complaintSummaries: ComplaintSummary;
   contractors: Contractor;
   dailyUsage: DailyUsage;
   eventDeliveries: EventDelivery;
@@ -40,6 +42,7 @@ interface DocumentByCollection {
   holidays: Holiday;
   inspections: Inspection;
   media: MediaRecord;
+  mediaDigests: { id: string; parent: MediaParent };
   mediaFiles: { id: string; content: Buffer };
   notifications: UserNotification;
   postings: Posting;
@@ -49,6 +52,7 @@ interface DocumentByCollection {
   schemes: Scheme;
   sites: Site;
   siteSecrets: { id: string; qrSecret: string };
+  supports: Support;
   users: CitizenUser | OfficialUser;
 }
 

@@ -20,6 +20,7 @@ const ERROR_CODE_BY_REASON: Record<ServerReason, FunctionsErrorCode> = {
   invalidAssignee: 'failed-precondition',
   invalidMedia: 'invalid-argument',
   mediaTooLarge: 'invalid-argument',
+  voiceNoteTooLong: 'invalid-argument',
   unknownMedia: 'invalid-argument',
   officialIdTaken: 'already-exists',
   photoReused: 'failed-precondition',
