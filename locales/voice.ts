@@ -1,5 +1,81 @@
-const en = {};
+const en = {
+  voice: {
+    readAloud: 'Read aloud',
+    stopReading: 'Stop reading',
+    noVoice: 'This phone has no English voice. You can add one under “Text-to-speech” in its Settings.',
+    record: 'Say it by voice',
+    recording: 'Recording… {{seconds}} of {{limit}} s',
+    stopRecording: 'Stop',
+    remove: 'Delete voice note',
+    play: 'Play voice note',
+    stopPlaying: 'Stop playing',
+    microphoneDenied: 'Allow the microphone',
+    microphoneDeniedMessage: 'Tap here to open Settings. You can also submit without a voice note.',
+    recordingFailed: 'The recording was not saved. Please try again.',
+    complaintForm:
+      'Tap the picture of your problem. {{types}} To tell us by voice, tap the microphone. Then tap the big green button at the bottom.',
+    typePictures: {
+      doorToDoor: 'The truck, if waste was not collected.',
+      sweeping: 'The broom, for road sweeping.',
+      drainage: 'The waves, for a drain.',
+      csc: 'The building, for the common service centre.',
+      rrcDump: 'The three arrows, for the dumping yard.',
+    },
+    status: {
+      unsent: 'The complaint is safe on this phone, and has not been sent yet.',
+      submitted: 'The complaint has reached the officer, who will check it. The work is due by {{date}}.',
+      verified: 'The officer has verified the complaint. The work is due by {{date}}.',
+      rejected: 'The officer has rejected the complaint. {{reason}}',
+      assigned: 'A supervisor has been given the work. It is due by {{date}}.',
+      inProgress: 'The work has started. It is due by {{date}}.',
+      resolved: 'The supervisor reports that the work is done.',
+      reopened: 'The complaint is open again, and the officer will assign it again.',
+      closed: 'The work is complete and the complaint is closed.',
+      withdrawn: 'The complaint was withdrawn.',
+    },
+    confirmResolution: 'If the problem is fixed, tap the green button at the bottom. If it is not, tap the white one.',
+    shareText: '{{appName}} complaint {{number}}\n{{type}}, {{gpName}}\nReported on {{date}}\nStatus: {{status}}',
+  },
+};
 
-const hi: typeof en = {};
+const hi: typeof en = {
+  voice: {
+    readAloud: 'बोलकर सुनाएँ',
+    stopReading: 'बोलना बंद करें',
+    noVoice: 'इस फ़ोन में हिंदी आवाज़ नहीं है। फ़ोन की सेटिंग में “टेक्स्ट-टू-स्पीच” से जोड़ सकते हैं।',
+    record: 'बोलकर बताएँ',
+    recording: 'रिकॉर्ड हो रहा है… {{seconds}} / {{limit}} सेकंड',
+    stopRecording: 'रोकें',
+    remove: 'रिकॉर्डिंग हटाएँ',
+    play: 'रिकॉर्डिंग सुनें',
+    stopPlaying: 'सुनना बंद करें',
+    microphoneDenied: 'माइक की अनुमति दें',
+    microphoneDeniedMessage: 'सेटिंग खोलने के लिए यहाँ दबाएँ। बिना रिकॉर्डिंग के भी भेज सकते हैं।',
+    recordingFailed: 'रिकॉर्डिंग सेव नहीं हुई। फिर कोशिश करें।',
+    complaintForm:
+      'अपनी समस्या का चित्र दबाइए। {{types}} बोलकर बताना हो तो माइक दबाइए। फिर सबसे नीचे का बड़ा हरा बटन दबाइए।',
+    typePictures: {
+      doorToDoor: 'घर से कचरा नहीं उठा, तो गाड़ी।',
+      sweeping: 'सड़क की सफ़ाई के लिए झाड़ू।',
+      drainage: 'नाली के लिए पानी की लहरें।',
+      csc: 'सेवा केंद्र के लिए भवन।',
+      rrcDump: 'कचरा घर के लिए तीन तीर।',
+    },
+    status: {
+      unsent: 'शिकायत इस फ़ोन में सुरक्षित है, अभी भेजी नहीं गई है।',
+      submitted: 'शिकायत अधिकारी तक पहुँच गई है, वे इसकी जाँच करेंगे। काम {{date}} तक होना है।',
+      verified: 'अधिकारी ने शिकायत की जाँच कर ली है। काम {{date}} तक होना है।',
+      rejected: 'अधिकारी ने शिकायत नामंज़ूर कर दी है। {{reason}}',
+      assigned: 'काम सुपरवाइज़र को सौंप दिया गया है। यह {{date}} तक होना है।',
+      inProgress: 'काम शुरू हो गया है। यह {{date}} तक होना है।',
+      resolved: 'सुपरवाइज़र ने बताया है कि काम हो गया।',
+      reopened: 'शिकायत फिर खुल गई है, अधिकारी इसे दोबारा सौंपेंगे।',
+      closed: 'काम पूरा हो गया और शिकायत बंद हो गई।',
+      withdrawn: 'शिकायत वापस ले ली गई।',
+    },
+    confirmResolution: 'समस्या ठीक हो गई हो तो नीचे हरा बटन दबाइए। नहीं हुई हो तो सफ़ेद बटन दबाइए।',
+    shareText: '{{appName}} शिकायत {{number}}\n{{type}}, {{gpName}}\n{{date}} को दर्ज\nस्थिति: {{status}}',
+  },
+};
 
 export const voice = { en, hi };

@@ -10,6 +10,7 @@ export const colors = {
   skeleton: '#E4E7EB',
   backdrop: 'rgba(24, 33, 43, 0.55)',
   viewfinder: '#20262E',
+  star: '#B87400',
   chartTeal: '#00909E',
   chartAmber: '#E39A12',
 } as const;

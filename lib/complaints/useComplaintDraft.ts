@@ -19,6 +19,7 @@ const draftSchema = z.object({
   photoUrls: z.array(z.string()),
   type: complaintTypeSchema.nullable(),
   note: z.string(),
+  voiceNoteUrl: z.string().nullable(),
   position: positionSchema,
 });
 type ComplaintDraftValues = z.infer<typeof draftSchema>;
@@ -36,8 +37,8 @@ export function useComplaintDraft(): ComplaintDraft {
   const draft = useDraft<ComplaintDraftValues>({
     key: DRAFT_KEY,
     schema: draftSchema,
-    initialValues: { photoUrls: [], type: null, note: '', position: null },
-    listMediaUrls: (values) => values.photoUrls,
+    initialValues: { photoUrls: [], type: null, note: '', voiceNoteUrl: null, position: null },
+    listMediaUrls: ({ photoUrls, voiceNoteUrl }) => (voiceNoteUrl ? [...photoUrls, voiceNoteUrl] : photoUrls),
   });
 
   return {
@@ -51,7 +52,7 @@ export function useComplaintDraft(): ComplaintDraft {
     async submit(type, position) {
       await draft.submit({
         name: 'submitComplaint',
-        payload: { ...draft.values, gpId: gp.id, type, position },
+        payload: { ...draft.getValues(), gpId: gp.id, type, position },
         display: { districtId: district.id, blockId: block.id, gpName: gp },
       });
       requestNotificationPermission(services).catch(logError);

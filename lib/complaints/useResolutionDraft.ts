@@ -24,7 +24,7 @@ export function useResolutionDraft(complaint: Complaint): ResolutionDraft {
   return {
     ...draft,
     submit(photoUrl, position) {
-      const change = { toStatus: 'resolved', note: draft.values.note, photoUrl, position } as const;
+      const change = { toStatus: 'resolved', note: draft.getValues().note, photoUrl, position } as const;
       return draft.submit(createTransitionOperation(complaint, change), { orderKey: complaint.id });
     },
   };

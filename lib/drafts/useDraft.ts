@@ -18,6 +18,8 @@ interface DraftDefinition<T> {
 
 export interface Draft<T> {
   values: T;
+  /** The values as of now, for a handler that has awaited something since its render. */
+  getValues(): T;
   /** Whether the latest change exists only in memory, because storage refused it. */
   hasSaveFailed: boolean;
   /** Stores the changes, and deletes media that they leave unreferenced. */
@@ -48,6 +50,7 @@ export function useDraft<T>({ key, schema, initialValues, listMediaUrls }: Draft
   return {
     values,
     hasSaveFailed,
+    getValues: () => latestValues.current,
 
     update(changes) {
       if (isFinished.current) return;

@@ -1,8 +1,9 @@
 import type { NotificationData } from '@/domain/notification';
 
 /** Returns the route of the record that a notification is about. */
-export function getNotificationPath({ complaintId, eventId }: NotificationData): string {
+export function getNotificationPath({ complaintId, supportedComplaintId, eventId }: NotificationData): string {
   if (complaintId) return `/complaints/${complaintId}`;
+  if (supportedComplaintId) return `/citizen/supported/${supportedComplaintId}`;
   if (eventId) return `/citizen/event/${eventId}`;
   return '/notifications';
 }

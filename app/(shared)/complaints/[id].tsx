@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ComplaintFooter } from '@/components/complaints/detail/ComplaintFooter';
-import { ComplaintSummary } from '@/components/complaints/detail/ComplaintSummary';
+import { ComplaintOverview } from '@/components/complaints/detail/ComplaintOverview';
+import { StatusActions } from '@/components/complaints/detail/StatusActions';
 import { Timeline } from '@/components/complaints/detail/Timeline';
 import { CachedView } from '@/components/data/CachedView';
 import { Notice } from '@/components/ui/Notice';
@@ -24,6 +25,7 @@ export default function ComplaintScreen(): ReactElement {
     <Screen
       title={data ? t(`complaintTypes.${data.type}`) : t('complaints.complaint')}
       subtitle={data?.number ? t('complaints.number', { number: formatComplaintNumber(data.number) }) : undefined}
+      actions={data && <StatusActions complaint={data} isSent={data.submissionStatus === 'sent'} />}
       footer={data && getAllowedStatuses(data, role).length > 0 && <ComplaintFooter complaint={data} />}
     >
       <CachedView query={query}>
@@ -37,7 +39,7 @@ export default function ComplaintScreen(): ReactElement {
                 message={t('complaintDetail.duplicateMessage')}
               />
             )}
-            <ComplaintSummary complaint={complaint} />
+            <ComplaintOverview complaint={complaint} />
             <Timeline complaint={complaint} />
           </>
         )}

@@ -7,7 +7,7 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import type { IconName } from '@/components/ui/Icon';
 import { ReasonSheet } from '@/components/ui/ReasonSheet';
 import type { ComplaintStatus } from '@/domain/complaints/complaint';
-import type { TargetStatus } from '@/domain/complaints/requests';
+import type { Rating, TargetStatus } from '@/domain/complaints/requests';
 import { getAllowedStatuses } from '@/domain/complaints/stateMachine';
 import type { ComplaintView } from '@/lib/complaints/complaintView';
 import { useStatusChange, type StatusChange } from '@/lib/complaints/useStatusChange';
@@ -16,6 +16,7 @@ import { playHaptic, showToast } from '@/lib/ui/toast';
 import { useAction } from '@/lib/ui/useAction';
 
 import { AssignSheet } from './AssignSheet';
+import { RatingStars } from './RatingStars';
 
 type ActionName = TargetStatus | 'assignAgain' | 'reassign';
 
@@ -44,6 +45,7 @@ export function ComplaintActions({ complaint }: { complaint: ComplaintView }): R
   const changeStatus = useStatusChange(complaint);
   const [openSheet, setOpenSheet] = useState<TargetStatus | null>(null);
   const [reason, setReason] = useState('');
+  const [rating, setRating] = useState<Rating | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
   const change = useAction(async (statusChange: StatusChange, assigneeName?: string) => {
@@ -54,7 +56,8 @@ export function ComplaintActions({ complaint }: { complaint: ComplaintView }): R
   });
 
   function handlePress(toStatus: TargetStatus): void {
-    if (toStatus === 'verified' || toStatus === 'inProgress' || toStatus === 'closed') void change.run({ toStatus });
+    if (toStatus === 'verified' || toStatus === 'inProgress') void change.run({ toStatus });
+    else if (toStatus === 'closed') void change.run({ toStatus, rating });
     else if (toStatus === 'resolved') router.push(`/supervisor/resolve/${complaint.id}`);
     else setOpenSheet(toStatus);
   }
@@ -64,6 +67,7 @@ export function ComplaintActions({ complaint }: { complaint: ComplaintView }): R
 
   return (
     <>
+      {allowedStatuses.includes('closed') && <RatingStars value={rating} onChange={setRating} />}
       <ButtonRow>
         {allowedStatuses.map((toStatus) => {
           const name = getActionName(complaint.status, toStatus);

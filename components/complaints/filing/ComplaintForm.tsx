@@ -7,6 +7,9 @@ import { Button } from '@/components/ui/Button';
 import { Field, FieldError } from '@/components/ui/Field';
 import { ScrollContent } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
+import { SpeakerAction } from '@/components/voice/SpeakerAction';
+import { VoiceNoteField } from '@/components/voice/VoiceNoteField';
+import { COMPLAINT_TYPES } from '@/domain/complaints/complaint';
 import { MAX_NOTE_LENGTH } from '@/domain/limits';
 import { useHomeAreaLabel } from '@/lib/areas/useHomeAreaLabel';
 import type { ComplaintDraft } from '@/lib/complaints/useComplaintDraft';
@@ -15,7 +18,9 @@ import type { PhotoPosition } from '@/lib/location/usePhotoPosition';
 import { navigateBack } from '@/lib/ui/navigateBack';
 import { playHaptic, showToast } from '@/lib/ui/toast';
 import { useAction } from '@/lib/ui/useAction';
+import { useVoiceRecorder } from '@/lib/voice/useVoiceRecorder';
 
+import { NearbyComplaintCard } from '../shared/NearbyComplaintCard';
 import { ConfirmGpSheet } from './ConfirmGpSheet';
 import { PhotoStrip } from './PhotoStrip';
 import { PositionLine } from './PositionLine';
@@ -32,13 +37,16 @@ export function ComplaintForm({ draft, photoPosition, onAddPhoto }: ComplaintFor
   const areaLabel = useHomeAreaLabel();
   const [showsErrors, setShowsErrors] = useState(false);
   const [isConfirmingGp, setIsConfirmingGp] = useState(false);
-  const { photoUrls, type, note } = draft.values;
+  const { photoUrls, type, note, voiceNoteUrl } = draft.values;
+  const recorder = useVoiceRecorder((url) => draft.update({ voiceNoteUrl: url }));
+  const spokenTypes = COMPLAINT_TYPES.map((option) => t(`voice.typePictures.${option}`)).join(' ');
 
   const submit = useAction(async () => {
     if (!type || photoUrls.length === 0) {
       playHaptic('error');
       return setShowsErrors(true);
     }
+    await recorder.stop();
     const position = await photoPosition.waitForPosition();
     if (!position && !isConfirmingGp) return setIsConfirmingGp(true);
 
@@ -57,7 +65,8 @@ export function ComplaintForm({ draft, photoPosition, onAddPhoto }: ComplaintFor
       title={t('filing.newComplaint')}
       subtitle={areaLabel}
       draft={draft}
-      isEmpty={photoUrls.length === 0 && note === ''}
+      isEmpty={photoUrls.length === 0 && note === '' && voiceNoteUrl === null}
+      actions={<SpeakerAction text={t('voice.complaintForm', { types: spokenTypes })} />}
       footer={<Button icon="send" label={t('common.submit')} isLoading={submit.isRunning} onPress={submit.run} />}
     >
       <ScrollContent>
@@ -67,6 +76,8 @@ export function ComplaintForm({ draft, photoPosition, onAddPhoto }: ComplaintFor
           {showsErrors && !type && <FieldError message={t('filing.typeRequired')} />}
           <TypeTiles value={type} onChange={(selectedType) => draft.update({ type: selectedType })} />
         </Field>
+        <NearbyComplaintCard draft={draft} />
+        <VoiceNoteField recorder={recorder} url={voiceNoteUrl} onRemove={() => draft.update({ voiceNoteUrl: null })} />
         <TextField
           label={t('filing.note')}
           multiline

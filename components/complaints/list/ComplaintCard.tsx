@@ -31,7 +31,9 @@ export function ComplaintCard({ complaint, caption, chips, children, actions }: 
         <View style={layout.fill}>
           <Text variant="title">{t(`complaintTypes.${complaint.type}`)}</Text>
           <Text variant="caption" numberOfLines={2}>
-            {caption}
+            {complaint.supporterCount > 0
+              ? `${caption} · ${t('support.households', { count: complaint.supporterCount + 1 })}`
+              : caption}
           </Text>
           <View style={styles.chips}>{chips}</View>
           {children}

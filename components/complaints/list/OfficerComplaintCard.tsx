@@ -7,6 +7,7 @@ import { useIdentity } from '@/lib/session/useIdentity';
 
 import { ComplaintActions } from '../actions/ComplaintActions';
 import { AlertChips, ProgressChips } from '../ComplaintChips';
+import { ProofChip } from '../detail/ProofLine';
 import { ComplaintCard } from './ComplaintCard';
 
 export function OfficerComplaintCard({ complaint }: { complaint: ComplaintView }): ReactElement {
@@ -27,6 +28,7 @@ export function OfficerComplaintCard({ complaint }: { complaint: ComplaintView }
         <>
           <ProgressChips complaint={complaint} />
           <AlertChips complaint={complaint} />
+          <ProofChip complaint={complaint} />
         </>
       }
       actions={<ComplaintActions complaint={complaint} />}

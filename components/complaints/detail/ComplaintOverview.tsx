@@ -7,10 +7,8 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconText } from '@/components/ui/IconText';
 import { Text } from '@/components/ui/Text';
-import { OPEN_STATUSES } from '@/domain/complaints/complaint';
-import { isOverdue } from '@/domain/complaints/deadlines';
+import { VoiceNotePlayer } from '@/components/voice/VoiceNotePlayer';
 import { getPreciseCoordinates } from '@/domain/complaints/duplicates';
-import { countCalendarDays } from '@/domain/time';
 import type { ComplaintView } from '@/lib/complaints/complaintView';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { useIdentity } from '@/lib/session/useIdentity';
@@ -20,8 +18,10 @@ import { spacing } from '@/styles/tokens';
 
 import { AlertChips, ProgressChips } from '../ComplaintChips';
 import { BeforeAfter } from './BeforeAfter';
+import { ProofLine } from './ProofLine';
+import { TimingCaption } from './TimingCaption';
 
-export function ComplaintSummary({ complaint }: { complaint: ComplaintView }): ReactElement {
+export function ComplaintOverview({ complaint }: { complaint: ComplaintView }): ReactElement {
   const { t } = useTranslation();
   const { role } = useIdentity();
 
@@ -32,7 +32,7 @@ export function ComplaintSummary({ complaint }: { complaint: ComplaintView }): R
           <ProgressChips complaint={complaint} />
           {complaint.submissionStatus === 'sent' && <AlertChips complaint={complaint} />}
         </View>
-        <TimingCaption complaint={complaint} />
+        {complaint.submissionStatus === 'sent' && <TimingCaption complaint={complaint} />}
       </View>
       {complaint.resolvedAt ? (
         <BeforeAfter beforeUrls={complaint.photoUrls} afterUrl={complaint.resolutionPhotoUrl} />
@@ -49,27 +49,16 @@ export function ComplaintSummary({ complaint }: { complaint: ComplaintView }): R
           ))}
         </View>
       )}
+      {complaint.resolvedAt !== null && <ProofLine complaint={complaint} />}
       {complaint.note !== null && <Text>{complaint.note}</Text>}
+      {complaint.voiceNoteUrl !== null && <VoiceNotePlayer url={complaint.voiceNoteUrl} />}
+      {complaint.supporterCount > 0 && (
+        <IconText icon="home-group" text={t('support.neighbours', { count: complaint.supporterCount })} />
+      )}
+      {complaint.rating !== null && <IconText icon="star" text={t('rating.given', { count: complaint.rating })} />}
       {role !== 'citizen' && <PositionLink complaint={complaint} />}
     </Card>
   );
-}
-
-function TimingCaption({ complaint }: { complaint: ComplaintView }): ReactElement | null {
-  const { t } = useTranslation();
-  const { formatDate } = useFormat();
-
-  if (complaint.resolvedAt) {
-    const count = countCalendarDays(complaint.createdAt, complaint.resolvedAt);
-    return (
-      <Text variant="caption">
-        {count > 0 ? t('complaintDetail.fixedInDays', { count }) : t('complaintDetail.fixedSameDay')}
-      </Text>
-    );
-  }
-  const isDue = complaint.submissionStatus === 'sent' && OPEN_STATUSES.includes(complaint.status);
-  if (!isDue || isOverdue(complaint, new Date())) return null;
-  return <Text variant="caption">{t('complaints.dueBy', { date: formatDate(complaint.dueAt) })}</Text>;
 }
 
 function PositionLink({ complaint }: { complaint: ComplaintView }): ReactElement {

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconText } from '@/components/ui/IconText';
+import { Notice } from '@/components/ui/Notice';
+import { StatusChip } from '@/components/ui/StatusChip';
+import type { Complaint } from '@/domain/complaints/complaint';
+import { useFormat } from '@/lib/i18n/useFormat';
+
+/** Where the after photo was taken, as a warning when that casts doubt on it. */
+export function ProofLine({ complaint: { proofDistanceM, proofFlag } }: { complaint: Complaint }): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatDistance } = useFormat();
+  const distanceText =
+    proofDistanceM === null ? undefined : t('proof.distance', { distance: formatDistance(proofDistanceM) });
+
+  if (proofFlag)
+    return (
+      <Notice
+        tone="warning"
+        icon="map-marker-alert-outline"
+        title={t(`proof.flags.${proofFlag}`)}
+        message={distanceText}
+      />
+    );
+  return distanceText ? <IconText icon="map-marker-check-outline" text={distanceText} /> : null;
+}
+
+export function ProofChip({ complaint }: { complaint: Complaint }): ReactElement | null {
+  const { t } = useTranslation();
+  if (!complaint.resolvedAt || !complaint.proofFlag) return null;
+  return <StatusChip tone="warning" icon="map-marker-alert-outline" label={t('proof.check')} />;
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { NEARBY_RADIUS_M } from '@/domain/complaints/nearby';
+import type { ComplaintSummary } from '@/domain/complaints/support';
+import { useNearbyComplaints } from '@/lib/complaints/sharedComplaints';
+import type { ComplaintDraft } from '@/lib/complaints/useComplaintDraft';
+import { useFormat } from '@/lib/i18n/useFormat';
+import { useEnqueue } from '@/lib/queue/useQueue';
+import { navigateBack } from '@/lib/ui/navigateBack';
+import { showToast } from '@/lib/ui/toast';
+import { useAction } from '@/lib/ui/useAction';
+
+/** Offers to join a neighbour's open complaint of the draft's type. Without one, or without signal, it shows nothing. */
+export function NearbyComplaintCard({ draft }: { draft: ComplaintDraft }): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatAge, formatDistance } = useFormat();
+  const enqueue = useEnqueue();
+  const summary = useNearbyComplaints(draft.values.position).find(({ type }) => type === draft.values.type);
+
+  const support = useAction(async (display: ComplaintSummary) => {
+    await enqueue({ name: 'supportComplaint', payload: { complaintId: display.id }, display });
+    await draft.discard();
+    navigateBack();
+    showToast('success', t('support.joined'));
+  });
+
+  if (!summary) return null;
+  const description = t('support.nearbyCaption', {
+    distance: formatDistance(NEARBY_RADIUS_M),
+    age: formatAge(summary.createdAt),
+  });
+  return (
+    <Card>
+      <ListRow icon="home-group" title={t('support.nearbyTitle')} description={description} />
+      <Button
+        variant="tonal"
+        icon="hand-back-right-outline"
+        label={t('support.join')}
+        onPress={() => support.run(summary)}
+      />
+      <Text variant="caption">{t('support.joinHint')}</Text>
+    </Card>
+  );
+}
