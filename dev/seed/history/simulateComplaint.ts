@@ -1,0 +1,95 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Area, GpPath } from '@/domain/areas/area';
+import { OPEN_STATUSES, type Complaint, type ComplaintEvent, type ComplaintType } from '@/domain/complaints/complaint';
+import { FLAG_REOPEN_COUNT, needsAttention } from '@/domain/complaints/deadlines';
+import {
+  applyTransition,
+  createComplaint,
+  createSubmissionEvent,
+  createTransitionEvent,
+} from '@/domain/complaints/lifecycle';
+import { complaintTransitionSchema } from '@/domain/complaints/requests';
+import type { Position } from '@/domain/position';
+import { addDaysToInstant, getLocalDateTime } from '@/domain/time';
+
+import type { PlannedStep } from './planSteps';
+
+const DAYTIME = { start: '07:00', end: '19:00' };
+
+export interface ComplaintScenario {
+  number: string;
+  gp: Area & GpPath;
+  vdoId: string;
+  supervisor: { id: string; name: string };
+  type: ComplaintType;
+  note: string | null;
+  position: Position | null;
+  photoUrls: { dirty: string; clean: string };
+  createdAt: string;
+  steps: PlannedStep[];
+}
+
+export interface ComplaintHistory {
+  complaint: Complaint;
+  events: ComplaintEvent[];
+}
+
+/** Postpones an instant that falls at night by 12 hours. */
+export function moveIntoDaytime(instant: string): string {
+  const time = getLocalDateTime(instant).slice(11);
+  return time >= DAYTIME.start && time < DAYTIME.end ? instant : addDaysToInstant(instant, 0.5);
+}
+
+/** Returns `complaint` as the scheduled functions would have left it by the instant `at`. */
+function applyScheduledChanges(complaint: Complaint, at: string): Complaint {
+  if (!OPEN_STATUSES.includes(complaint.status)) return complaint;
+  return {
+    ...complaint,
+    isFlagged: complaint.reopenCount >= FLAG_REOPEN_COUNT,
+    escalationLevel: [7, 15, 30].filter((dayCount) => addDaysToInstant(complaint.createdAt, dayCount) < at).length,
+  };
+}
+
+/** Runs a scenario through the domain's lifecycle functions, leaving out the steps that would come after `now`. */
+export function simulateComplaint(scenario: ComplaintScenario, now: Date): ComplaintHistory {
+  const { number, gp, supervisor, type, note, position, photoUrls, createdAt } = scenario;
+  const actorIds = { citizen: `citizen-${number}`, vdo: scenario.vdoId, supervisor: supervisor.id, system: null };
+
+  let complaint = createComplaint(
+    { gpId: gp.id, type, note, position, photoUrls: [photoUrls.dirty] },
+    {
+      id: randomUUID(),
+      number,
+      citizenId: actorIds.citizen,
+      districtId: gp.districtId,
+      blockId: gp.blockId,
+      gpName: { name: gp.name, nameHi: gp.nameHi },
+      capturedAt: createdAt,
+      createdAt,
+    },
+  );
+  const events = [createSubmissionEvent(complaint)];
+
+  for (const { delayDays, actorRole, ...step } of scenario.steps) {
+    const at = moveIntoDaytime(addDaysToInstant(complaint.updatedAt, delayDays));
+    if (at > now.toISOString()) break;
+
+    // The schema drops the fields that this step's toStatus does not take.
+    const transition = complaintTransitionSchema.parse({
+      ...step,
+      complaintId: complaint.id,
+      fromStatus: complaint.status,
+      assigneeId: supervisor.id,
+      photoUrl: photoUrls.clean,
+      position,
+    });
+    const assigneeName = step.toStatus === 'assigned' ? supervisor.name : null;
+    const transitionContext = { eventId: randomUUID(), actorId: actorIds[actorRole], actorRole, assigneeName, at };
+    complaint = applyTransition(applyScheduledChanges(complaint, at), transition, transitionContext);
+    events.push(createTransitionEvent(transition, transitionContext));
+  }
+
+  complaint = applyScheduledChanges(complaint, now.toISOString());
+  return { complaint: { ...complaint, needsAttention: needsAttention(complaint) }, events };
+}
