@@ -9,6 +9,9 @@ export type OfficialRole = z.infer<typeof officialRoleSchema>;
 export const ROLES = ['citizen', ...OFFICIAL_ROLES] as const;
 export type Role = (typeof ROLES)[number];
 
+/** The roles that can hold `isAdmin`. */
+export const ADMIN_ROLES: readonly OfficialRole[] = ['ceo', 'smd'];
+
 /** The type of area that each role is posted to; null is the whole state. */
 export const AREA_TYPE_BY_ROLE: Record<OfficialRole, AreaType | null> = {
   supervisor: 'gp',

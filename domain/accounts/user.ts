@@ -37,9 +37,19 @@ export const officialUserSchema = z.object({
   openComplaintCount: z.number(),
   /** The contractor who employs this supervisor, if any. */
   contractorId: idSchema.nullable(),
+  /** True from a change of access until the Auth account and the assigned complaints agree with this document. */
+  isChangePending: z.boolean().default(false),
   createdAt: instantSchema,
 });
 export type OfficialUser = z.infer<typeof officialUserSchema>;
+
+/** The same document with the fields that only the server and queries use. */
+export const storedAccountSchema = officialUserSchema.extend({
+  searchKeys: z.array(z.string()),
+  /** The open posting of an active supervisor. */
+  postingId: idSchema.nullable(),
+});
+export type StoredAccount = z.infer<typeof storedAccountSchema>;
 
 export const registerCitizenSchema = z.object({ gpId: idSchema, language: languageSchema });
 export type RegisterCitizenRequest = z.infer<typeof registerCitizenSchema>;
@@ -50,5 +60,13 @@ export const createAccountSchema = z.object({
   role: officialRoleSchema,
   areaId: idSchema.nullish(),
   isAdmin: z.boolean(),
+  contractorId: idSchema.nullish(),
 });
 export type CreateAccountRequest = z.infer<typeof createAccountSchema>;
+
+/** A field that is left out keeps its value, if that value suits the account's role and area. */
+export const updateAccountSchema = createAccountSchema
+  .omit({ officialId: true })
+  .partial()
+  .extend({ uid: idSchema, isActive: z.boolean().optional() });
+export type UpdateAccountRequest = z.infer<typeof updateAccountSchema>;

@@ -1,7 +1,7 @@
-import { FieldValue } from 'firebase-admin/firestore';
-
 import { officialClaimsSchema, type OfficialActor, type OfficialRole } from '@/domain/accounts/roles';
+import type { UpdateAccountRequest } from '@/domain/accounts/user';
 import type { Area } from '@/domain/areas/area';
+import { changeAccount } from '@/functions/src/accounts/changeAccount';
 import { provisionAccount } from '@/functions/src/accounts/provisionAccount';
 import { getCollection } from '@/functions/src/core/collections';
 import type { ServerContext } from '@/functions/src/core/context';
@@ -29,24 +29,36 @@ export async function createOfficial(
   context: ServerContext,
   role: OfficialRole,
   area: Pick<Area, 'id'> | null,
-  { name = `Test ${role}`, isAdmin = false } = {},
+  { name = `Test ${role}`, isAdmin = false, now = new Date() } = {},
 ): Promise<TestOfficial> {
   const officialId = `${role}.${createUniqueId()}`;
   const password = createUniqueId();
   const request = { officialId, name, role, isAdmin, areaId: area?.id };
 
-  const user = await provisionAccount(context, request, { actorId: null, now: new Date() });
+  const user = await provisionAccount(context, request, { actorId: null, now });
   await context.auth.updateUser(user.id, { password });
   return { ...officialClaimsSchema.parse(user), uid: user.id, officialId, name, password };
+}
+
+/** Edits an account as an administrator does, with its claims, postings and open work. */
+export function changeOfficial(
+  context: ServerContext,
+  { uid }: TestOfficial,
+  { now = new Date(), ...changes }: Omit<UpdateAccountRequest, 'uid'> & { now?: Date },
+): Promise<void> {
+  return changeAccount(context, { uid, ...changes }, { administrator: null, now });
 }
 
 /** Makes the official's existing ID tokens stale, as any account edit does. */
 export async function incrementAccessVersion(context: ServerContext, { uid }: TestOfficial): Promise<void> {
   const userRef = getCollection(context, 'users').doc(uid);
-  await userRef.update({ accessVersion: FieldValue.increment(1) });
-  await context.auth.setCustomUserClaims(uid, officialClaimsSchema.parse((await userRef.get()).data()));
+  const claims = officialClaimsSchema.parse((await userRef.get()).data());
+  const accessVersion = claims.accessVersion + 1;
+  await context.auth.setCustomUserClaims(uid, { ...claims, accessVersion });
+  await userRef.update({ accessVersion });
 }
 
+/** Changes only the user document, which must be enough to refuse the official's tokens. */
 export async function deactivateOfficial(context: ServerContext, { uid }: TestOfficial): Promise<void> {
   await getCollection(context, 'users').doc(uid).update({ isActive: false });
 }

@@ -1,44 +1,71 @@
 import { hash } from 'node:crypto';
 
-import { FirebaseAuthError } from 'firebase-admin/auth';
-import type { HttpsError } from 'firebase-functions/https';
+import type { UserRecord } from 'firebase-admin/auth';
 
 import { createOfficialEmail } from '@/domain/accounts/officialId';
+import { officialClaimsSchema } from '@/domain/accounts/roles';
+import type { OfficialUser } from '@/domain/accounts/user';
 
 import type { ServerContext } from '../core/context';
-import { createRefusal } from '../core/refusal';
 
 const UID_LENGTH = 32;
-const CONFLICT_ERROR_CODES = ['auth/uid-already-exists', 'auth/email-already-exists'];
+
+/** The most accounts that one `getUsers` call looks up. */
+export const MAX_AUTH_BATCH_SIZE = 100;
 
 /** Only the Admin SDK can choose a uid, so a derived uid tells an official's account from a self-registered one. */
 export function createOfficialUid(officialId: string): string {
   return hash('sha256', officialId).slice(0, UID_LENGTH);
 }
 
-export function createIdTakenRefusal(officialId: string): HttpsError {
-  return createRefusal('officialIdTaken', `officialId "${officialId}" already has an account`);
+function getEmail(context: ServerContext, { officialId }: OfficialUser): string {
+  return createOfficialEmail(officialId, context.getOfficialEmailDomain());
 }
 
-/** Creates the Auth account without a password. A self-registered account that holds the address is deleted. */
-export async function createAuthAccount(context: ServerContext, officialId: string): Promise<void> {
-  const uid = createOfficialUid(officialId);
-  const email = createOfficialEmail(officialId, context.getOfficialEmailDomain());
-
-  const [existingAccount] = (await context.auth.getUsers([{ email }])).users;
-  if (existingAccount?.customClaims?.role) throw createIdTakenRefusal(officialId);
-  // An earlier attempt created the account and failed before it wrote the user document.
-  if (existingAccount?.uid === uid) return;
-  if (existingAccount) await context.auth.deleteUser(existingAccount.uid);
-
-  try {
-    await context.auth.createUser({ uid, email });
-  } catch (error) {
-    const isConflict = error instanceof FirebaseAuthError && CONFLICT_ERROR_CODES.includes(error.code);
-    throw isConflict ? createIdTakenRefusal(officialId) : error;
+/** Anyone can register an official's address through the Auth API, and such an account must never get claims. */
+async function deleteSelfRegistered(
+  context: ServerContext,
+  authUsers: UserRecord[],
+  accounts: OfficialUser[],
+): Promise<void> {
+  for (const { uid } of authUsers) {
+    if (!accounts.some((account) => account.id === uid)) await context.auth.deleteUser(uid);
   }
 }
 
-export function createResetLink(context: ServerContext, officialId: string): Promise<string> {
-  return context.auth.generatePasswordResetLink(createOfficialEmail(officialId, context.getOfficialEmailDomain()));
+/** Makes the Auth account agree with the user document. A missing one is created without a password. */
+export async function writeAuthAccount(context: ServerContext, account: OfficialUser): Promise<void> {
+  const uid = account.id;
+  const email = getEmail(context, account);
+  const disabled = !account.isActive;
+
+  const { users } = await context.auth.getUsers([{ uid }, { email }]);
+  await deleteSelfRegistered(context, users, [account]);
+
+  const authUser = users.find((user) => user.uid === uid);
+  if (!authUser) {
+    await context.auth.createUser({ uid, email, disabled });
+  } else if (authUser.email !== email || authUser.disabled !== disabled) {
+    await context.auth.updateUser(uid, { email, disabled });
+  }
+  await context.auth.setCustomUserClaims(uid, officialClaimsSchema.parse(account));
+}
+
+/** `importUsers` erases the password of an existing uid, so `accounts` must be ones that the caller has just created. */
+export async function importAuthAccounts(context: ServerContext, accounts: OfficialUser[]): Promise<void> {
+  const records = accounts.map((account) => ({
+    uid: account.id,
+    email: getEmail(context, account),
+    customClaims: officialClaimsSchema.parse(account),
+  }));
+
+  const { users } = await context.auth.getUsers(records.map(({ email }) => ({ email })));
+  await deleteSelfRegistered(context, users, accounts);
+
+  const [failure] = (await context.auth.importUsers(records)).errors;
+  if (failure) throw failure.error;
+}
+
+export function createResetLink(context: ServerContext, account: OfficialUser): Promise<string> {
+  return context.auth.generatePasswordResetLink(getEmail(context, account));
 }

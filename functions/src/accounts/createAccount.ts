@@ -1,36 +1,20 @@
-import type { OfficialActor, OfficialRole } from '@/domain/accounts/roles';
-import { createAccountSchema, type CreateAccountRequest } from '@/domain/accounts/user';
-import { getAreaId, isWithinArea } from '@/domain/areas/area';
+import { ADMIN_ROLES } from '@/domain/accounts/roles';
+import { createAccountSchema } from '@/domain/accounts/user';
 
-import type { ServerContext } from '../core/context';
+import { assertWithinArea } from '../areas/assertWithinArea';
 import { defineHandler } from '../core/handler';
-import { createRefusal } from '../core/refusal';
-import { readAccountArea } from './accountArea';
+import { assertCanManageRole } from './accountAccess';
+import { readAccountArea } from './accountFields';
 import { createResetLink } from './authAccounts';
 import { provisionAccount } from './provisionAccount';
 
-const ROLES_BELOW_CEO: OfficialRole[] = ['supervisor', 'vdo', 'bdo'];
-
 export const createAccount = defineHandler(
-  { roles: ['ceo', 'smd'], requiresAdmin: true, schema: createAccountSchema },
+  { roles: ADMIN_ROLES, requiresAdmin: true, schema: createAccountSchema },
   async (context, { actor, data, now }) => {
-    await assertCanManageAccount(context, actor, data);
-    const user = await provisionAccount(context, data, { actorId: actor.uid, now });
-    return { uid: user.id, resetLink: await createResetLink(context, user.officialId) };
+    assertCanManageRole(actor, data.role);
+    assertWithinArea(actor, await readAccountArea(context, data));
+
+    const account = await provisionAccount(context, data, { actorId: actor.uid, now });
+    return { uid: account.id, resetLink: await createResetLink(context, account) };
   },
 );
-
-async function assertCanManageAccount(
-  context: ServerContext,
-  administrator: OfficialActor,
-  account: CreateAccountRequest,
-): Promise<void> {
-  if (administrator.role === 'smd') return;
-
-  if (!ROLES_BELOW_CEO.includes(account.role)) {
-    throw createRefusal('notAllowed', `A district administrator cannot manage role "${account.role}"`);
-  }
-  if (!isWithinArea(await readAccountArea(context, account), administrator)) {
-    throw createRefusal('outsideArea', `areaId "${account.areaId}" is outside "${getAreaId(administrator)}"`);
-  }
-}

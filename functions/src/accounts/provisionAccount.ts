@@ -1,8 +1,7 @@
-import type { Transaction } from 'firebase-admin/firestore';
-
-import { officialClaimsSchema } from '@/domain/accounts/roles';
-import type { CreateAccountRequest, OfficialUser } from '@/domain/accounts/user';
-import { gpPathSchema } from '@/domain/areas/area';
+import type { Posting } from '@/domain/accounts/posting';
+import { createSearchKeys } from '@/domain/accounts/searchKeys';
+import type { CreateAccountRequest, OfficialUser, StoredAccount } from '@/domain/accounts/user';
+import type { AreaPath } from '@/domain/areas/area';
 import { DEFAULT_LANGUAGE } from '@/domain/language';
 import { getCalendarDate } from '@/domain/time';
 
@@ -10,11 +9,41 @@ import { writeAuditEntry } from '../core/auditLog';
 import { getCollection } from '../core/collections';
 import type { ServerContext } from '../core/context';
 import { createRefusal } from '../core/refusal';
-import { readAccountArea } from './accountArea';
-import { createAuthAccount, createIdTakenRefusal, createOfficialUid } from './authAccounts';
+import { assertValidAccount, readAccountArea } from './accountFields';
+import { createOfficialUid } from './authAccounts';
+import { completeAccountChange } from './completeAccountChanges';
+import { createPosting } from './postings';
+
+/** Returns the documents of a new account, which stays pending until its Auth account exists. */
+export function createAccountDocuments(
+  { officialId, name, role, isAdmin, contractorId = null }: CreateAccountRequest,
+  { districtId, blockId, gpId }: AreaPath,
+  now: Date,
+): { account: StoredAccount; posting: Posting | null } {
+  const user: OfficialUser = {
+    id: createOfficialUid(officialId),
+    officialId,
+    name,
+    role,
+    isAdmin,
+    contractorId,
+    districtId,
+    blockId,
+    gpId,
+    isActive: true,
+    isChangePending: true,
+    accessVersion: 1,
+    language: DEFAULT_LANGUAGE,
+    pushEnabled: true,
+    openComplaintCount: 0,
+    createdAt: now.toISOString(),
+  };
+  const posting = createPosting(user, getCalendarDate(now));
+  return { account: { ...user, searchKeys: createSearchKeys(user), postingId: posting?.id ?? null }, posting };
+}
 
 /**
- * Creates an official's Auth account, user document and claims from a request that `createAccountSchema` has parsed.
+ * Creates an official's user document, Auth account and claims from a request that `createAccountSchema` has parsed.
  * It checks no permission, so that an operator command (`actorId` null) can create the first administrator.
  */
 export async function provisionAccount(
@@ -22,56 +51,28 @@ export async function provisionAccount(
   request: CreateAccountRequest,
   { actorId, now }: { actorId: string | null; now: Date },
 ): Promise<OfficialUser> {
-  const { officialId, name, role, isAdmin } = request;
-  if (isAdmin && role !== 'ceo' && role !== 'smd') {
-    throw createRefusal('invalidRequest', `isAdmin requires role "ceo" or "smd"; received "${role}"`);
-  }
-
-  const account = { officialId, name, role, isAdmin };
   const areaPath = await readAccountArea(context, request);
-  const user: OfficialUser = {
-    ...account,
-    ...areaPath,
-    id: createOfficialUid(officialId),
-    isActive: true,
-    accessVersion: 1,
-    language: DEFAULT_LANGUAGE,
-    pushEnabled: true,
-    openComplaintCount: 0,
-    contractorId: null,
-    createdAt: now.toISOString(),
-  };
-  const userRef = getCollection(context, 'users').doc(user.id);
+  const { account, posting } = createAccountDocuments(request, areaPath, now);
+  await assertValidAccount(context, account);
 
-  await createAuthAccount(context, officialId);
+  const { officialId, name, role, isAdmin, contractorId } = account;
+  const userRef = getCollection(context, 'users').doc(account.id);
   await context.firestore.runTransaction(async (transaction) => {
-    if ((await transaction.get(userRef)).exists) throw createIdTakenRefusal(officialId);
+    if ((await transaction.get(userRef)).exists) {
+      throw createRefusal('officialIdTaken', `officialId "${officialId}" already has an account`);
+    }
 
-    transaction.create(userRef, user);
-    if (role === 'supervisor') startPosting(context, transaction, user, now);
+    transaction.create(userRef, account);
+    if (posting) transaction.create(getCollection(context, 'postings').doc(posting.id), posting);
     writeAuditEntry(context, transaction, {
       ...areaPath,
       action: 'createAccount',
       actorId,
       documentPath: userRef.path,
-      changes: account,
-      createdAt: user.createdAt,
+      changes: { officialId, name, role, isAdmin, contractorId },
+      createdAt: account.createdAt,
     });
   });
-  // Claims come last, so that the loser of two concurrent requests for one officialId cannot overwrite them.
-  await context.auth.setCustomUserClaims(user.id, officialClaimsSchema.parse(user));
-  return user;
-}
-
-function startPosting(context: ServerContext, transaction: Transaction, supervisor: OfficialUser, now: Date): void {
-  const postingRef = getCollection(context, 'postings').doc();
-  transaction.create(postingRef, {
-    ...gpPathSchema.parse(supervisor),
-    id: postingRef.id,
-    userId: supervisor.id,
-    userName: supervisor.name,
-    contractorId: supervisor.contractorId,
-    startDate: getCalendarDate(now),
-    endDate: null,
-  });
+  await completeAccountChange(context, account, now);
+  return { ...account, isChangePending: false };
 }

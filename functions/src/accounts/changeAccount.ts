@@ -1,0 +1,96 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
+import { isStateAdministrator } from '@/domain/accounts/permissions';
+import { ADMIN_ROLES } from '@/domain/accounts/roles';
+import { createSearchKeys } from '@/domain/accounts/searchKeys';
+import type { OfficialUser, StoredAccount, UpdateAccountRequest } from '@/domain/accounts/user';
+import { areaPathSchema, getAreaId, type AreaPath } from '@/domain/areas/area';
+
+import { writeAuditEntry } from '../core/auditLog';
+import { getCollection } from '../core/collections';
+import type { ServerContext } from '../core/context';
+import { createRefusal } from '../core/refusal';
+import { assertCanManageAccount, parseAccount, queryStateAdministrators, type ChangeOrigin } from './accountAccess';
+import { assertValidAccount, readAccountArea } from './accountFields';
+import { completeAccountChange } from './completeAccountChanges';
+import { preparePostingChange } from './postings';
+
+const ACCESS_FIELDS = ['isActive', 'role', 'isAdmin', 'districtId', 'blockId', 'gpId'] as const;
+const EDITABLE_FIELDS = [...ACCESS_FIELDS, 'name', 'contractorId'] as const;
+
+/** Changes an account. A repeated request changes nothing, and completes a change that an earlier one left pending. */
+export async function changeAccount(
+  context: ServerContext,
+  request: UpdateAccountRequest,
+  { administrator, now }: ChangeOrigin,
+): Promise<void> {
+  const userRef = getCollection(context, 'users').doc(request.uid);
+
+  const account = await context.firestore.runTransaction(async (transaction) => {
+    const before = parseAccount(await transaction.get(userRef));
+    if (administrator) assertCanManageAccount(administrator, before);
+    const after = applyRequest(before, request, await readRequestedArea(context, before, request));
+    if (administrator) assertCanManageAccount(administrator, after);
+
+    const changedFields = EDITABLE_FIELDS.filter((field) => before[field] !== after[field]);
+    if (changedFields.length === 0) return before;
+
+    await assertValidAccount(context, after);
+    if (isStateAdministrator(before) && !isStateAdministrator(after)) {
+      await assertOtherStateAdministrator(context, transaction, before.id);
+    }
+    const { postingId, writePostings } = await preparePostingChange(context, transaction, { before, after, now });
+
+    const storedAccount: StoredAccount = { ...after, postingId, searchKeys: createSearchKeys(after) };
+    transaction.set(userRef, storedAccount);
+    writePostings();
+    writeAuditEntry(context, transaction, {
+      ...areaPathSchema.parse(after),
+      action: 'updateAccount',
+      actorId: administrator?.uid ?? null,
+      documentPath: userRef.path,
+      changes: { name: after.name, ...Object.fromEntries(changedFields.map((field) => [field, after[field]])) },
+      createdAt: now.toISOString(),
+    });
+    return storedAccount;
+  });
+
+  if (account.isChangePending) await completeAccountChange(context, account, now);
+}
+
+async function readRequestedArea(
+  context: ServerContext,
+  before: OfficialUser,
+  { role = before.role, areaId = role === 'smd' ? null : getAreaId(before), isActive }: UpdateAccountRequest,
+): Promise<AreaPath> {
+  const isReactivation = isActive === true && !before.isActive;
+  // An account in an archived area can still be renamed or deactivated.
+  if (role === before.role && areaId === getAreaId(before) && !isReactivation) return areaPathSchema.parse(before);
+  return readAccountArea(context, { role, areaId });
+}
+
+function applyRequest(before: OfficialUser, request: UpdateAccountRequest, area: AreaPath): OfficialUser {
+  const { name = before.name, role = before.role, isActive = before.isActive } = request;
+  const canKeepContractor = role === 'supervisor' && area.districtId === before.districtId;
+  const {
+    isAdmin = before.isAdmin && ADMIN_ROLES.includes(role),
+    contractorId = canKeepContractor ? before.contractorId : null,
+  } = request;
+
+  const after = { ...before, ...area, name, role, isActive, isAdmin, contractorId };
+  if (ACCESS_FIELDS.every((field) => before[field] === after[field])) return after;
+  return { ...after, accessVersion: before.accessVersion + 1, isChangePending: true };
+}
+
+async function assertOtherStateAdministrator(
+  context: ServerContext,
+  transaction: Transaction,
+  uid: string,
+): Promise<void> {
+  const { docs } = await queryStateAdministrators(context).get();
+  for (const { ref } of docs.filter(({ id }) => id !== uid)) {
+    // The transaction's own read conflicts with a concurrent removal of that administrator.
+    if (isStateAdministrator(parseAccount(await transaction.get(ref)))) return;
+  }
+  throw createRefusal('lastAdministrator', `uid "${uid}" is the only active SMD with isAdmin`);
+}
