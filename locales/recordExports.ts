@@ -1,5 +1,67 @@
-const en = {};
+const en = {
+  recordExport: {
+    period: 'Period',
+    presets: {
+      lastMonth: 'Last month',
+      thisMonth: 'This month',
+      lastThreeMonths: 'Last 3 months',
+      financialYear: 'Financial year',
+    },
+    fromDate: 'From',
+    toDate: 'To',
+    dayCount_one: '{{count}} day',
+    dayCount_other: '{{count}} days, both dates included',
+    reversedRange: 'Choose a date on or after the From date.',
+    contents: 'Two files for Excel, in one zip',
+    complaintColumns: 'Number, Gram Panchayat, status, dates and notes',
+    inspectionColumns: 'Site, officer, score and failed checks',
+    privacy: 'Citizens’ phone numbers, photos and locations are left out.',
+    submit: 'Export and share',
+    preparing: 'Preparing the file…',
+    shareAgain: 'Share again',
+    ready: 'The file is ready',
+    complaintCount_one: '{{value}} complaint',
+    complaintCount_other: '{{value}} complaints',
+    inspectionCount_one: '{{value}} inspection',
+    inspectionCount_other: '{{value}} inspections',
+    emptyTitle: 'No records on these dates',
+    emptyMessage: 'Choose another period.',
+    failed: 'Could not export',
+    shareFailed: 'Could not share the file. Free some space on the phone and try again.',
+  },
+};
 
-const hi: typeof en = {};
+const hi: typeof en = {
+  recordExport: {
+    period: 'कब का रिकॉर्ड चाहिए?',
+    presets: {
+      lastMonth: 'पिछला महीना',
+      thisMonth: 'यह महीना',
+      lastThreeMonths: 'पिछले 3 महीने',
+      financialYear: 'यह वित्त वर्ष',
+    },
+    fromDate: 'कब से',
+    toDate: 'कब तक',
+    dayCount_one: '{{count}} दिन',
+    dayCount_other: 'दोनों तारीखें मिलाकर {{count}} दिन',
+    reversedRange: 'यह तारीख शुरू की तारीख से पहले नहीं हो सकती।',
+    contents: 'एक zip में Excel की दो फ़ाइलें',
+    complaintColumns: 'नंबर, ग्राम पंचायत, स्थिति, तारीखें और विवरण',
+    inspectionColumns: 'स्थल, अधिकारी, अंक और कमियाँ',
+    privacy: 'नागरिकों के फ़ोन नंबर, फ़ोटो और लोकेशन इसमें नहीं जाते।',
+    submit: 'फ़ाइल बनाकर भेजें',
+    preparing: 'फ़ाइल बन रही है…',
+    shareAgain: 'फिर से भेजें',
+    ready: 'फ़ाइल तैयार है',
+    complaintCount_one: '{{value}} शिकायत',
+    complaintCount_other: '{{value}} शिकायतें',
+    inspectionCount_one: '{{value}} निरीक्षण',
+    inspectionCount_other: '{{value}} निरीक्षण',
+    emptyTitle: 'इन तारीखों का कोई रिकॉर्ड नहीं',
+    emptyMessage: 'दूसरी तारीखें चुनें।',
+    failed: 'फ़ाइल नहीं बन सकी',
+    shareFailed: 'फ़ाइल भेजी नहीं जा सकी। फ़ोन में जगह खाली करके फिर कोशिश करें।',
+  },
+};
 
 export const recordExports = { en, hi };
