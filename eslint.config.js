@@ -44,6 +44,7 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
     rules: {
       'import/no-restricted-paths': [
         'error',
