@@ -13,6 +13,8 @@ export const colors = {
   star: '#B87400',
   chartTeal: '#00909E',
   chartAmber: '#E39A12',
+  chartPink: '#D0457F',
+  chartSlate: '#6B7A8C',
 } as const;
 
 export const tones = {

@@ -12,7 +12,13 @@ import { layout } from '@/styles/layout';
 import { colors } from '@/styles/tokens';
 
 /** A role's top-level screen. Its app bar names the user's area and carries the bell and an official's account. */
-export function TabScreen({ title, subtitle, actions, footer, children }: Omit<ScreenProps, 'onBack'>): ReactElement {
+export function TabScreen({
+  subtitle,
+  actions,
+  footer,
+  children,
+  ...appBar
+}: Omit<ScreenProps, 'onBack'>): ReactElement {
   const { t } = useTranslation();
   const { role } = useIdentity();
   const areaLabel = useHomeAreaLabel();
@@ -20,7 +26,7 @@ export function TabScreen({ title, subtitle, actions, footer, children }: Omit<S
   return (
     <View style={styles.screen}>
       <AppBar
-        title={title}
+        {...appBar}
         subtitle={subtitle ?? areaLabel}
         actions={
           <>

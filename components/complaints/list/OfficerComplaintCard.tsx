@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { ASSIGNED_STATUSES } from '@/domain/complaints/complaint';
 import type { ComplaintView } from '@/lib/complaints/complaintView';
@@ -10,7 +10,12 @@ import { AlertChips, ProgressChips } from '../ComplaintChips';
 import { ProofChip } from '../detail/ProofLine';
 import { ComplaintCard } from './ComplaintCard';
 
-export function OfficerComplaintCard({ complaint }: { complaint: ComplaintView }): ReactElement {
+interface OfficerComplaintCardProps {
+  complaint: ComplaintView;
+  extraChips?: ReactNode;
+}
+
+export function OfficerComplaintCard({ complaint, extraChips }: OfficerComplaintCardProps): ReactElement {
   const { formatAge, formatAreaName } = useFormat();
   const { role } = useIdentity();
 
@@ -28,6 +33,7 @@ export function OfficerComplaintCard({ complaint }: { complaint: ComplaintView }
         <>
           <ProgressChips complaint={complaint} />
           <AlertChips complaint={complaint} />
+          {extraChips}
           <ProofChip complaint={complaint} />
         </>
       }

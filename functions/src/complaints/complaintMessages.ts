@@ -4,12 +4,21 @@ import { formatComplaintNumber } from '@/domain/complaints/complaintNumber';
 import { AUTO_CLOSE_PERIOD_DAYS } from '@/domain/complaints/deadlines';
 import { COMPLAINT_TYPE_NAMES } from '@/domain/complaints/typeNames';
 import type { Language, LocalizedText } from '@/domain/language';
+import { countCalendarDays } from '@/domain/time';
 
 import type { Message } from '../notifications/notify';
 
 interface MessageTemplate {
   title: LocalizedText;
   getDetail(complaint: Complaint): LocalizedText;
+}
+
+function describeAge({ gpName, createdAt, updatedAt }: Complaint): LocalizedText {
+  const dayCount = countCalendarDays(createdAt, updatedAt);
+  return {
+    en: `Open for ${dayCount} days in ${getAreaName(gpName, 'en')}.`,
+    hi: `${getAreaName(gpName, 'hi')} में ${dayCount} दिन से बाकी है।`,
+  };
 }
 
 const TEMPLATES = {
@@ -42,6 +51,14 @@ const TEMPLATES = {
       en: `See the photo and tell us within ${AUTO_CLOSE_PERIOD_DAYS} days if the work is done.`,
       hi: `फ़ोटो देखकर ${AUTO_CLOSE_PERIOD_DAYS} दिन में बताएँ कि काम हुआ या नहीं।`,
     }),
+  },
+  complaintOverdue: {
+    title: { en: 'A complaint is overdue', hi: 'एक शिकायत में देरी हो गई है' },
+    getDetail: describeAge,
+  },
+  complaintEscalated: {
+    title: { en: 'An overdue complaint has come to you', hi: 'देरी वाली एक शिकायत आपके पास आई है' },
+    getDetail: describeAge,
   },
   complaintReopened: {
     title: { en: 'Complaint reopened', hi: 'शिकायत फिर खुली' },
