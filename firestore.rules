@@ -149,6 +149,10 @@ service cloud.firestore {
       allow read: if isCitizen() || hasCurrentClaims();
     }
 
+    match /readiness/{areaId} {
+      allow read: if isAdministratorOf(resource.data);
+    }
+
     match /savedSchemes/{savedId} {
       allow read: if isCitizen() && hasUid(resource.data.userId);
       allow create, update: if isCitizen() && hasUid(request.resource.data.userId) &&

@@ -3,6 +3,7 @@ import type { CollectionReference } from 'firebase-admin/firestore';
 import type { Posting } from '@/domain/accounts/posting';
 import type { CitizenUser, OfficialUser } from '@/domain/accounts/user';
 import type { AuditEntry } from '@/domain/admin/auditEntry';
+import type { Readiness } from '@/domain/admin/readiness';
 import type { Area } from '@/domain/areas/area';
 import type { Attendance, AttendanceDay } from '@/domain/attendance/attendance';
 import type { Holiday } from '@/domain/attendance/holiday';
@@ -48,6 +49,7 @@ interface DocumentByCollection {
   postings: Posting;
   processedRequests: ProcessedRequest;
   projects: Project;
+  readiness: Readiness;
   recentComplaints: RecentComplaints;
   schemes: Scheme;
   sites: Site;
