@@ -67,3 +67,21 @@ test('a complaint filed offline is sent on reconnect', async ({ openApp }) => {
   await citizen.page.context().setOffline(false);
   await expect(citizen.getText('Submitted')).toBeVisible();
 });
+
+test('a voice note recorded through the microphone is played by the VDO', async ({ openApp }) => {
+  const { coordinates, ...staff } = await createRemoteGp();
+  const [citizen, vdo] = [await openApp({ coordinates }), await openApp()];
+  await Promise.all([citizen.continueAsCitizen(), vdo.signIn(staff.vdo)]);
+
+  await citizen.pressButton('New complaint');
+  await citizen.takePhoto();
+  await citizen.getControl('radio', 'Drainage').click();
+  await citizen.pressButton('Say it by voice');
+  await expect(citizen.getText(/Recording… [2-9] of 30 s/)).toBeVisible();
+  await citizen.pressButton('Submit');
+
+  await vdo.getText('Drainage').click();
+  await vdo.pressButton('Play voice note');
+  await expect(vdo.getText('Stop playing')).toBeVisible();
+  await expect(vdo.getText('Play voice note')).toBeVisible();
+});

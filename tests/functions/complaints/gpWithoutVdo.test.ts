@@ -1,0 +1,28 @@
+import { createAreas } from '@/tests/support/areas';
+import { changeStatus, fileComplaint } from '@/tests/support/complaints';
+import { sharedContext as context } from '@/tests/support/context';
+import { readNotifications } from '@/tests/support/documents';
+import { createOfficial } from '@/tests/support/users';
+
+let bdo;
+let complaint;
+
+beforeEach(async () => {
+  const { block, gp } = await createAreas(context);
+  bdo = await createOfficial(context, 'bdo', block);
+  complaint = await fileComplaint({ context, gp });
+});
+
+it("puts a complaint in a GP without a VDO on the BDO's list", () => {
+  expect(complaint.needsAttention).toBe(true);
+});
+
+it('notifies the BDO at once', async () => {
+  expect(await readNotifications(context, bdo.uid)).toMatchObject([
+    { data: { kind: 'complaintWithoutVdo', complaintId: complaint.id } },
+  ]);
+});
+
+it('lets the BDO verify it', async () => {
+  expect(await changeStatus({ context }, complaint, 'verified', { actor: bdo })).toMatchObject({ status: 'verified' });
+});
