@@ -1,18 +1,9 @@
+import { COMPLAINT_STATUS_NAMES } from '@/domain/complaints/statusNames';
 import { COMPLAINT_TYPE_NAMES } from '@/domain/complaints/typeNames';
 
 const en = {
   complaintTypes: COMPLAINT_TYPE_NAMES.en,
-  complaintStatus: {
-    submitted: 'Submitted',
-    verified: 'Verified',
-    rejected: 'Rejected',
-    assigned: 'Assigned',
-    inProgress: 'In progress',
-    resolved: 'Resolved',
-    reopened: 'Reopened',
-    closed: 'Closed',
-    withdrawn: 'Withdrawn',
-  },
+  complaintStatus: COMPLAINT_STATUS_NAMES.en,
   complaints: {
     title: 'My complaints',
     complaint: 'Complaint',
@@ -113,17 +104,7 @@ const en = {
 
 const hi: typeof en = {
   complaintTypes: COMPLAINT_TYPE_NAMES.hi,
-  complaintStatus: {
-    submitted: 'दर्ज हुई',
-    verified: 'जाँच हुई',
-    rejected: 'नामंज़ूर',
-    assigned: 'काम सौंपा',
-    inProgress: 'काम जारी',
-    resolved: 'समाधान हुआ',
-    reopened: 'फिर खुली',
-    closed: 'पूरी हुई',
-    withdrawn: 'वापस ली',
-  },
+  complaintStatus: COMPLAINT_STATUS_NAMES.hi,
   complaints: {
     title: 'मेरी शिकायतें',
     complaint: 'शिकायत',
