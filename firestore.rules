@@ -131,6 +131,10 @@ service cloud.firestore {
       allow read: if hasCurrentClaims();
     }
 
+    match /importProgress/{userId} {
+      allow get: if hasUid(userId) && hasCurrentClaims();
+    }
+
     match /inspections/{inspectionId} {
       allow read: if isOfficerOf(resource.data);
     }

@@ -1,9 +1,15 @@
+import { completeAccountChanges } from '@/functions/src/accounts/completeAccountChanges';
 import { closeResolvedComplaints } from '@/functions/src/complaints/closeResolvedComplaints';
 import { flagReopenedComplaints } from '@/functions/src/complaints/flagReopenedComplaints';
 import type { ServerContext } from '@/functions/src/core/context';
 import { deleteUnattachedMedia } from '@/functions/src/media/deleteUnattachedMedia';
 
-const SCHEDULED_HANDLERS = [closeResolvedComplaints, flagReopenedComplaints, deleteUnattachedMedia];
+const SCHEDULED_HANDLERS = [
+  completeAccountChanges,
+  closeResolvedComplaints,
+  flagReopenedComplaints,
+  deleteUnattachedMedia,
+];
 
 /** Runs each scheduled handler once, because the emulator never fires `onSchedule` functions. */
 export async function runScheduledHandlers(context: ServerContext): Promise<void> {

@@ -45,6 +45,10 @@ const TEMPLATES = {
     title: { en: 'New work for you', hi: 'आपके लिए नया काम' },
     getDetail: () => ({ en: 'See the photo and start the work.', hi: 'फ़ोटो देखकर काम शुरू करें।' }),
   },
+  workReturned: {
+    title: { en: 'Assign this complaint again', hi: 'यह शिकायत फिर से सौंपें' },
+    getDetail: () => ({ en: 'Its supervisor no longer works here.', hi: 'इसके सुपरवाइज़र अब यहाँ काम नहीं करते।' }),
+  },
   complaintResolved: {
     title: { en: 'Complaint resolved', hi: 'शिकायत का समाधान हुआ' },
     getDetail: () => ({

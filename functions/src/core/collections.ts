@@ -12,6 +12,7 @@ import type { ComplaintSummary, Support } from '@/domain/complaints/support';
 import type { Contractor, Project } from '@/domain/contractors/contractor';
 import type { EventDelivery, LocalEvent } from '@/domain/events/event';
 import type { Feedback } from '@/domain/feedback/feedback';
+import type { ImportProgress } from '@/domain/imports/progress';
 import type { Checklist } from '@/domain/inspections/checklist';
 import type { Inspection } from '@/domain/inspections/inspection';
 import type { UserNotification } from '@/domain/notification';
@@ -41,6 +42,7 @@ interface DocumentByCollection {
   events: LocalEvent;
   feedback: Feedback;
   holidays: Holiday;
+  importProgress: ImportProgress;
   inspections: Inspection;
   media: MediaRecord;
   mediaDigests: { id: string; parent: MediaParent };
