@@ -27,6 +27,12 @@ export const COUNTER_NAMES = [
 ] as const;
 export type Counts = Record<(typeof COUNTER_NAMES)[number], number>;
 
+function createCounts(getCount: (name: keyof Counts) => number): Counts {
+  return Object.fromEntries(COUNTER_NAMES.map((name) => [name, getCount(name)])) as Counts;
+}
+
+export const ZERO_COUNTS = createCounts(() => 0);
+
 interface AreaStatsKey extends AreaPath {
   id: string;
   areaId: string;
@@ -61,5 +67,10 @@ export function getAreaStatsKeys({ districtId, blockId, gpId }: GpPath, month: s
 
 /** Returns `after` minus `before` for every counter. An omitted counter is 0. */
 export function subtractCounts(after: Partial<Counts>, before: Partial<Counts>): Counts {
-  return Object.fromEntries(COUNTER_NAMES.map((name) => [name, (after[name] ?? 0) - (before[name] ?? 0)])) as Counts;
+  return createCounts((name) => (after[name] ?? 0) - (before[name] ?? 0));
+}
+
+/** Returns the sum of every counter. An omitted counter is 0. */
+export function sumCounts(addends: Partial<Counts>[]): Counts {
+  return createCounts((name) => addends.reduce((sum, counts) => sum + (counts[name] ?? 0), 0));
 }
