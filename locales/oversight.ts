@@ -1,5 +1,9 @@
-const en = {};
+import { dashboard } from './dashboard';
+import { rankings } from './rankings';
+import { scorecard } from './scorecard';
 
-const hi: typeof en = {};
+const en = { ...dashboard.en, ...rankings.en, ...scorecard.en };
+
+const hi: typeof en = { ...dashboard.hi, ...rankings.hi, ...scorecard.hi };
 
 export const oversight = { en, hi };

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { DeliveryChip } from '@/components/uploads/DeliveryChip';
 import type { Complaint, ComplaintStatus } from '@/domain/complaints/complaint';
-import { isOverdue } from '@/domain/complaints/deadlines';
+import { FLAG_REOPEN_COUNT, isOverdue, needsAttention } from '@/domain/complaints/deadlines';
+import { ESCALATION_STEPS } from '@/domain/complaints/escalation';
 import { countCalendarDays } from '@/domain/time';
 import type { ComplaintView } from '@/lib/complaints/complaintView';
 
@@ -46,8 +47,25 @@ export function AlertChips({ complaint }: { complaint: Complaint }): ReactElemen
   return (
     <>
       {isOverdue(complaint, new Date()) && <DueChip complaint={complaint} />}
-      {complaint.isFlagged && (
+      {complaint.isFlagged && complaint.reopenCount >= FLAG_REOPEN_COUNT && (
         <StatusChip tone="danger" icon="flag" label={t('complaints.flagged', { count: complaint.reopenCount })} />
+      )}
+      {needsAttention(complaint) && <EscalationChips complaint={complaint} />}
+    </>
+  );
+}
+
+function EscalationChips({ complaint }: { complaint: Complaint }): ReactElement {
+  const { t } = useTranslation();
+  const role = ESCALATION_STEPS.find(({ level }) => level === complaint.escalationLevel)?.role;
+  // A complaint is flagged before its third reopening only when its GP has no VDO.
+  const hasNoVdo = complaint.isFlagged && complaint.reopenCount < FLAG_REOPEN_COUNT;
+
+  return (
+    <>
+      {hasNoVdo && <StatusChip tone="warning" icon="account-off-outline" label={t('escalation.noVdo')} />}
+      {(role === 'bdo' || role === 'ceo') && (
+        <StatusChip tone="warning" icon="chevron-double-up" label={t(`escalation.${role}`)} />
       )}
     </>
   );

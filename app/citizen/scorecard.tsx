@@ -1,0 +1,1 @@
+export { GpScorecard as default } from '@/components/oversight/scorecard/GpScorecard';

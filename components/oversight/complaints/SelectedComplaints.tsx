@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { OfficerComplaintCard } from '@/components/complaints/list/OfficerComplaintCard';
+import { CachedList } from '@/components/data/CachedList';
+import { EmptyState } from '@/components/ui/MessageState';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { getAreaId } from '@/domain/areas/area';
+import { useAreaLabel } from '@/lib/areas/useHomeAreaLabel';
+import { useFormat } from '@/lib/i18n/useFormat';
+import { isMonthlyMetric, type ComplaintSelection } from '@/lib/oversight/complaintSelection';
+import { useSelectedComplaints } from '@/lib/oversight/useSelectedComplaints';
+
+import { OutcomeChips } from './OutcomeChips';
+
+/** The complaints behind one number on a dashboard. */
+export function SelectedComplaints({ selection }: { selection: ComplaintSelection }): ReactElement {
+  const { t } = useTranslation();
+  const { formatMonth } = useFormat();
+  const { metric, month, type } = selection;
+  const isMonthly = isMonthlyMetric(metric);
+  const areaLabel = useAreaLabel(getAreaId(selection));
+  const complaints = useSelectedComplaints(selection);
+
+  return (
+    <Screen
+      title={type ? t(`complaintTypes.${type}`) : t(`dashboardLists.${metric}.title`)}
+      subtitle={[areaLabel, isMonthly && formatMonth(month)].filter(Boolean).join(' · ')}
+    >
+      <CachedList
+        query={complaints}
+        header={<Text variant="caption">{t(`dashboardLists.${metric}.description`)}</Text>}
+        renderItem={(complaint) => (
+          <OfficerComplaintCard complaint={complaint} extraChips={<OutcomeChips complaint={complaint} />} />
+        )}
+        emptyState={
+          <EmptyState
+            title={t('dashboardLists.emptyTitle')}
+            message={t(isMonthly ? 'dashboardLists.emptyMonthMessage' : 'dashboardLists.emptyBacklogMessage')}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import type { IconName } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { getAreaId, type AreaPath } from '@/domain/areas/area';
+import { useOfficial } from '@/lib/session/useIdentity';
+import { colors, spacing } from '@/styles/tokens';
+
+/** Leads to the screens for which the user's role has no tab. */
+export function DashboardLinks({ area, month }: { area: AreaPath; month: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const official = useOfficial();
+
+  if (getAreaId(area) === getAreaId(official)) {
+    if (official.role !== 'ceo' && !official.isAdmin) return null;
+    return (
+      <Card style={styles.card}>
+        {official.role === 'ceo' && <LinkTile icon="tray-arrow-down" label={t('tabs.export')} path="/export" />}
+        {official.isAdmin && <LinkTile icon="shield-account-outline" label={t('admin.title')} path="/admin" />}
+      </Card>
+    );
+  }
+
+  if (area.districtId === null || area.blockId !== null) return null;
+  const districtPath = `/districts/${area.districtId}`;
+  return (
+    <Card style={styles.card}>
+      <LinkTile icon="map-marker-check-outline" label={t('tabs.attendance')} path={`${districtPath}/attendance`} />
+      <LinkTile icon="account-hard-hat-outline" label={t('tabs.contractors')} path={`${districtPath}/contractors`} />
+      <LinkTile icon="trophy-outline" label={t('tabs.rankings')} path={`${districtPath}/rankings?month=${month}`} />
+    </Card>
+  );
+}
+
+function LinkTile({ icon, label, path }: { icon: IconName; label: string; path: string }): ReactElement {
+  return (
+    <Touchable onPress={() => router.push(path)} style={styles.link}>
+      <IconTile icon={icon} size={44} />
+      <Text variant="caption" color={colors.text} align="center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', flexWrap: 'wrap', paddingBottom: spacing.sm },
+  link: { flexGrow: 1, alignItems: 'center', gap: spacing.xs },
+});

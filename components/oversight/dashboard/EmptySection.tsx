@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { IconName } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { Text } from '@/components/ui/Text';
+import { layout } from '@/styles/layout';
+import { colors } from '@/styles/tokens';
+
+/** Replaces a chart or table that has no data. */
+export function EmptySection({ icon, message }: { icon: IconName; message: string }): ReactElement {
+  return (
+    <View style={layout.row}>
+      <IconTile icon={icon} tone="neutral" size={44} isRound />
+      <Text color={colors.secondaryText} style={layout.fill}>
+        {message}
+      </Text>
+    </View>
+  );
+}
