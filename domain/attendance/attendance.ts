@@ -52,6 +52,20 @@ export const attendanceDaySchema = z.object({
 });
 export type AttendanceDay = z.infer<typeof attendanceDaySchema>;
 
+export function createAttendanceDayId(userId: string, date: string): string {
+  return `${userId}_${date}`;
+}
+
+/** The response of `recordAttendance`. */
+export const scanResultSchema = z.object({
+  ...attendanceSchema.pick({ accepted: true, date: true, scannedAt: true, isLate: true }).shape,
+  reason: z.enum(REJECTION_REASONS).optional(),
+  distanceM: z.number().optional(),
+  site: z.object({ name: z.string(), radiusM: z.number() }).optional(),
+  serverTime: instantSchema,
+});
+export type ScanResult = z.infer<typeof scanResultSchema>;
+
 export const recordAttendanceOperationSchema = z.object({
   name: z.literal('recordAttendance'),
   payload: z.object({ qrPayload: z.string().max(MAX_QR_PAYLOAD_LENGTH), position: positionSchema }),

@@ -1,0 +1,88 @@
+import type { Posting } from '@/domain/accounts/posting';
+import { OFFICIAL_ROLES } from '@/domain/accounts/roles';
+import { recordAttendanceOperationSchema, type Attendance, type ScanResult } from '@/domain/attendance/attendance';
+import { isPostedOn } from '@/domain/attendance/calendar';
+import { createScan } from '@/domain/attendance/scan';
+import { queuedRequestSchema } from '@/domain/schemas';
+import { parseQrPayload } from '@/domain/sites/qrPayload';
+import type { Site } from '@/domain/sites/site';
+import { correctCaptureTime, getCalendarDate } from '@/domain/time';
+
+import { getCollection } from '../core/collections';
+import type { ServerContext } from '../core/context';
+import { prepareDailyUsage } from '../core/dailyLimit';
+import { defineHandler } from '../core/handler';
+import { runIdempotentTransaction } from '../core/idempotency';
+import { createRefusal } from '../core/refusal';
+import { verifyQrPayload } from '../sites/siteSecrets';
+import { prepareAttendanceDay } from './attendanceDays';
+
+/** The posting on the capture date authorises a scan, so one that was queued before a transfer or promotion counts. */
+export const recordAttendance = defineHandler(
+  { roles: OFFICIAL_ROLES, schema: recordAttendanceOperationSchema.shape.payload.and(queuedRequestSchema) },
+  async (context, call) => {
+    const { actor, data, now } = call;
+    const capturedAt = correctCaptureTime(data, now);
+    const date = getCalendarDate(capturedAt ?? now);
+    const [postings, site] = await Promise.all([
+      readPostings(context, actor.uid),
+      readScannedSite(context, data.qrPayload),
+    ]);
+
+    return runIdempotentTransaction<ScanResult>(context, 'recordAttendance', call, async (transaction) => {
+      const posting = selectPosting(postings, date, site);
+      const countUsage = await prepareDailyUsage(context, transaction, call, 'scans');
+      const day = await prepareAttendanceDay(context, transaction, { ...posting, date });
+      const { requestId, position } = data;
+      const scan = createScan({ id: requestId, posting, site, position, capturedAt, markedSiteIds: day.siteIds, now });
+
+      countUsage();
+      transaction.create(getCollection(context, 'attendance').doc(scan.id), scan);
+      if (site && scan.accepted) day.writeSiteIds([...day.siteIds, site.id]);
+      return { result: createScanResult(scan, site) };
+    });
+  },
+);
+
+async function readPostings(context: ServerContext, userId: string): Promise<Posting[]> {
+  const { docs } = await getCollection(context, 'postings').where('userId', '==', userId).get();
+  if (docs.length === 0) throw createRefusal('notAllowed', `uid "${userId}" has never been a supervisor`);
+  return docs.map((snapshot) => snapshot.data());
+}
+
+/** Returns null unless `qrPayload` is the current code of an active site. */
+async function readScannedSite(context: ServerContext, qrPayload: string): Promise<Site | null> {
+  const siteId = parseQrPayload(qrPayload)?.siteId;
+  if (!siteId) return null;
+
+  const [siteSnapshot, secretSnapshot] = await Promise.all([
+    getCollection(context, 'sites').doc(siteId).get(),
+    getCollection(context, 'siteSecrets').doc(siteId).get(),
+  ]);
+  const site = siteSnapshot.data();
+  const secret = secretSnapshot.data();
+  return site && !site.isArchived && secret && verifyQrPayload(qrPayload, secret) ? site : null;
+}
+
+/** When two postings share the date of a transfer, the one in the site's GP applies. */
+function selectPosting(postings: Posting[], date: string, site: Site | null): Posting {
+  const candidates = postings.filter((posting) => isPostedOn(posting, date));
+  const posting = candidates.find(({ gpId }) => gpId === site?.gpId) ?? candidates[0];
+  if (!posting) throw createRefusal('notPosted', `The caller has no posting on date "${date}"`);
+  return posting;
+}
+
+function createScanResult(scan: Attendance, site: Site | null): ScanResult {
+  const { accepted, reason, distanceM, date, scannedAt, isLate, createdAt } = scan;
+  // The result is stored for replays, and Firestore refuses undefined values.
+  return {
+    accepted,
+    date,
+    scannedAt,
+    isLate,
+    serverTime: createdAt,
+    ...(reason !== null && { reason }),
+    ...(distanceM !== null && { distanceM }),
+    ...(site !== null && { site: { name: site.name, radiusM: site.radiusM } }),
+  };
+}
