@@ -8,7 +8,11 @@ export default function SupervisorTabsLayout(): ReactElement {
 
   return (
     <BottomTabs
-      tabs={[{ name: 'today', title: t('tabs.today'), icon: 'calendar-check-outline', activeIcon: 'calendar-check' }]}
+      tabs={[
+        { name: 'today', title: t('tabs.today'), icon: 'calendar-check-outline', activeIcon: 'calendar-check' },
+        { name: 'attendance', title: t('tabs.attendance'), icon: 'qrcode-scan', activeIcon: 'qrcode-scan' },
+        { name: 'history', title: t('tabs.history'), icon: 'history', activeIcon: 'history' },
+      ]}
     />
   );
 }

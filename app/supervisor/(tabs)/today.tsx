@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TodayAttendanceCard } from '@/components/attendance/TodayAttendanceCard';
 import { JobCard } from '@/components/complaints/list/JobCard';
 import { CachedList } from '@/components/data/CachedList';
 import { TabScreen } from '@/components/navigation/TabScreen';
@@ -25,7 +26,12 @@ export default function TodayScreen(): ReactElement {
     <TabScreen title={t('tabs.today')} subtitle={subtitleParts.filter(Boolean).join(' · ')}>
       <CachedList
         query={jobs}
-        header={count > 0 ? <Text variant="title">{t('today.jobs', { count })}</Text> : null}
+        header={
+          <>
+            <TodayAttendanceCard />
+            {count > 0 && <Text variant="title">{t('today.jobs', { count })}</Text>}
+          </>
+        }
         renderItem={(complaint) => <JobCard complaint={complaint} currentPosition={currentPosition} />}
         emptyState={<EmptyState title={t('today.emptyTitle')} message={t('today.emptyMessage')} />}
       />

@@ -1,0 +1,1 @@
+export { CalendarHistory as default } from '@/components/attendance/history/CalendarHistory';

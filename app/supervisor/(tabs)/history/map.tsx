@@ -1,0 +1,1 @@
+export { SiteHistory as default } from '@/components/attendance/history/SiteHistory';

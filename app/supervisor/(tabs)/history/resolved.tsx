@@ -1,0 +1,1 @@
+export { ResolvedHistory as default } from '@/components/attendance/history/ResolvedHistory';

@@ -1,0 +1,58 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { getAttendanceRatePct } from '@/domain/attendance/dayCounts';
+import type { SupervisorAttendance } from '@/lib/attendance/supervisorAttendance';
+import { useFormat } from '@/lib/i18n/useFormat';
+
+import { AttendanceBar } from './AttendanceBar';
+import { AttendanceCalendar } from './AttendanceCalendar';
+import { LateScanRow } from './LateScanRow';
+
+const COLLAPSED_SCAN_COUNT = 2;
+
+interface SupervisorMonthCardProps {
+  month: string;
+  supervisor: SupervisorAttendance;
+}
+
+export function SupervisorMonthCard({ month, supervisor }: SupervisorMonthCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatMonth } = useFormat();
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { name, lateScans, presentDayCount, absentDayCount } = supervisor;
+  const visibleScans = isExpanded ? lateScans : lateScans.slice(0, COLLAPSED_SCAN_COUNT);
+  const caption = t('attendanceGp.dayCounts', { present: presentDayCount, absent: absentDayCount });
+
+  return (
+    <Card>
+      <AttendanceBar
+        title={name}
+        caption={caption}
+        ratePct={getAttendanceRatePct(supervisor)}
+        onPress={() => setIsCalendarOpen(true)}
+      />
+      {visibleScans.map((scan) => (
+        <LateScanRow key={scan.id} scan={scan} userName={name} />
+      ))}
+      {visibleScans.length < lateScans.length && (
+        <Button
+          variant="text"
+          label={t('attendanceGp.showAllLate', { total: lateScans.length })}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+      {isCalendarOpen && (
+        <Sheet title={name} onClose={() => setIsCalendarOpen(false)}>
+          <Text variant="caption">{`${formatMonth(month)} · ${caption}`}</Text>
+          <AttendanceCalendar month={month} statusByDate={supervisor.statusByDate} />
+        </Sheet>
+      )}
+    </Card>
+  );
+}
