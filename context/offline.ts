@@ -71,6 +71,8 @@ export interface LocalMedia {
 export interface MediaCache {
   /** Resolves to a file URI, downloading the media only if the phone does not have it. */
   getUri(ownerId: string, url: string, size: MediaSize): Promise<string | null>;
+  /** Resolves to the content of the file that `getUri` names. */
+  read(ownerId: string, url: string, size: MediaSize): Promise<Bytes | null>;
   clear(ownerId: string): Promise<void>;
 }
 

@@ -8,6 +8,8 @@ import type { Sharing } from '@/context/device';
 import { consumeFile } from './fileStore';
 
 const A4_SIZE_POINTS = { width: 595, height: 842 };
+// iOS ignores the 14 mm @page margin of lib/pdf and takes this option instead, which Android ignores.
+const IOS_MARGINS_POINTS = { top: 40, right: 40, bottom: 40, left: 40 };
 
 function createCacheFile(fileName: string): File {
   const file = new File(Paths.cache, 'shared', fileName);
@@ -27,7 +29,7 @@ export const sharing: Sharing = {
   },
 
   async sharePdf({ fileName, html }) {
-    const { uri } = await printToFileAsync({ html, ...A4_SIZE_POINTS });
+    const { uri } = await printToFileAsync({ html, ...A4_SIZE_POINTS, margins: IOS_MARGINS_POINTS });
     const file = createCacheFile(fileName);
     file.write(await consumeFile(uri));
     await shareAsync(file.uri, { mimeType: 'application/pdf' });

@@ -6,6 +6,10 @@ const MAX_CACHED_FILE_COUNT = 500;
 // File names hold 255 bytes. The end of a media URL is what distinguishes it.
 const URL_SUFFIX_LENGTH = 150;
 
+function getFileName(ownerId: string, url: string, size: MediaSize): string {
+  return `${ownerId}_${size}_${url.replace(/[^\w.-]/g, '_').slice(-URL_SUFFIX_LENGTH)}`;
+}
+
 export function createMediaCache(files: FileStore, downloadMedia: Api['downloadMedia']): MediaCache {
   const pendingUris = new Map<string, Promise<string | null>>();
 
@@ -16,13 +20,20 @@ export function createMediaCache(files: FileStore, downloadMedia: Api['downloadM
     return files.getUri(fileName);
   }
 
+  function getUri(ownerId: string, url: string, size: MediaSize): Promise<string | null> {
+    const fileName = getFileName(ownerId, url, size);
+    const pendingUri =
+      pendingUris.get(fileName) ?? loadUri(fileName, ownerId, url, size).finally(() => pendingUris.delete(fileName));
+    pendingUris.set(fileName, pendingUri);
+    return pendingUri;
+  }
+
   return {
-    getUri(ownerId, url, size) {
-      const fileName = `${ownerId}_${size}_${url.replace(/[^\w.-]/g, '_').slice(-URL_SUFFIX_LENGTH)}`;
-      const pendingUri =
-        pendingUris.get(fileName) ?? loadUri(fileName, ownerId, url, size).finally(() => pendingUris.delete(fileName));
-      pendingUris.set(fileName, pendingUri);
-      return pendingUri;
+    getUri,
+
+    async read(ownerId, url, size) {
+      await getUri(ownerId, url, size);
+      return files.read(getFileName(ownerId, url, size));
     },
 
     async clear(ownerId) {
