@@ -6,8 +6,8 @@ import { coordinatesSchema } from '../position';
 import { idSchema } from '../schemas';
 
 export const DEFAULT_SITE_RADIUS_M = 100;
-const MIN_SITE_RADIUS_M = 10;
-const MAX_SITE_RADIUS_M = 2000;
+export const MIN_SITE_RADIUS_M = 10;
+export const MAX_SITE_RADIUS_M = 2000;
 const MAX_SECTION_COUNT = 50;
 
 export const saveSiteSchema = z.object({
