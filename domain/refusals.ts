@@ -27,6 +27,7 @@ export const REFUSAL_REASONS = [
   'incompleteInspection',
   'lastAdministrator',
   'recordInUse',
+  'invalidContractor',
   'alreadyExists',
   'editConflict',
   'rangeTooLong',

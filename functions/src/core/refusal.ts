@@ -30,6 +30,7 @@ const ERROR_CODE_BY_REASON: Record<ServerReason, FunctionsErrorCode> = {
   incompleteInspection: 'invalid-argument',
   lastAdministrator: 'failed-precondition',
   recordInUse: 'failed-precondition',
+  invalidContractor: 'failed-precondition',
   alreadyExists: 'already-exists',
   editConflict: 'aborted',
   rangeTooLong: 'invalid-argument',
