@@ -3,6 +3,7 @@ import type { Device, Unsubscribe } from '@/context/device';
 import type { AppConfig, Services } from '@/context/services';
 
 import { createApi } from './api/api';
+import { followServerTime } from './attendance/serverTime';
 import { createConnection } from './cache/connection';
 import { createQueryCache } from './cache/queryCache';
 import { followSessionLanguage } from './i18n/i18n';
@@ -58,7 +59,12 @@ export function createServices({ config, device, backends }: Platform): Services
     await Promise.all([session.load(), queue.load(), cacheRecords.load(), drafts.load(), preferences.load()]);
     await removeUnreferencedFiles(device.documentFiles, [queueRecords, drafts]).catch(logError);
     trimMediaCache(device.cacheFiles).catch(logError);
-    subscriptions = [followSessionLanguage(session), session.watchOfficial(), ...subscribeToSyncTriggers(services)];
+    subscriptions = [
+      followSessionLanguage(session),
+      session.watchOfficial(),
+      ...followServerTime(backends.official.auth, queue, preferences),
+      ...subscribeToSyncTriggers(services),
+    ];
   }
 
   const services: Services = {

@@ -5,5 +5,6 @@ export function getNotificationPath({ complaintId, supportedComplaintId, eventId
   if (complaintId) return `/complaints/${complaintId}`;
   if (supportedComplaintId) return `/citizen/supported/${supportedComplaintId}`;
   if (eventId) return `/citizen/event/${eventId}`;
+  if (kind === 'attendanceVoided') return '/supervisor/history/calendar';
   return '/notifications';
 }
