@@ -58,7 +58,8 @@ function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & { tabs:
             <Text
               variant="tab"
               color={color}
-              numberOfLines={1}
+              // A word shrinks to fit, and is never broken across lines.
+              numberOfLines={title.split(' ').length}
               adjustsFontSizeToFit
               maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               style={isActive && styles.activeLabel}
