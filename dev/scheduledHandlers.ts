@@ -3,11 +3,13 @@ import { closeResolvedComplaints } from '@/functions/src/complaints/closeResolve
 import { flagReopenedComplaints } from '@/functions/src/complaints/flagReopenedComplaints';
 import type { ServerContext } from '@/functions/src/core/context';
 import { deleteUnattachedMedia } from '@/functions/src/media/deleteUnattachedMedia';
+import { escalateComplaints } from '@/functions/src/oversight/escalateComplaints';
 
 const SCHEDULED_HANDLERS = [
   completeAccountChanges,
   closeResolvedComplaints,
   flagReopenedComplaints,
+  escalateComplaints,
   deleteUnattachedMedia,
 ];
 
