@@ -13,7 +13,7 @@ export const auditEntrySchema = z.object({
   actorId: z.string().nullable(),
   /** The path of the changed document, or of the collection for an import. */
   documentPath: z.string(),
-  /** The values that the administrator supplied. */
+  /** The new value of each changed field. A created record lists all its fields, `id` included. */
   changes: z.record(z.string(), z.unknown()),
   createdAt: instantSchema,
 });

@@ -28,8 +28,8 @@ export const readinessSchema = z.object({
   gpCounts: gpCountsSchema,
   /** Empty on a district, so that the state's summary downloads no GP. */
   unreadyGps: z.array(unreadyGpSchema),
-  /** The database time at which the count began. An earlier count never replaces a later one. */
-  readTimeMs: z.number(),
+  /** The database time at which the count began, as a sortable string. An earlier count never replaces a later one. */
+  readTime: z.string(),
 });
 export type Readiness = z.infer<typeof readinessSchema>;
 

@@ -1,0 +1,93 @@
+import { finished } from 'node:stream/promises';
+
+import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+
+import { assessGps, sumGpCounts, type GpIdsByRequirement, type Readiness } from '@/domain/admin/readiness';
+import { areaNameSchema, type AreaPath } from '@/domain/areas/area';
+
+import { getCollection } from '../core/collections';
+import type { ServerContext } from '../core/context';
+import { filterByArea } from './filterByArea';
+
+type Context = Pick<ServerContext, 'firestore'>;
+
+/**
+ * Recounts `area`, or for a GP its block. Call it after committing a change to areas, sites, VDOs or supervisors.
+ * A Firestore trigger would instead run once for every imported row and every write to a citizen's profile.
+ */
+export async function refreshReadiness(context: Context, area: AreaPath): Promise<void> {
+  const scope = { districtId: area.districtId, blockId: area.blockId, gpId: null };
+  // The other reads follow this one, so the count includes every change committed before its readTime.
+  const { docs, readTime } = await filterByArea(getCollection(context, 'areas'), scope).get();
+  const gpIds = await readGpIdsByRequirement(context, scope);
+  const areas = docs.map((snapshot) => snapshot.data());
+
+  for (const districtId of new Set(areas.flatMap((scopeArea) => scopeArea.districtId ?? []))) {
+    const districtAreas = areas.filter((scopeArea) => scopeArea.districtId === districtId);
+    const blocks = districtAreas
+      .filter(({ type }) => type === 'block')
+      .map(({ id, name, nameHi }): Readiness => {
+        const gps = districtAreas.filter(({ parentId }) => parentId === id);
+        return { id, type: 'block', districtId, name, nameHi, ...assessGps(gps, gpIds), readTime: readTime.valueOf() };
+      });
+    await writeReadiness(context, districtId, blocks);
+  }
+}
+
+/** Recounts the blocks of the GPs among `records`. Pass a record as it was before a change and as it is after it. */
+export async function refreshReadinessOfGps(context: Context, records: (AreaPath | undefined)[]): Promise<void> {
+  const pathByBlockId = new Map(records.flatMap((path) => (path?.gpId ? [[path.blockId, path]] : [])));
+  for (const path of pathByBlockId.values()) await refreshReadiness(context, path);
+}
+
+/** Repairs the counts of a change whose function ended between its commit and its refresh. */
+export function refreshStateReadiness(context: Context): Promise<void> {
+  return refreshReadiness(context, { districtId: null, blockId: null, gpId: null });
+}
+
+async function readGpIdsByRequirement(context: Context, scope: AreaPath): Promise<GpIdsByRequirement> {
+  const officials = filterByArea(getCollection(context, 'users'), scope).where('isActive', '==', true);
+  const [vdo, supervisor, site] = await Promise.all([
+    readGpIds(officials.where('role', '==', 'vdo')),
+    readGpIds(officials.where('role', '==', 'supervisor')),
+    readGpIds(filterByArea(getCollection(context, 'sites'), scope).where('isArchived', '==', false)),
+  ]);
+  return { vdo, supervisor, site };
+}
+
+/** Streams the results, because a state has tens of thousands. */
+async function readGpIds(query: Query): Promise<Set<string>> {
+  const gpIds = new Set<string>();
+  const stream = query.select('gpId').stream();
+  await finished(stream.on('data', (snapshot: QueryDocumentSnapshot) => gpIds.add(snapshot.get('gpId'))));
+  return gpIds;
+}
+
+function writeReadiness(context: Context, districtId: string, blocks: Readiness[]): Promise<void> {
+  const collection = getCollection(context, 'readiness');
+  const refs = [districtId, ...blocks.map(({ id }) => id)].map((id) => collection.doc(id));
+
+  return context.firestore.runTransaction(async (transaction) => {
+    const district = await transaction.get(getCollection(context, 'areas').doc(districtId));
+    const [storedDistrict, ...storedBlocks] = (await transaction.getAll(...refs)).map((snapshot) => snapshot.data());
+    const added = storedDistrict ? [storedDistrict] : [];
+    const subtracted: Readiness[] = [];
+
+    for (const [index, block] of blocks.entries()) {
+      const storedBlock = storedBlocks[index];
+      if (storedBlock && storedBlock.readTime > block.readTime) continue;
+      transaction.set(collection.doc(block.id), block);
+      added.push(block);
+      if (storedBlock) subtracted.push(storedBlock);
+    }
+    transaction.set(collection.doc(districtId), {
+      id: districtId,
+      type: 'district',
+      districtId,
+      ...areaNameSchema.parse(district.data()),
+      gpCounts: sumGpCounts(added, subtracted),
+      unreadyGps: [],
+      readTime: district.readTime.valueOf(),
+    });
+  });
+}

@@ -1,0 +1,73 @@
+const en = {
+  adminAudit: {
+    operator: 'System operator',
+    changedFields: 'Changed: {{fields}}',
+    older: 'Older entries',
+    newer: 'Newer entries',
+    emptyTitle: 'No changes yet',
+    emptyMessage: 'Every change that an administrator makes is listed here.',
+    operations: {
+      created: 'Created',
+      edited: 'Edited',
+      archived: 'Archived',
+      restored: 'Restored',
+      deactivated: 'Deactivated',
+      reactivated: 'Reactivated',
+      imported: 'Imported',
+      rotated: 'QR code replaced',
+      linkIssued: 'Password link made',
+      voided: 'Cancelled',
+    },
+    recordTypes: {
+      areas: 'Area',
+      attendance: 'Attendance',
+      checklists: 'Checklist',
+      contractors: 'Contractor',
+      events: 'Event',
+      holidays: 'Holiday',
+      projects: 'Project',
+      schemes: 'Scheme',
+      sites: 'Site',
+      users: 'Account',
+      other: 'Record',
+    },
+  },
+};
+
+const hi: typeof en = {
+  adminAudit: {
+    operator: 'सिस्टम ऑपरेटर',
+    changedFields: 'बदला गया: {{fields}}',
+    older: 'पुराने बदलाव',
+    newer: 'नए बदलाव',
+    emptyTitle: 'अभी कोई बदलाव नहीं',
+    emptyMessage: 'एडमिन का किया हर बदलाव यहाँ दिखेगा।',
+    operations: {
+      created: 'जोड़ा',
+      edited: 'बदला',
+      archived: 'आर्काइव किया',
+      restored: 'वापस चालू किया',
+      deactivated: 'बंद किया',
+      reactivated: 'फिर चालू किया',
+      imported: 'इम्पोर्ट किया',
+      rotated: 'QR कोड बदला',
+      linkIssued: 'पासवर्ड लिंक बनाया',
+      voided: 'रद्द किया',
+    },
+    recordTypes: {
+      areas: 'क्षेत्र',
+      attendance: 'हाज़िरी',
+      checklists: 'चेकलिस्ट',
+      contractors: 'ठेकेदार',
+      events: 'कार्यक्रम',
+      holidays: 'छुट्टी',
+      projects: 'काम',
+      schemes: 'योजना',
+      sites: 'साइट',
+      users: 'खाता',
+      other: 'रिकॉर्ड',
+    },
+  },
+};
+
+export const adminAudit = { en, hi };
