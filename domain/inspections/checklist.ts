@@ -4,8 +4,8 @@ import { localizedNameSchema, localizedTextSchema } from '../language';
 import { idSchema, instantSchema } from '../schemas';
 import type { Site } from '../sites/site';
 
-const MAX_SECTION_COUNT = 20;
-const MAX_QUESTIONS_PER_SECTION = 20;
+export const MAX_SECTION_COUNT = 20;
+export const MAX_QUESTIONS_PER_SECTION = 20;
 
 const questionSchema = z.object({ id: idSchema, text: localizedTextSchema });
 
