@@ -8,6 +8,8 @@ export const notificationDataSchema = z.object({
   complaintId: idSchema.optional(),
   supportedComplaintId: idSchema.optional(),
   eventId: idSchema.optional(),
+  /** A PushSender delivers at most one message with this key to each user. */
+  deduplicationKey: z.string().optional(),
 });
 export type NotificationData = z.infer<typeof notificationDataSchema>;
 
