@@ -33,7 +33,8 @@ export function createMemoryFileStore() {
       files.set(fileName, bytes);
     },
     read: async (fileName) => files.get(fileName) ?? null,
-    getUri: async (fileName) => (files.has(fileName) ? `${store.directoryUri}/${fileName}` : null),
+    getUri: async (fileName): Promise<string | null> =>
+      files.has(fileName) ? `${store.directoryUri}/${fileName}` : null,
     async remove(fileName) {
       files.delete(fileName);
     },
