@@ -178,12 +178,12 @@ const hi: typeof en = {
     unreadyCount_one: '{{number}} पंचायत में अधिकारी, सुपरवाइज़र या साइट नहीं है',
     unreadyCount_other: '{{number}} पंचायतों में अधिकारी, सुपरवाइज़र या साइट नहीं है',
     has: {
-      vdo: 'VDO हैं',
+      vdo: 'वीडीओ हैं',
       supervisor: 'सुपरवाइज़र हैं',
       site: 'साइट है',
     },
     add: {
-      vdo: 'VDO जोड़ें',
+      vdo: 'वीडीओ जोड़ें',
       supervisor: 'सुपरवाइज़र जोड़ें',
       site: 'साइट जोड़ें',
     },
@@ -191,7 +191,7 @@ const hi: typeof en = {
     unreadyGps: 'जो अभी तैयार नहीं हैं',
     searchLabel: 'ग्राम पंचायत या ब्लॉक',
     allReadyTitle: 'सभी ग्राम पंचायतें तैयार हैं',
-    allReadyMessage: 'हर एक में VDO, सुपरवाइज़र और साइट है।',
+    allReadyMessage: 'हर एक में वीडीओ, सुपरवाइज़र और साइट है।',
     noGpsTitle: 'पहले क्षेत्र जोड़ें',
     noGpsMessage: 'ज़िले, ब्लॉक और ग्राम पंचायतें स्प्रेडशीट से इम्पोर्ट करें।',
     unavailableTitle: 'तैयारी की जानकारी नहीं खुली',

@@ -3,9 +3,11 @@ import type { FieldPath, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/ui/FormTextField';
-import { LANGUAGES } from '@/domain/language';
+import { LANGUAGES, type LocalizedText } from '@/domain/language';
 
 import type { BoundFieldProps } from './boundField';
+
+export const EMPTY_TEXT: LocalizedText = { hi: '', en: '' };
 
 /** One input for each language of a `LocalizedText`. */
 export function FormLocalizedField<Values extends FieldValues, Output>({

@@ -9,7 +9,7 @@ interface RecordCardProps {
   title: string;
   /** Joined into one caption. Those that are missing or still loading are left out. */
   details: (string | null | undefined)[];
-  isArchived: boolean;
+  isArchived?: boolean;
   onPress?: () => void;
   children?: ReactNode;
 }

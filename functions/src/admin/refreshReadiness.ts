@@ -21,17 +21,20 @@ export async function refreshReadiness(context: Context, area: AreaPath): Promis
   const { docs, readTime } = await filterByArea(getCollection(context, 'areas'), scope).get();
   const gpIds = await readGpIdsByRequirement(context, scope);
   const areas = docs.map((snapshot) => snapshot.data());
+  const districtIds = new Set(areas.flatMap(({ districtId }) => districtId ?? []));
 
-  for (const districtId of new Set(areas.flatMap((scopeArea) => scopeArea.districtId ?? []))) {
+  function assessBlocks(districtId: string): Readiness[] {
     const districtAreas = areas.filter((scopeArea) => scopeArea.districtId === districtId);
-    const blocks = districtAreas
+    return districtAreas
       .filter(({ type }) => type === 'block')
-      .map(({ id, name, nameHi }): Readiness => {
+      .map(({ id, name, nameHi }) => {
         const gps = districtAreas.filter(({ parentId }) => parentId === id);
         return { id, type: 'block', districtId, name, nameHi, ...assessGps(gps, gpIds), readTime: readTime.valueOf() };
       });
-    await writeReadiness(context, districtId, blocks);
   }
+  await Promise.all(
+    [...districtIds].map((districtId) => writeReadiness(context, districtId, assessBlocks(districtId))),
+  );
 }
 
 /** Recounts the blocks of the GPs among `records`. Pass a record as it was before a change and as it is after it. */

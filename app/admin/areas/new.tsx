@@ -1,0 +1,1 @@
+export { AreaForm as default } from '@/components/admin/records/AreaForm';

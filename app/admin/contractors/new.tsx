@@ -1,0 +1,1 @@
+export { ContractorForm as default } from '@/components/admin/records/ContractorForm';

@@ -1,0 +1,1 @@
+export { EventForm as default } from '@/components/admin/records/EventForm';

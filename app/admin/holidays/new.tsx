@@ -1,0 +1,1 @@
+export { HolidayForm as default } from '@/components/admin/records/HolidayForm';

@@ -1,0 +1,1 @@
+export { ProjectForm as default } from '@/components/admin/records/ProjectForm';

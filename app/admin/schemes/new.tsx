@@ -1,0 +1,1 @@
+export { SchemeForm as default } from '@/components/admin/schemes/SchemeForm';

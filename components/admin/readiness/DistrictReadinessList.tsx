@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CachedList } from '@/components/data/CachedList';
+import { Text } from '@/components/ui/Text';
+import { useReadiness } from '@/lib/admin/useReadiness';
+import { useFormat } from '@/lib/i18n/useFormat';
+
+import { NoGpsNotice } from './HomeReadiness';
+import { ReadinessCard } from './ReadinessCard';
+import { RequirementsCard } from './RequirementsCard';
+
+/** The state's districts, each leading to its unready GPs. */
+export function DistrictReadinessList(): ReactElement {
+  const { t } = useTranslation();
+  const { language, formatAreaName } = useFormat();
+  const districts = useReadiness('district', null);
+  const sortedDistricts = districts.data
+    ?.filter(({ gpCounts }) => gpCounts.total > 0)
+    .sort((first, second) => formatAreaName(first).localeCompare(formatAreaName(second), language));
+
+  return (
+    <CachedList
+      query={{ ...districts, data: sortedDistricts }}
+      emptyState={<NoGpsNotice />}
+      header={
+        districts.data && (
+          <>
+            <RequirementsCard areas={districts.data} />
+            <Text variant="title" role="heading">
+              {t('adminReadiness.districts')}
+            </Text>
+          </>
+        )
+      }
+      renderItem={(district) => (
+        <ReadinessCard
+          title={formatAreaName(district)}
+          gpCounts={district.gpCounts}
+          onPress={() => router.push(`/admin/readiness?districtId=${district.id}`)}
+        />
+      )}
+    />
+  );
+}

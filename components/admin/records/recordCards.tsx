@@ -1,0 +1,103 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import type { Holiday } from '@/domain/attendance/holiday';
+import type { Contractor, Project } from '@/domain/contractors/contractor';
+import type { LocalEvent } from '@/domain/events/event';
+import type { Scheme } from '@/domain/schemes/scheme';
+import type { Site } from '@/domain/sites/site';
+import { useAreaLabel } from '@/lib/areas/useHomeAreaLabel';
+import { useFormat } from '@/lib/i18n/useFormat';
+import { useIdentity } from '@/lib/session/useIdentity';
+
+import { RecordCard } from '../list/RecordCard';
+import { RECORD_ICONS } from '../recordIcons';
+
+export function SchemeRecordCard({ scheme }: { scheme: Scheme }): ReactElement {
+  const { t } = useTranslation();
+  const { language } = useFormat();
+  return (
+    <RecordCard
+      icon={RECORD_ICONS.scheme}
+      title={scheme.title[language]}
+      details={[t(`schemeLevels.${scheme.level}`), t(`schemeCategories.${scheme.category}`)]}
+      isArchived={scheme.isArchived}
+      onPress={() => router.push(`/admin/schemes/${scheme.id}`)}
+    />
+  );
+}
+
+export function EventRecordCard({ event }: { event: LocalEvent }): ReactElement {
+  const { language, formatDateTime } = useFormat();
+  const areaLabel = useAreaLabel(event.areaId);
+  return (
+    <RecordCard
+      icon={RECORD_ICONS.event}
+      title={event.title[language]}
+      details={[formatDateTime(event.startsAt), areaLabel]}
+      isArchived={event.isArchived}
+      onPress={() => router.push(`/admin/events/${event.id}`)}
+    />
+  );
+}
+
+export function ContractorRecordCard({ contractor }: { contractor: Contractor }): ReactElement {
+  const areaLabel = useAreaLabel(contractor.districtId);
+  return (
+    <RecordCard
+      icon={RECORD_ICONS.contractor}
+      title={contractor.name}
+      details={[contractor.registrationNo, areaLabel]}
+      isArchived={contractor.isArchived}
+      onPress={() => router.push(`/admin/contractors/${contractor.id}`)}
+    />
+  );
+}
+
+export function ProjectRecordCard({ project }: { project: Project }): ReactElement {
+  const { t } = useTranslation();
+  const { language, formatAreaName } = useFormat();
+  return (
+    <RecordCard
+      icon={RECORD_ICONS.project}
+      title={project.title[language]}
+      details={[formatAreaName(project.gpName), t(`projectStatuses.${project.status}`), `${project.progressPct}%`]}
+      isArchived={project.isArchived}
+      onPress={() => router.push(`/admin/projects/${project.id}`)}
+    >
+      <ProgressBar fraction={project.progressPct / 100} label={t('adminFields.progressPct')} />
+    </RecordCard>
+  );
+}
+
+export function SiteRecordCard({ site }: { site: Site }): ReactElement {
+  const gpLabel = useAreaLabel(site.gpId);
+  const blockLabel = useAreaLabel(site.blockId);
+  return (
+    <RecordCard
+      icon={RECORD_ICONS.site}
+      title={site.name}
+      details={[gpLabel, blockLabel]}
+      isArchived={site.isArchived}
+      onPress={() => router.push(`/admin/sites/${site.id}`)}
+    />
+  );
+}
+
+export function HolidayRecordCard({ holiday }: { holiday: Holiday }): ReactElement {
+  const { role } = useIdentity();
+  const { language, formatFullDate } = useFormat();
+  const areaLabel = useAreaLabel(holiday.districtId);
+  const canEdit = role === 'smd' || holiday.districtId !== null;
+  return (
+    <RecordCard
+      icon={RECORD_ICONS.holiday}
+      title={holiday.name[language]}
+      details={[formatFullDate(holiday.date), areaLabel]}
+      isArchived={holiday.isArchived}
+      onPress={canEdit ? () => router.push(`/admin/holidays/${holiday.id}`) : undefined}
+    />
+  );
+}
