@@ -26,6 +26,8 @@ export function createApi(session: Session, uploadBytes: Device['uploadBytes']):
   async function authenticateOwner(ownerId: string, forceRefresh: boolean): Promise<AuthenticatedBackend> {
     const user = await session.getAuthUser(ownerId);
     const headers = { authorization: `Bearer ${await user.getIdToken(forceRefresh)}` };
+    // The SDK sends as whoever is signed in now, who can be another official after a slow token refresh.
+    await session.getAuthUser(ownerId);
     return { ...session.getBackend(ownerId), uid: user.uid, headers };
   }
 

@@ -15,14 +15,15 @@ interface FlushScheduler {
 
 /** Sends one item at a time, since parallel uploads on a weak link would all finish late. */
 export function createFlushScheduler(dependencies: DeliveryDependencies, onRecovery: () => void): FlushScheduler {
-  const errorCounts = new Map<string, number>();
+  const lastErrorIndexes = new Map<string, number>();
+  let errorCount = 0;
   let activeFlush: Promise<void> | null = null;
   let isPassRequested = false;
   let isStopped = false;
   let retryDelayMs = FIRST_RETRY_DELAY_MS;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  /** Returns the first pending item of each order key. Those with fewer errors go first, so none starves the rest. */
+  /** Returns the first pending item of each order key. One that met an error goes last, so none starves the rest. */
   function listSendableItems(): QueueItem[] {
     const firstItems = new Map<string, QueueItem>();
     for (const item of dependencies.store.getState().items) {
@@ -31,11 +32,11 @@ export function createFlushScheduler(dependencies: DeliveryDependencies, onRecov
     }
     return [...firstItems.values()]
       .filter((item) => dependencies.transport.canSend(item.ownerId))
-      .sort((first, second) => getErrorCount(first) - getErrorCount(second));
+      .sort((first, second) => getLastErrorIndex(first) - getLastErrorIndex(second));
   }
 
-  function getErrorCount(item: QueueItem): number {
-    return errorCounts.get(item.id) ?? 0;
+  function getLastErrorIndex(item: QueueItem): number {
+    return lastErrorIndexes.get(item.id) ?? 0;
   }
 
   async function runPass(): Promise<void> {
@@ -49,11 +50,12 @@ export function createFlushScheduler(dependencies: DeliveryDependencies, onRecov
       try {
         await deliverItem(dependencies, item);
         if (retryDelayMs > FIRST_RETRY_DELAY_MS) onRecovery();
-        errorCounts.delete(item.id);
+        lastErrorIndexes.delete(item.id);
         consecutiveErrorCount = 0;
         retryDelayMs = FIRST_RETRY_DELAY_MS;
       } catch {
-        errorCounts.set(item.id, getErrorCount(item) + 1);
+        errorCount += 1;
+        lastErrorIndexes.set(item.id, errorCount);
         consecutiveErrorCount += 1;
       }
     }

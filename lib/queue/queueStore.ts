@@ -2,14 +2,21 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { QueueState, RecordStore } from '@/context/offline';
 import { queueItemSchema, type QueueItem } from '@/domain/queue/queueItem';
+import { logError } from '@/lib/logError';
 
 export interface QueueStore extends StoreApi<QueueState> {
   load(): Promise<void>;
+  /** Changes the state only after storage has, so screens never show what a kill would lose. */
   saveItem(item: QueueItem): Promise<void>;
+  /**
+   * Applies what the server answered even when storage is full, and resolves to whether it was stored.
+   * Losing it costs one replay after a restart, whereas ignoring it would repeat the request without end.
+   */
+  recordProgress(item: QueueItem): Promise<boolean>;
   removeItem(itemId: string): Promise<void>;
 }
 
-/** One storage key per item. State changes only after storage has, so screens never show what a kill would lose. */
+/** One storage key per item. */
 export function createQueueStore(records: RecordStore): QueueStore {
   const store = createStore<QueueState>(() => ({ items: [], progress: null }));
 
@@ -30,6 +37,17 @@ export function createQueueStore(records: RecordStore): QueueStore {
     async saveItem(item) {
       await records.set(item.id, item);
       setItems([...listOtherItems(item.id), item]);
+    },
+    async recordProgress(item) {
+      try {
+        await records.set(item.id, item);
+        return true;
+      } catch (error) {
+        logError(error);
+        return false;
+      } finally {
+        setItems([...listOtherItems(item.id), item]);
+      }
     },
     async removeItem(itemId) {
       await records.remove(itemId);

@@ -1,8 +1,10 @@
 import type { LocalMedia, RecordStore, UploadQueue } from '@/context/offline';
 import { operationSchema } from '@/domain/queue/operation';
 import type { QueueItem } from '@/domain/queue/queueItem';
+import { logError } from '@/lib/logError';
 
 import { createFlushScheduler } from './flushScheduler';
+import { copyItemMedia, createUnsentMedia } from './itemMedia';
 import { createQueueStore } from './queueStore';
 import type { Transport } from './transport';
 
@@ -44,7 +46,7 @@ export function createUploadQueue(dependencies: UploadQueueDependencies): Manage
       const { items } = store.getState();
       lastSequence = Math.max(0, ...items.map((item) => item.sequence));
       const expiredItems = items.filter((item) => item.delivery.status === 'sent').slice(0, -RETAINED_SENT_ITEM_COUNT);
-      await Promise.all(expiredItems.map((item) => store.removeItem(item.id)));
+      await Promise.all(expiredItems.map((item) => store.removeItem(item.id))).catch(logError);
     },
 
     async enqueue(ownerId, operation, { requestId = createUuid(), orderKey = requestId, mediaUrls = [] } = {}) {
@@ -68,9 +70,11 @@ export function createUploadQueue(dependencies: UploadQueueDependencies): Manage
     async retry(itemId) {
       const item = findItem(itemId);
       if (item?.delivery.status !== 'failed') return;
-      // The server deletes uploads that no record claimed, so the media is sent again.
-      const media = createUnsentMedia(Object.keys(item.media));
-      await store.saveItem({ ...item, media, delivery: { status: 'pending' } });
+      // The server deletes uploads that no record claimed, and answers their replay with the deleted URL.
+      const needsNewUploads = item.delivery.refusal.reason === 'unknownMedia';
+      const nextItem = needsNewUploads ? await copyItemMedia(localMedia, item) : item;
+      await store.saveItem({ ...nextItem, delivery: { status: 'pending' } });
+      if (needsNewUploads) localMedia.remove(Object.keys(item.media)).catch(logError);
       void flush();
     },
 
@@ -82,8 +86,4 @@ export function createUploadQueue(dependencies: UploadQueueDependencies): Manage
       await localMedia.remove(Object.keys(item.media));
     },
   };
-}
-
-function createUnsentMedia(localUrls: string[]): QueueItem['media'] {
-  return Object.fromEntries(localUrls.map((url) => [url, null]));
 }

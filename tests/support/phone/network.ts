@@ -3,11 +3,13 @@ import { connect, createServer, type AddressInfo, type Server, type Socket } fro
 
 import { EMULATOR_PORTS } from '@/dev/emulators';
 
-/** `offline` refuses connections; `hanging` accepts them and never answers. */
-export type NetworkMode = 'online' | 'offline' | 'hanging';
+/** `offline` resets connections; `hanging` never answers them; `rateLimited` answers with Auth's quota error. */
+export type NetworkMode = 'online' | 'offline' | 'hanging' | 'rateLimited';
 type ServiceName = keyof typeof EMULATOR_PORTS;
 
 const SERVICE_NAMES = Object.keys(EMULATOR_PORTS) as ServiceName[];
+const RATE_LIMIT_RESPONSE =
+  'HTTP/1.1 400 Bad Request\r\nconnection: close\r\n\r\n{"error":{"message":"TOO_MANY_ATTEMPTS_TRY_LATER"}}';
 
 async function createProxy(targetPort: number) {
   const sockets = new Set<Socket>();
@@ -17,6 +19,7 @@ async function createProxy(targetPort: number) {
     sockets.add(client);
     client.on('close', () => sockets.delete(client)).on('error', () => client.destroy());
     if (mode === 'offline') client.resetAndDestroy();
+    if (mode === 'rateLimited') client.once('data', () => client.end(RATE_LIMIT_RESPONSE));
     if (mode !== 'online') return;
 
     const emulator = connect(targetPort, '127.0.0.1');
