@@ -8,13 +8,14 @@ import { createConnection } from './cache/connection';
 import { createQueryCache } from './cache/queryCache';
 import { followSessionLanguage } from './i18n/i18n';
 import { logError } from './logError';
-import { createLocalMedia, removeUnreferencedFiles } from './media/localMedia';
+import { createLocalMedia } from './media/localMedia';
 import { createMediaCache, trimMediaCache } from './media/mediaCache';
 import { subscribeToSyncTriggers } from './queue/syncTriggers';
 import { createTransport } from './queue/transport';
 import { createUploadQueue } from './queue/uploadQueue';
 import { createSession } from './session/session';
 import { createRecordStore } from './storage/recordStore';
+import { removeLeftovers } from './storage/removeLeftovers';
 
 export interface Platform {
   config: AppConfig;
@@ -33,7 +34,7 @@ export function createServices({ config, device, backends }: Platform): Services
   const connection = createConnection(backends);
   const session = createSession({
     backends,
-    records: createRecordStore(device.storage, 'session'),
+    storage: device.storage,
     emailDomain: config.officialEmailDomain,
     clearCachedData,
   });
@@ -56,8 +57,10 @@ export function createServices({ config, device, backends }: Platform): Services
   }
 
   async function loadAndSubscribe(): Promise<void> {
-    await Promise.all([session.load(), queue.load(), cacheRecords.load(), drafts.load(), preferences.load()]);
-    await removeUnreferencedFiles(device.documentFiles, [queueRecords, drafts]).catch(logError);
+    // The server can supply the cache again, so an unreadable one must not keep the app from starting.
+    const cacheLoad = cacheRecords.load().catch(logError);
+    await Promise.all([session.load(), queue.load(), drafts.load(), preferences.load(), cacheLoad]);
+    await removeLeftovers(services, { queueRecords, cacheRecords }).catch(logError);
     trimMediaCache(device.cacheFiles).catch(logError);
     subscriptions = [
       followSessionLanguage(session),

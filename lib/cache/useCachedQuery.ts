@@ -8,7 +8,7 @@ import type { CacheEntry } from '@/context/offline';
 import { useServices } from '@/context/services';
 import { logError } from '@/lib/logError';
 import { CITIZEN_OWNER_ID } from '@/lib/session/identity';
-import { useOptionalIdentity } from '@/lib/session/useIdentity';
+import { useOptionalIdentity, useSessionState } from '@/lib/session/useIdentity';
 
 const OFFLINE_TIMEOUT_MS = 10_000;
 
@@ -40,7 +40,7 @@ export interface CachedQuery<T> {
 }
 
 interface QueryState<T> {
-  cacheKey: string;
+  stateKey: string;
   entry: CacheEntry<T> | undefined;
   isLive: boolean;
   hasTimedOut: boolean;
@@ -51,20 +51,22 @@ interface QueryState<T> {
 export function useCachedQuery<T>(source: QuerySource<T> | null): CachedQuery<T> {
   const { cache, connection, session } = useServices();
   const identity = useOptionalIdentity();
+  const accessVersion = useSessionState().official?.accessVersion;
   const isConnected = useStore(connection.store, (state) => state.isConnected);
   const restartCount = useStore(connection.store, (state) => state.restartCount);
 
   const ownerId = identity?.ownerId ?? CITIZEN_OWNER_ID;
-  const cacheKey = `${ownerId}/${source?.key}`;
+  // A transfer or a new uid changes what the user may read, so the state starts again from storage.
+  const stateKey = `${ownerId}/${identity?.uid}/${accessVersion}/${source?.key}`;
   const canSubscribe = source?.isPublic === true || Boolean(identity?.uid);
 
   function readStoredState(): QueryState<T> {
     const entry = source ? cache.read(ownerId, source.key, source.schema) : undefined;
-    return { cacheKey, entry, isLive: false, hasTimedOut: false, error: null };
+    return { stateKey, entry, isLive: false, hasTimedOut: false, error: null };
   }
 
   const [lastState, setState] = useState(readStoredState);
-  const state = lastState.cacheKey === cacheKey ? lastState : readStoredState();
+  const state = lastState.stateKey === stateKey ? lastState : readStoredState();
   if (state !== lastState) setState(state);
 
   const sourceRef = useRef(source);
@@ -76,7 +78,7 @@ export function useCachedQuery<T>(source: QuerySource<T> | null): CachedQuery<T>
     if (!sourceRef.current || !canSubscribe) return;
     const { key, schema, subscribe } = sourceRef.current;
     const updateState = (changes: Partial<QueryState<T>>): void =>
-      setState((previous) => (previous.cacheKey === cacheKey ? { ...previous, ...changes } : previous));
+      setState((previous) => (previous.stateKey === stateKey ? { ...previous, ...changes } : previous));
 
     updateState({ isLive: false, hasTimedOut: false, error: null });
     return subscribe(session.getBackend(ownerId), {
@@ -90,14 +92,14 @@ export function useCachedQuery<T>(source: QuerySource<T> | null): CachedQuery<T>
       onDisconnect: () => updateState({ isLive: false }),
       onError: (error) => updateState({ isLive: false, error }),
     });
-  }, [cache, session, ownerId, cacheKey, canSubscribe, source?.limit, restartCount]);
+  }, [cache, session, ownerId, stateKey, canSubscribe, source?.limit, restartCount]);
 
-  const isWaiting = source !== null && !state.isLive;
+  const isWaiting = source !== null && !state.isLive && !state.hasTimedOut;
   useEffect(() => {
     if (!isWaiting) return;
     const timer = setTimeout(() => setState((previous) => ({ ...previous, hasTimedOut: true })), OFFLINE_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [isWaiting, cacheKey, restartCount]);
+  }, [isWaiting, stateKey, restartCount]);
 
   return {
     data: state.entry?.data,

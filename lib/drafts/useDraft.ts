@@ -10,6 +10,7 @@ import { useIdentity } from '@/lib/session/useIdentity';
 import { readStoredDraft } from './storedDraft';
 
 interface DraftDefinition<T> {
+  /** Must not change while the form is mounted. */
   key: string;
   schema: ZodType<T>;
   initialValues: T;
@@ -22,9 +23,8 @@ export interface Draft<T> {
   getValues(): T;
   /** Whether the latest change exists only in memory, because storage refused it. */
   hasSaveFailed: boolean;
-  /** Stores the changes, and deletes media that they leave unreferenced. */
   update(changes: Partial<T>): void;
-  /** Hands the draft's media to the upload queue and resolves to the item's id. The draft is kept if that rejects. */
+  /** Queues `operation` with its media, ends the draft and resolves to the item's id. A rejection keeps the draft. */
   submit(operation: Operation, options?: Pick<EnqueueOptions, 'orderKey'>): Promise<string>;
   discard(): Promise<void>;
 }
@@ -46,6 +46,13 @@ export function useDraft<T>({ key, schema, initialValues, listMediaUrls }: Draft
   // Asynchronous callers, such as a position fix, must see later edits and must not revive a finished draft.
   const latestValues = useRef(values);
   const isFinished = useRef(false);
+  // Submit can wait for a position while the user removes a photo, so files are deleted only when the draft ends.
+  const mediaUrls = useRef(new Set(listMediaUrls(values)));
+
+  async function removeDraft(): Promise<void> {
+    await drafts.remove(recordKey);
+    await localMedia.remove([...mediaUrls.current]).catch(logError);
+  }
 
   return {
     values,
@@ -55,35 +62,32 @@ export function useDraft<T>({ key, schema, initialValues, listMediaUrls }: Draft
     update(changes) {
       if (isFinished.current) return;
       const nextValues = { ...latestValues.current, ...changes };
-      const keptUrls = listMediaUrls(nextValues);
-      const droppedUrls = listMediaUrls(latestValues.current).filter((url) => !keptUrls.includes(url));
+      for (const url of listMediaUrls(nextValues)) mediaUrls.current.add(url);
       latestValues.current = nextValues;
       setValues(nextValues);
 
       drafts.set(recordKey, { requestId, values: nextValues }).then(
-        () => {
-          setHasSaveFailed(false);
-          localMedia.remove(droppedUrls).catch(logError);
-        },
+        () => setHasSaveFailed(false),
         () => setHasSaveFailed(true),
       );
     },
 
     async submit(operation, options) {
-      await queue.enqueue(ownerId, operation, {
-        ...options,
-        requestId,
-        mediaUrls: listMediaUrls(latestValues.current),
-      });
+      const payloadText = JSON.stringify(operation.payload);
+      const usedUrls = [...mediaUrls.current].filter((url) => payloadText.includes(url));
+      await queue.enqueue(ownerId, operation, { ...options, requestId, mediaUrls: usedUrls });
       isFinished.current = true;
-      drafts.remove(recordKey).catch(logError);
+      for (const url of usedUrls) mediaUrls.current.delete(url);
+      removeDraft().catch(logError);
       return requestId;
     },
 
     async discard() {
       isFinished.current = true;
-      await drafts.remove(recordKey);
-      await localMedia.remove(listMediaUrls(latestValues.current));
+      await removeDraft().catch((error) => {
+        isFinished.current = false;
+        throw error;
+      });
     },
   };
 }

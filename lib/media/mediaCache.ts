@@ -16,7 +16,9 @@ export function createMediaCache(files: FileStore, downloadMedia: Api['downloadM
   async function loadUri(fileName: string, ownerId: string, url: string, size: MediaSize): Promise<string | null> {
     const storedUri = await files.getUri(fileName);
     if (storedUri) return storedUri;
-    await files.write(fileName, await downloadMedia(ownerId, url, size));
+    const bytes = await downloadMedia(ownerId, url, size);
+    // `clear` drops the pending entry, so a download that outlasts a sign-out is not kept.
+    if (pendingUris.has(fileName)) await files.write(fileName, bytes);
     return files.getUri(fileName);
   }
 
@@ -37,8 +39,9 @@ export function createMediaCache(files: FileStore, downloadMedia: Api['downloadM
     },
 
     async clear(ownerId) {
-      const fileNames = (await files.list()).filter((fileName) => fileName.startsWith(`${ownerId}_`));
-      await Promise.all(fileNames.map(files.remove));
+      const isOwned = (fileName: string): boolean => fileName.startsWith(`${ownerId}_`);
+      for (const fileName of [...pendingUris.keys()].filter(isOwned)) pendingUris.delete(fileName);
+      await Promise.all((await files.list()).filter(isOwned).map(files.remove));
     },
   };
 }

@@ -1,11 +1,11 @@
 import { sendPasswordResetEmail } from 'firebase/auth';
 
 import type { Backends } from '@/context/backend';
-import type { Unsubscribe } from '@/context/device';
-import type { RecordStore } from '@/context/offline';
+import type { KeyValueStorage, Unsubscribe } from '@/context/device';
 import type { Session } from '@/context/session';
 import { createOfficialEmail } from '@/domain/accounts/officialId';
 import { applyTimeout } from '@/lib/api/timeout';
+import { createRecordStore } from '@/lib/storage/recordStore';
 
 import { createCitizenAuthenticator } from './citizenAuth';
 import { CITIZEN_OWNER_ID } from './identity';
@@ -14,7 +14,7 @@ import { createSessionStore } from './sessionStore';
 
 interface SessionDependencies {
   backends: Backends;
-  records: RecordStore;
+  storage: KeyValueStorage;
   emailDomain: string;
   clearCachedData(ownerId: string): Promise<void>;
 }
@@ -26,12 +26,12 @@ interface ManagedSession extends Session {
 
 export function createSession({
   backends,
-  records,
+  storage,
   emailDomain,
   clearCachedData,
 }: SessionDependencies): ManagedSession {
-  const store = createSessionStore(records);
-  const authenticateCitizen = createCitizenAuthenticator(backends.citizen.auth, store);
+  const store = createSessionStore(createRecordStore(storage, 'session'));
+  const authenticateCitizen = createCitizenAuthenticator(backends.citizen.auth, store, storage);
   const officialAuth = createOfficialAuth(backends.official, store, clearCachedData);
 
   return {

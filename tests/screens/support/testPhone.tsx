@@ -8,8 +8,10 @@ import { devConfig } from '@/dev/client/devConfig';
 import { createEmulatorBackends } from '@/dev/client/emulatorBackends';
 import { saveCitizenLocation } from '@/lib/account/profile';
 import { createServices } from '@/lib/services';
+import { createAuthStorage } from '@/lib/session/authStorage';
 import { hideToast } from '@/lib/ui/toast';
 import type { TestAreas } from '@/tests/support/areas';
+import { createAppProcess } from '@/tests/support/phone/appProcess';
 import { createNetwork } from '@/tests/support/phone/network';
 import { createCitizen, type TestOfficial } from '@/tests/support/users';
 
@@ -31,6 +33,8 @@ export async function createPhone() {
   await disposeCurrentPhone();
   const { device, events, takePicture } = createTestDevice();
   const network = await createNetwork();
+  const persistence = getReactNativePersistence(createAuthStorage(device.storage));
+  let appProcess = createAppProcess();
   let services: Services | undefined;
   let unmountApp: (() => void) | undefined;
 
@@ -38,8 +42,12 @@ export async function createPhone() {
   function getServices(): Services {
     services ??= createServices({
       config: devConfig,
-      device,
-      backends: createEmulatorBackends('127.0.0.1', getReactNativePersistence(device.storage), network.ports),
+      // With `device` as the prototype, a test can still replace its parts.
+      device: Object.assign(Object.create(device), {
+        storage: appProcess.bind(device.storage),
+        documentFiles: appProcess.bind(device.documentFiles),
+      }),
+      backends: createEmulatorBackends('127.0.0.1', persistence, network.ports),
     });
     return services;
   }
@@ -57,6 +65,8 @@ export async function createPhone() {
     unmountApp?.();
     hideToast();
     services?.stop();
+    appProcess.kill();
+    appProcess = createAppProcess();
     services = unmountApp = undefined;
     await Promise.all(getApps().map(deleteApp));
   }
@@ -72,6 +82,15 @@ export async function createPhone() {
       await killApp();
       await launchApp(initialUrl);
     },
+    /** Starts a new process without any screen, as the background task does. */
+    async restartServices() {
+      await killApp();
+      await getServices().start();
+      return getServices();
+    },
+    /** Returns the stored entries whose key starts with `ujla-gaon/${prefix}`. */
+    listStoredEntries: (prefix: string) =>
+      [...device.storage.values].filter(([key]) => key.startsWith(`ujla-gaon/${prefix}`)),
     emitEvent: (
       eventName: 'network' | 'foreground' | 'backButton' | 'codeScanned' | 'notificationTap',
       value?: unknown,
