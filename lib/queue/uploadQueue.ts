@@ -51,7 +51,8 @@ export function createUploadQueue(dependencies: UploadQueueDependencies): Manage
 
     async enqueue(ownerId, operation, { requestId = createUuid(), orderKey = requestId, mediaUrls = [] } = {}) {
       if (findItem(requestId)) return requestId;
-      lastSequence += 1;
+      // The clock alone would not do: it can be set back.
+      lastSequence = Math.max(lastSequence + 1, Date.now());
       await store.saveItem({
         id: requestId,
         ownerId,

@@ -46,6 +46,7 @@ export async function createPhone() {
       device: Object.assign(Object.create(device), {
         storage: appProcess.bind(device.storage),
         documentFiles: appProcess.bind(device.documentFiles),
+        uploadBytes: appProcess.bind(device).uploadBytes,
       }),
       backends: createEmulatorBackends('127.0.0.1', persistence, network.ports),
     });

@@ -6,14 +6,15 @@ export function createAppProcess() {
 
   /** Wraps an object of asynchronous methods. After `kill` no call starts, and none in progress settles. */
   function bind<T extends object>(target: T): T {
-    const bindMethod =
-      (name: string | symbol) =>
-      (...parameters: unknown[]) =>
-        isKilled
-          ? NEVER_SETTLED
-          : Promise.resolve(target[name](...parameters)).finally(() => isKilled && NEVER_SETTLED);
     return new Proxy(target, {
-      get: (_, name) => (typeof target[name] === 'function' ? bindMethod(name) : target[name]),
+      get(_target, name) {
+        if (typeof Reflect.get(target, name) !== 'function') return Reflect.get(target, name);
+        return async (...parameters: unknown[]) => {
+          if (isKilled) return NEVER_SETTLED;
+          const result = Reflect.apply(Reflect.get(target, name) as () => unknown, target, parameters);
+          return Promise.resolve(result).finally(() => isKilled && NEVER_SETTLED);
+        };
+      },
     });
   }
 
