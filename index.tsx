@@ -10,13 +10,14 @@ import { registerBackgroundTask } from '@/lib/device/backgroundTask';
 import { createPhoneDevice } from '@/lib/device/phoneDevice';
 import { systemNotifier } from '@/lib/device/systemNotifier';
 import { createServices } from '@/lib/services';
+import { createAuthStorage } from '@/lib/session/authStorage';
 
 const { app, firebase, hasGoogleMapsKey } = Constants.expoConfig?.extra as ReleaseConfig;
 
 const services = createServices({
   config: app,
   device: createPhoneDevice({ notifier: systemNotifier, hasGoogleMapsKey }),
-  backends: createBackends(firebase, getReactNativePersistence(AsyncStorage)),
+  backends: createBackends(firebase, getReactNativePersistence(createAuthStorage(AsyncStorage))),
 });
 
 registerBackgroundTask(services);

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useServices } from '@/context/services';
 import type { Position } from '@/domain/position';
@@ -11,7 +11,7 @@ export interface PhotoPosition {
   status: PositionStatus;
   /** Starts a search, unless one is running. Call it as the camera opens, so that the fix is ready by Submit. */
   startSearch(): void;
-  /** Resolves when the running search ends, which is within 15 s. */
+  /** Resolves when the running search ends, which is within 15 s. Closing the form cancels the wait for good. */
   waitForPosition(): Promise<Position | null>;
 }
 
@@ -23,6 +23,14 @@ export function usePhotoPosition(
   const { location } = useServices().device;
   const [status, setStatus] = useState<PositionStatus>(storedPosition ? 'found' : 'unavailable');
   const search = useRef(Promise.resolve(storedPosition));
+  const isMounted = useRef(false);
+
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
 
   async function searchPosition(): Promise<Position | null> {
     setStatus('searching');
@@ -39,6 +47,12 @@ export function usePhotoPosition(
       // The permission prompt restarts the camera, which must not prompt again.
       if (status !== 'searching' && status !== 'denied') search.current = searchPosition();
     },
-    waitForPosition: () => search.current,
+    // Submit must not go on to queue a draft that the user has discarded or put aside meanwhile.
+    waitForPosition: () =>
+      new Promise((resolve) => {
+        void search.current.then((position) => {
+          if (isMounted.current) resolve(position);
+        });
+      }),
   };
 }

@@ -61,7 +61,7 @@ export async function openAppPage(browser: Browser, options: AppOptions = {}) {
 
     async takePhoto(): Promise<void> {
       // In a browser the camera reports that it is ready before its first frame, which would give a black photo.
-      await page.waitForFunction(() => document.querySelector('video')?.currentTime > 0.2);
+      await page.waitForFunction(() => (document.querySelector('video')?.currentTime ?? 0) > 0.2);
       await pressButton(t('media.takePhoto'));
     },
 
@@ -72,7 +72,7 @@ export async function openAppPage(browser: Browser, options: AppOptions = {}) {
       const registration = page.waitForResponse('**/registerCitizen');
       await pressButton(t('common.continue'));
       await registration;
-      return page.evaluate(() => JSON.parse(localStorage.getItem('ujla-gaon/session/citizenUid')).value);
+      return page.evaluate(() => JSON.parse(localStorage.getItem('ujla-gaon/session/citizenUid') ?? '').value);
     },
 
     async signIn({ officialId, password = TEST_PASSWORD }: { officialId: string; password?: string }): Promise<void> {
