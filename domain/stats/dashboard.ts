@@ -5,14 +5,7 @@ import { COMPLAINT_TYPES, complaintTypeSchema } from '../complaints/complaint';
 import { idSchema } from '../schemas';
 import { addCalendarMonths } from '../time';
 import type { Counts } from './areaStats';
-import {
-  countResolved,
-  getAverageInspectionScore,
-  getAverageRating,
-  getPercentage,
-  getRejectionRate,
-  getResolutionRate,
-} from './rates';
+import { countResolved, getAverageRating, getPercentage, getRejectionRate, getResolutionRate } from './rates';
 
 const TREND_MONTH_COUNT = 12;
 
@@ -34,8 +27,6 @@ export const totalsSchema = z.object({
   reopeningRate: z.number().nullable(),
   ratingCount: z.number(),
   averageRating: z.number().nullable(),
-  inspectionCount: z.number(),
-  inspectionScore: z.number().nullable(),
   types: z.array(z.object({ type: complaintTypeSchema, receivedCount: z.number() })),
 });
 export type Totals = z.infer<typeof totalsSchema>;
@@ -74,8 +65,6 @@ export function getTotals({ monthly, allTime }: AreaCounts): Totals {
     reopeningRate: getPercentage(monthly.reopenedCount, monthly.receivedCount),
     ratingCount: monthly.ratingCount,
     averageRating: getAverageRating(monthly),
-    inspectionCount: monthly.inspectionCount,
-    inspectionScore: getAverageInspectionScore(monthly),
     types: COMPLAINT_TYPES.map((type) => ({ type, receivedCount: monthly[`${type}Count`] })),
   };
 }
