@@ -1,0 +1,88 @@
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
+
+import { recordAttendance } from '@/functions/src/attendance/recordAttendance';
+import * as areaStatsRecount from '@/functions/src/stats/areaStatsRecount';
+import { rebuildAreaStats } from '@/functions/src/stats/rebuildAreaStats';
+import { fileComplaint } from '@/tests/support/complaints';
+import { createIsolatedContext } from '@/tests/support/context';
+import { readAreaStats } from '@/tests/support/documents';
+import { inspectSite } from '@/tests/support/inspections';
+import { createPosition, createQueuedFields } from '@/tests/support/requests';
+import { createSite } from '@/tests/support/sites';
+import { createStaffedGp } from '@/tests/support/staffedGp';
+
+let fixture, context, areaStats;
+beforeEach(async () => {
+  context = createIsolatedContext();
+  areaStats = context.firestore.collection('areaStats');
+  fixture = await createStaffedGp(context);
+  await fileComplaint(fixture);
+});
+
+async function readAllStats() {
+  return (await areaStats.get()).docs.map((snapshot) => snapshot.data());
+}
+
+async function scanNewSite() {
+  const { qrPayload } = await createSite(fixture);
+  const data = { ...createQueuedFields(), qrPayload, position: createPosition() };
+  await recordAttendance(context, { actor: fixture.supervisor, data, now: new Date() });
+}
+
+describe('rebuildAreaStats', () => {
+  it('recreates what the handlers stored for a complaint, an inspection and two scans of one day', async () => {
+    await inspectSite(fixture, await createSite(fixture), { failedCount: 1 });
+    await scanNewSite();
+    await scanNewSite();
+    const expectedStats = await readAllStats();
+    await context.firestore.recursiveDelete(areaStats);
+
+    await rebuildAreaStats(context);
+
+    expect(await readAllStats()).toEqual(expectedStats);
+  });
+
+  it('corrects a wrong counter and drops a field that no record supports', async () => {
+    const expectedStats = await readAllStats();
+    await areaStats.doc(`${fixture.gp.id}_allTime`).update({ openCount: 9, presentCountByDate: { '2026-03-02': 1 } });
+
+    await rebuildAreaStats(context);
+
+    expect(await readAllStats()).toEqual(expectedStats);
+  });
+
+  it('removes the document of a month without records', async () => {
+    await areaStats.doc(`${fixture.gp.id}_2020-01`).create({ receivedCount: 4 });
+
+    await rebuildAreaStats(context);
+
+    expect(await readAreaStats(context, fixture.gp.id, '2020-01')).toBeUndefined();
+  });
+
+  it('skips a document that a new complaint changes during the run', async () => {
+    await areaStats.doc(`${fixture.gp.id}_allTime`).update({ rejectedCount: 9 });
+    const { recountRecords } = areaStatsRecount;
+    jest.spyOn(areaStatsRecount, 'recountRecords').mockImplementationOnce(async () => {
+      const recount = await recountRecords(context);
+      await fileComplaint(fixture);
+      return recount;
+    });
+
+    expect(await rebuildAreaStats(context)).toMatchObject({ corrected: 0, skipped: 1 });
+    expect(await readAreaStats(context, fixture.gp.id)).toMatchObject({ receivedCount: 2 });
+  });
+});
+
+describe('npm run rebuild-stats', () => {
+  it('rebuilds the project that GOOGLE_CLOUD_PROJECT names and prints the totals', async () => {
+    await areaStats.doc(`${fixture.gp.id}_allTime`).delete();
+    const env = { ...process.env, GOOGLE_CLOUD_PROJECT: context.auth.app.options.projectId };
+
+    const { stdout } = await promisify(execFile)(process.execPath, ['--import', 'tsx', 'scripts/rebuildStats.ts'], {
+      env,
+    });
+
+    expect(stdout).toContain('5 unchanged, 1 created, 0 corrected, 0 removed, 0 skipped');
+  });
+});
