@@ -1,0 +1,75 @@
+import type { ServerContext } from '@/functions/src/core/context';
+
+// A second statement of the counting rules. It imports nothing from domain/, so a fault there cannot cancel out.
+
+const DAY_MS = 86_400_000;
+const monthFormat = new Intl.DateTimeFormat('sv', { timeZone: 'Asia/Kolkata', year: 'numeric', month: '2-digit' });
+
+/** Derives the counts from the events alone, apart from the type, rating, flag and level, which no event records. */
+function countComplaint({ type, rating, isFlagged, escalationLevel }, events) {
+  const status = events.at(-1).toStatus;
+  const isResolved = status === 'resolved' || status === 'closed';
+  const isOpen = !isResolved && status !== 'rejected' && status !== 'withdrawn';
+  const decision = events.findLast(({ toStatus }) => toStatus === 'resolved' || toStatus === 'rejected');
+  const isLate = decision !== undefined && Date.parse(decision.at) - Date.parse(events[0].at) > 7 * DAY_MS;
+
+  return {
+    receivedCount: true,
+    [`${type}Count`]: true,
+    openCount: isOpen,
+    overdueCount: isOpen && escalationLevel > 0,
+    attentionCount: isOpen && (isFlagged || escalationLevel > 1),
+    resolvedOnTimeCount: isResolved && !isLate,
+    resolvedLateCount: isResolved && isLate,
+    rejectedCount: status === 'rejected',
+    rejectedLateCount: status === 'rejected' && isLate,
+    withdrawnCount: status === 'withdrawn',
+    reopenedCount: events.some(({ toStatus }) => toStatus === 'reopened'),
+    ratingCount: rating !== null,
+    ratingSum: rating,
+  };
+}
+
+async function readDocuments(query) {
+  return (await query.get()).docs.map((snapshot) => snapshot.data());
+}
+
+/** Recounts a project's records. The result maps "{areaId} {period} {counter}" to each count that is not 0. */
+export async function recountProject({ firestore }: ServerContext): Promise<Record<string, number>> {
+  const [complaints, events, inspections, scans] = await Promise.all([
+    readDocuments(firestore.collection('complaints')),
+    readDocuments(firestore.collectionGroup('events').orderBy('at')),
+    readDocuments(firestore.collection('inspections')),
+    readDocuments(firestore.collection('attendance').where('accepted', '==', true).where('voidReason', '==', null)),
+  ]);
+
+  const totals = {};
+  function addCounts({ gpId, blockId, districtId }, instant, counts) {
+    const periods = [monthFormat.format(new Date(instant)), 'allTime'];
+    const prefixes = [gpId, blockId, districtId].flatMap((areaId) => periods.map((period) => `${areaId} ${period}`));
+    for (const [name, count] of Object.entries(counts).filter(([, count]) => count)) {
+      for (const prefix of prefixes) totals[`${prefix} ${name}`] = (totals[`${prefix} ${name}`] ?? 0) + Number(count);
+    }
+  }
+
+  for (const complaint of complaints) {
+    const ownEvents = events.filter(({ complaintId }) => complaintId === complaint.id);
+    addCounts(complaint, ownEvents[0].at, countComplaint(complaint, ownEvents));
+  }
+  for (const inspection of inspections) {
+    addCounts(inspection, inspection.capturedAt, { inspectionCount: 1, inspectionScoreSum: inspection.score });
+  }
+  const scanByDay = new Map(scans.map((scan) => [`${scan.userId} ${scan.date}`, scan]));
+  for (const scan of scanByDay.values()) addCounts(scan, scan.scannedAt, { presentDayCount: 1 });
+  return totals;
+}
+
+/** Returns a project's stored `areaStats` in the form of `recountProject`. */
+export async function readProjectCounts({ firestore }: ServerContext): Promise<Record<string, number>> {
+  const entries = (await readDocuments(firestore.collection('areaStats'))).flatMap((stats) =>
+    Object.entries(stats)
+      .filter(([, value]) => typeof value === 'number' && value !== 0)
+      .map(([name, count]) => [`${stats.areaId} ${stats.period} ${name}`, count]),
+  );
+  return Object.fromEntries(entries);
+}
