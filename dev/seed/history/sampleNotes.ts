@@ -21,3 +21,5 @@ export const RESOLUTION_NOTES: Record<ComplaintType, string> = {
 export const REJECTION_NOTES = ['यह निजी ज़मीन है।', 'मौके पर गंदगी नहीं मिली।', 'इसकी शिकायत पहले से दर्ज है।'];
 
 export const CONCERN_NOTES = ['आधा काम ही हुआ है।', 'दो दिन में फिर वही हाल है।', 'कचरा किनारे पर ही छोड़ दिया।'];
+
+export const INSPECTION_REMARKS = ['', 'कमियाँ सात दिन में दूर करने को कहा।', 'सुपरवाइज़र को मौके पर समझाया।'];

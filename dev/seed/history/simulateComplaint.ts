@@ -1,21 +1,22 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Area, GpPath } from '@/domain/areas/area';
-import { OPEN_STATUSES, type Complaint, type ComplaintEvent, type ComplaintType } from '@/domain/complaints/complaint';
-import { FLAG_REOPEN_COUNT, needsAttention } from '@/domain/complaints/deadlines';
+import type { Complaint, ComplaintEvent, ComplaintType } from '@/domain/complaints/complaint';
+import { FLAG_REOPEN_COUNT } from '@/domain/complaints/deadlines';
+import { getDueEscalationSteps } from '@/domain/complaints/escalation';
 import {
   applyTransition,
   createComplaint,
   createSubmissionEvent,
   createTransitionEvent,
 } from '@/domain/complaints/lifecycle';
+import { updateQueryFields } from '@/domain/complaints/queryFields';
 import { complaintTransitionSchema } from '@/domain/complaints/requests';
 import type { Position } from '@/domain/position';
-import { addDaysToInstant, getLocalDateTime } from '@/domain/time';
+import { addDaysToInstant } from '@/domain/time';
 
+import { moveIntoDaytime } from './instants';
 import type { PlannedStep } from './planSteps';
-
-const DAYTIME = { start: '07:00', end: '19:00' };
 
 export interface ComplaintScenario {
   number: string;
@@ -35,19 +36,12 @@ export interface ComplaintHistory {
   events: ComplaintEvent[];
 }
 
-/** Postpones an instant that falls at night by 12 hours. */
-export function moveIntoDaytime(instant: string): string {
-  const time = getLocalDateTime(instant).slice(11);
-  return time >= DAYTIME.start && time < DAYTIME.end ? instant : addDaysToInstant(instant, 0.5);
-}
-
 /** Returns `complaint` as the scheduled functions would have left it by the instant `at`. */
 function applyScheduledChanges(complaint: Complaint, at: string): Complaint {
-  if (!OPEN_STATUSES.includes(complaint.status)) return complaint;
   return {
     ...complaint,
     isFlagged: complaint.reopenCount >= FLAG_REOPEN_COUNT,
-    escalationLevel: [7, 15, 30].filter((dayCount) => addDaysToInstant(complaint.createdAt, dayCount) < at).length,
+    escalationLevel: getDueEscalationSteps(complaint, new Date(at)).at(-1)?.level ?? complaint.escalationLevel,
   };
 }
 
@@ -90,6 +84,5 @@ export function simulateComplaint(scenario: ComplaintScenario, now: Date): Compl
     events.push(createTransitionEvent(transition, transitionContext));
   }
 
-  complaint = applyScheduledChanges(complaint, now.toISOString());
-  return { complaint: { ...complaint, needsAttention: needsAttention(complaint) }, events };
+  return { complaint: updateQueryFields(applyScheduledChanges(complaint, now.toISOString())), events };
 }
