@@ -11,6 +11,9 @@ export function unzipTexts(zipBase64: string): Record<string, string> {
 export function parseExportZip(zipBase64: string): Record<string, Record<string, string>[]> {
   const files = Object.entries(unzipTexts(zipBase64));
   return Object.fromEntries(
-    files.map(([name, text]) => [name, Papa.parse(text, { header: true, delimiter: ',', skipEmptyLines: true }).data]),
+    files.map(([name, text]) => [
+      name,
+      Papa.parse<Record<string, string>>(text, { header: true, delimiter: ',', skipEmptyLines: true }).data,
+    ]),
   );
 }
