@@ -5,6 +5,7 @@ import { seedAreas } from './seedAreas';
 import { seedAttendance } from './seedAttendance';
 import { seedComplaints } from './seedComplaints';
 import { seedContent } from './seedContent';
+import { seedHistory } from './seedHistory';
 import { seedInspections } from './seedInspections';
 import { seedSites } from './seedSites';
 
@@ -17,6 +18,7 @@ const SEED_STEPS: Record<string, (context: ServerContext, now: Date) => Promise<
   sites: seedSites,
   attendance: seedAttendance,
   inspections: seedInspections,
+  history: seedHistory,
 };
 
 /** Runs each step that this database has not had yet, so saved data keeps its edits and still gets a new step. */
