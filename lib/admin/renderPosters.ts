@@ -10,6 +10,9 @@ import { colors, tones } from '@/styles/tokens';
 
 type PosterConfig = Pick<AppConfig, 'stateName' | 'helplineNumber'>;
 
+/** A longer name is set in smaller type, which leaves the code its room. */
+const MAX_LARGE_NAME_LENGTH = 28;
+
 // Outlines instead of fills, for office printers. The code shrinks when a long name takes more lines.
 const POSTER_CSS = `
   article {
@@ -22,6 +25,8 @@ const POSTER_CSS = `
   header strong { font-size: 20pt; color: ${tones.success.text}; }
   footer { padding-top: 3mm; border-top: 0.3mm solid ${colors.outline}; }
   h1 { font-size: 30pt; line-height: 1.35; }
+  h1.long { font-size: 18pt; }
+  footer strong { white-space: nowrap; }
   .lead { font-size: 16pt; }
   .code { flex: 1; position: relative; }
   .code svg { position: absolute; top: 0; left: 0; width: 100%; height: 100%; }
@@ -56,7 +61,7 @@ async function renderPoster(site: SiteCodes['sites'][number], config: PosterConf
       <span>${config.stateName.hi} · ${config.stateName.en}</span>
     </header>
     <div>
-      <h1>${site.name}</h1>
+      <h1 class="${site.name.length > MAX_LARGE_NAME_LENGTH && 'long'}">${site.name}</h1>
       <p class="lead">${hi.areaTypes.gp} ${getAreaName(site.gpName, 'hi')} · ${site.gpName.name} ${en.areaTypes.gp}</p>
     </div>
     <div class="code">${qrCode}</div>
