@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { areaPathSchema } from '../areas/area';
 import { localizedNameSchema } from '../language';
 import { idSchema, instantSchema } from '../schemas';
+import { countCalendarDays } from '../time';
 
 export const EVENT_KINDS = ['healthCamp', 'workshop', 'gramSabha', 'other'] as const;
 
@@ -22,8 +23,14 @@ export const localEventSchema = z.object({
 });
 export type LocalEvent = z.infer<typeof localEventSchema>;
 
-/** Document `eventDeliveries/{eventId}`: how far an event's notifications have got. */
+/** Document `eventDeliveries/{eventId}`: every citizen of `areaId` up to `lastUserId` has been notified. */
 export interface EventDelivery {
   id: string;
-  lastUserId: string | null;
+  areaId: string;
+  lastUserId: string;
+}
+
+/** An event has no end time, so it lasts until the end of its calendar date. */
+export function isEventOver({ startsAt }: Pick<LocalEvent, 'startsAt'>, now: Date): boolean {
+  return countCalendarDays(now, startsAt) < 0;
 }

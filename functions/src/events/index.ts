@@ -1,6 +1,7 @@
-import type { CloudFunctions } from '../core/cloudFunctions';
+import { createScheduledFunction, type CloudFunctions } from '../core/cloudFunctions';
 import type { ServerContext } from '../core/context';
+import { sendEventNotifications } from './sendEventNotifications';
 
 export function createEventFunctions(context: ServerContext): CloudFunctions {
-  return {};
+  return { sendEventNotifications: createScheduledFunction(context, sendEventNotifications, 'every 15 minutes') };
 }

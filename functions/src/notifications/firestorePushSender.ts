@@ -1,22 +1,31 @@
-import type { Firestore } from 'firebase-admin/firestore';
+import { hash } from 'node:crypto';
+
+import { GrpcStatus, type Firestore } from 'firebase-admin/firestore';
 
 import { getCollection } from '../core/collections';
 import type { PushSender } from '../core/context';
 
-/** Delivers without a push vendor: the app listens to `notifications` and raises system notifications itself. */
+/**
+ * Delivers without a push vendor: the app listens to `notifications` and raises system notifications itself.
+ * A message with `data.eventId` has one document id per user, so sending it again changes nothing.
+ */
 export function createFirestorePushSender(firestore: Firestore): PushSender {
+  const notifications = getCollection({ firestore }, 'notifications');
+
   return {
     send: async (userId, title, body, data) => {
-      const notificationRef = getCollection({ firestore }, 'notifications').doc();
-      await notificationRef.create({
-        id: notificationRef.id,
-        userId,
-        title,
-        body,
-        data,
-        createdAt: new Date().toISOString(),
-        readAt: null,
-      });
+      // A digest spreads an event's writes over the key range; ids with a common prefix would form a hot spot.
+      const notificationRef = data.eventId
+        ? notifications.doc(hash('sha256', `${data.eventId}/${userId}`))
+        : notifications.doc();
+      const createdAt = new Date().toISOString();
+      await notificationRef
+        .create({ id: notificationRef.id, userId, title, body, data, createdAt, readAt: null })
+        .catch(ignoreAlreadyExists);
     },
   };
+}
+
+function ignoreAlreadyExists(error: { code?: GrpcStatus }): void {
+  if (error.code !== GrpcStatus.ALREADY_EXISTS) throw error;
 }

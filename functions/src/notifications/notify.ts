@@ -38,7 +38,6 @@ export async function notifyOfficers(
   message: Message,
 ): Promise<void> {
   const areaField = AREA_FIELD_BY_ROLE[role];
-  const handleError = (error: unknown): void => logFailure(`role "${role}" of "${path[areaField]}"`, message, error);
 
   try {
     const { docs } = await getCollection(context, 'users')
@@ -46,10 +45,23 @@ export async function notifyOfficers(
       .where(areaField, '==', path[areaField])
       .where('isActive', '==', true)
       .get();
-    await Promise.all(docs.map((officer) => sendMessage(context, officer.data(), message).catch(handleError)));
+    const officers = docs.map((snapshot) => snapshot.data());
+    await notifyRecipients(context, officers, message);
   } catch (error) {
-    handleError(error);
+    logFailure(`role "${role}" of "${path[areaField]}"`, message, error);
   }
+}
+
+/** Notifies `recipients` concurrently and resolves to the number of failed deliveries. */
+export async function notifyRecipients(
+  context: ServerContext,
+  recipients: Recipient[],
+  message: Message,
+): Promise<number> {
+  const results = await Promise.allSettled(recipients.map((recipient) => sendMessage(context, recipient, message)));
+  const failures = results.filter((result) => result.status === 'rejected');
+  if (failures[0]) logFailure(`${failures.length} of ${recipients.length} recipients`, message, failures[0].reason);
+  return failures.length;
 }
 
 async function sendMessage(
