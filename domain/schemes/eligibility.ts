@@ -20,6 +20,14 @@ export const eligibilitySchema = z.object({
   incomeBand: z.enum(INCOME_BANDS).nullable(),
 });
 export type Eligibility = z.infer<typeof eligibilitySchema>;
+export type EligibilityField = keyof Eligibility;
+
+export const EMPTY_ELIGIBILITY: Eligibility = { householdType: null, category: null, incomeBand: null };
+export const QUESTION_COUNT = Object.keys(EMPTY_ELIGIBILITY).length;
+
+export function countAnswers(eligibility: Eligibility): number {
+  return Object.values(eligibility).filter((answer) => answer !== null).length;
+}
 
 /** Holds when the answer to `field` is, or includes, one of `values`. */
 const conditionSchema = z.discriminatedUnion('field', [
@@ -34,6 +42,7 @@ const conditionSchema = z.discriminatedUnion('field', [
   z.object({ field: z.literal('incomeBand'), values: z.array(z.enum(INCOME_BANDS)).min(1).max(INCOME_BANDS.length) }),
 ]);
 export type EligibilityCondition = z.infer<typeof conditionSchema>;
+export type EligibilityAnswer = EligibilityCondition['values'][number];
 
 /** Holds when any of its conditions does. A plain rule has one condition. */
 export const eligibilityRuleSchema = z.object({
