@@ -2,8 +2,10 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LanguageField } from '@/components/account/LanguageField';
+import { HelpCard } from '@/components/account/HelpCard';
+import { SettingsCard } from '@/components/account/SettingsCard';
 import { SignOutButton } from '@/components/account/SignOutButton';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
@@ -22,11 +24,12 @@ export default function AccountScreen(): ReactElement {
           <ListRow icon="account-outline" title={official.name} description={t(`roles.${official.role}`)} />
           <ListRow icon="badge-account-outline" title={t('login.officialId')} description={official.officialId} />
           <ListRow icon="map-marker-outline" title={t('account.area')} description={areaLabel} />
+          {official.isAdmin && (
+            <Button icon="shield-account" label={t('profile.openAdmin')} onPress={() => router.push('/admin')} />
+          )}
         </Card>
-        <Card>
-          <LanguageField />
-          <ListRow icon="cloud-upload-outline" title={t('uploads.title')} onPress={() => router.push('/uploads')} />
-        </Card>
+        <SettingsCard />
+        <HelpCard />
         <SignOutButton />
       </ScrollContent>
     </Screen>

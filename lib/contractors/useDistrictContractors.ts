@@ -4,9 +4,9 @@ import { contractorSchema, type Contractor } from '@/domain/contractors/contract
 import { useCachedList, type CachedListQuery, type ListSource } from '@/lib/cache/useCachedList';
 
 /** More than a district has, so that a picker's search covers them all. */
-const CONTRACTOR_PAGE_SIZE = 1000;
+export const CONTRACTOR_PAGE_SIZE = 1000;
 
-export function createDistrictContractorsSource(districtId: string): ListSource<Contractor> {
+function createSource(districtId: string): ListSource<Contractor> {
   return {
     key: `contractors/${districtId}`,
     itemSchema: contractorSchema,
@@ -23,5 +23,5 @@ export function createDistrictContractorsSource(districtId: string): ListSource<
 
 /** The district's contractors that are not archived, by name. A null `districtId` stays in `loading`. */
 export function useDistrictContractors(districtId: string | null): CachedListQuery<Contractor> {
-  return useCachedList(districtId ? createDistrictContractorsSource(districtId) : null);
+  return useCachedList(districtId ? createSource(districtId) : null);
 }

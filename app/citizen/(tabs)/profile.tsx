@@ -2,17 +2,25 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LanguageField } from '@/components/account/LanguageField';
+import { HelpCard } from '@/components/account/HelpCard';
+import { SettingsCard } from '@/components/account/SettingsCard';
 import { TabScreen } from '@/components/navigation/TabScreen';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { ScrollContent } from '@/components/ui/Screen';
-import { useHomeAreaLabel } from '@/lib/areas/useHomeAreaLabel';
+import type { Area } from '@/domain/areas/area';
+import { countAnswers, QUESTION_COUNT } from '@/domain/schemes/eligibility';
+import { useProfile } from '@/lib/account/useProfile';
+import { useFormat } from '@/lib/i18n/useFormat';
+import { useCitizenLocation } from '@/lib/session/useIdentity';
 
 export default function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
-  const areaLabel = useHomeAreaLabel();
+  const { formatAreaName } = useFormat();
+  const { district, block, gp } = useCitizenLocation();
+  const { eligibility } = useProfile();
+  const describeArea = (area: Area): string => t(`areaLabels.${area.type}`, { name: formatAreaName(area) });
 
   return (
     <TabScreen title={t('tabs.profile')}>
@@ -20,12 +28,25 @@ export default function ProfileScreen(): ReactElement {
         <Card>
           <ListRow
             icon="map-marker-outline"
-            title={t('areaTypes.gp')}
-            description={areaLabel}
+            title={describeArea(gp)}
+            description={`${describeArea(block)}, ${describeArea(district)}`}
             onPress={() => router.push('/location')}
           />
-          <LanguageField />
+          <ListRow
+            icon="home-account"
+            title={t('eligibility.title')}
+            description={t('eligibility.answeredCount', { count: countAnswers(eligibility), total: QUESTION_COUNT })}
+            onPress={() => router.push('/citizen/eligibility')}
+          />
+          <ListRow
+            icon="chart-box-outline"
+            title={t('profile.scorecard')}
+            description={t('profile.scorecardHint')}
+            onPress={() => router.push('/citizen/scorecard')}
+          />
         </Card>
+        <SettingsCard />
+        <HelpCard />
         <Button
           variant="outlined"
           icon="badge-account-outline"

@@ -1,0 +1,1 @@
+export { AllSchemes as default } from '@/components/schemes/AllSchemes';

@@ -1,0 +1,1 @@
+export { EligibilityForm as default } from '@/components/schemes/EligibilityForm';

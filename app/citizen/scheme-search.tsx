@@ -1,0 +1,1 @@
+export { SchemeSearch as default } from '@/components/schemes/SchemeSearch';

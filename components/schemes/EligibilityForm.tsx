@@ -1,0 +1,109 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DraftScreen } from '@/components/drafts/DraftScreen';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Chip, ChipGroup } from '@/components/ui/Chips';
+import { Field, type FieldProps } from '@/components/ui/Field';
+import { Notice } from '@/components/ui/Notice';
+import { ScrollContent } from '@/components/ui/Screen';
+import { HOUSEHOLD_TYPES, INCOME_BANDS, SOCIAL_CATEGORIES, type EligibilityAnswer } from '@/domain/schemes/eligibility';
+import { useEligibilityDraft } from '@/lib/schemes/useEligibilityDraft';
+import { navigateBack } from '@/lib/ui/navigateBack';
+import { showToast } from '@/lib/ui/toast';
+import { useAction } from '@/lib/ui/useAction';
+
+import { describeAnswer } from './describeScheme';
+
+export function EligibilityForm(): ReactElement {
+  const { t } = useTranslation();
+  const draft = useEligibilityDraft();
+  const { householdType, category, incomeBand } = draft.values;
+
+  const save = useAction(async () => {
+    await draft.submit();
+    navigateBack();
+    showToast('success', t('eligibility.saved'));
+  });
+
+  return (
+    <DraftScreen
+      title={t('eligibility.title')}
+      subtitle={t('eligibility.subtitle')}
+      draft={draft}
+      isEmpty={!draft.hasChanges}
+      footer={
+        <Button
+          icon="check"
+          label={t('common.save')}
+          isDisabled={!draft.hasChanges}
+          isLoading={save.isRunning}
+          onPress={save.run}
+        />
+      }
+    >
+      <ScrollContent>
+        <Notice
+          tone="info"
+          icon="shield-lock-outline"
+          title={t('eligibility.privacyTitle')}
+          message={t('eligibility.privacyMessage')}
+        />
+        <Question
+          label={t('eligibility.questions.householdType')}
+          hint={t('eligibility.householdHint')}
+          choices={HOUSEHOLD_TYPES}
+          selection={householdType ?? []}
+          onChange={(selection) => draft.update({ householdType: selection.length > 0 ? selection : null })}
+        />
+        <Question
+          label={t('eligibility.questions.category')}
+          choices={SOCIAL_CATEGORIES}
+          selection={category ? [category] : []}
+          onChange={([newestAnswer]) => draft.update({ category: newestAnswer ?? null })}
+        />
+        <Question
+          label={t('eligibility.questions.incomeBand')}
+          hint={t('eligibility.incomeHint')}
+          choices={INCOME_BANDS}
+          selection={incomeBand ? [incomeBand] : []}
+          onChange={([newestAnswer]) => draft.update({ incomeBand: newestAnswer ?? null })}
+        />
+      </ScrollContent>
+    </DraftScreen>
+  );
+}
+
+interface QuestionProps<Answer> extends FieldProps {
+  choices: readonly Answer[];
+  selection: Answer[];
+  /** Gets the selection with the pressed answer removed, or added at the front. */
+  onChange: (selection: Answer[]) => void;
+}
+
+function Question<Answer extends EligibilityAnswer>(props: QuestionProps<Answer>): ReactElement {
+  const { choices, selection, onChange, ...field } = props;
+
+  return (
+    <Card>
+      <Field {...field}>
+        <ChipGroup>
+          {choices.map((choice) => {
+            const isSelected = selection.includes(choice);
+            const otherAnswers = selection.filter((answer) => answer !== choice);
+            return (
+              <Chip
+                key={choice}
+                label={describeAnswer(choice)}
+                icon={isSelected ? 'check' : undefined}
+                isSelected={isSelected}
+                onPress={() => onChange(isSelected ? otherAnswers : [choice, ...otherAnswers])}
+              />
+            );
+          })}
+        </ChipGroup>
+      </Field>
+    </Card>
+  );
+}

@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/IconTile';
+import { StatusChip } from '@/components/ui/StatusChip';
+import { Text } from '@/components/ui/Text';
+import type { EligibilityAssessment } from '@/domain/schemes/assessEligibility';
+import type { Scheme } from '@/domain/schemes/scheme';
+import { useFormat } from '@/lib/i18n/useFormat';
+import { layout } from '@/styles/layout';
+import { spacing } from '@/styles/tokens';
+
+import { ELIGIBILITY_APPEARANCE, SCHEME_ICONS } from './appearance';
+import { describeReason, describeSchemeKind } from './describeScheme';
+import { StarButton } from './StarButton';
+
+interface SchemeCardProps {
+  scheme: Scheme;
+  assessment: EligibilityAssessment;
+  isSaved: boolean;
+  showsReason: boolean;
+}
+
+export function SchemeCard({ scheme, assessment, isSaved, showsReason }: SchemeCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { language } = useFormat();
+  const { status } = assessment;
+
+  return (
+    <View>
+      <Card onPress={() => router.push(`/citizen/scheme/${scheme.id}`)} style={styles.card}>
+        <View style={[layout.row, styles.heading]}>
+          <IconTile icon={SCHEME_ICONS[scheme.category]} />
+          <View style={layout.fill}>
+            <Text variant="title">{scheme.title[language]}</Text>
+            <Text variant="caption">{describeSchemeKind(scheme)}</Text>
+          </View>
+        </View>
+        <View style={layout.spreadRow}>
+          <Text variant="title" style={layout.shrink}>
+            {scheme.highlight[language]}
+          </Text>
+          <StatusChip {...ELIGIBILITY_APPEARANCE[status]} label={t(`eligibility.statuses.${status}`)} />
+        </View>
+        {showsReason && <Text variant="caption">{describeReason(assessment)}</Text>}
+      </Card>
+      {/* A sibling of the card, because a screen reader cannot reach a button inside another. */}
+      <View style={styles.star}>
+        <StarButton scheme={scheme} isSaved={isSaved} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  heading: { paddingRight: spacing.xxl + spacing.xs },
+  star: { position: 'absolute', top: spacing.md, right: spacing.xs },
+});

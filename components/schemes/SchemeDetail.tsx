@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+import { Card } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/IconTile';
+import { Notice } from '@/components/ui/Notice';
+import { PointList } from '@/components/ui/PointList';
+import { Text } from '@/components/ui/Text';
+import { assessEligibility } from '@/domain/schemes/assessEligibility';
+import type { Scheme } from '@/domain/schemes/scheme';
+import { getCalendarMonth } from '@/domain/time';
+import { useProfile } from '@/lib/account/useProfile';
+import { useFormat } from '@/lib/i18n/useFormat';
+import { useSavedSchemeIds } from '@/lib/schemes/useSavedSchemes';
+import { layout } from '@/styles/layout';
+
+import { ELIGIBILITY_APPEARANCE, SCHEME_ICONS } from './appearance';
+import { describeReason, describeSchemeKind, splitLines } from './describeScheme';
+import { SchemeConditions } from './SchemeConditions';
+import { StarButton } from './StarButton';
+
+export function SchemeDetail({ scheme }: { scheme: Scheme }): ReactElement {
+  const { t } = useTranslation();
+  const { language, formatMonth } = useFormat();
+  const { primary } = useTheme().colors;
+  const { eligibility } = useProfile();
+  const isSaved = useSavedSchemeIds().has(scheme.id);
+  const assessment = assessEligibility(scheme, eligibility);
+  const steps = splitLines(scheme.howToApply[language]);
+
+  return (
+    <>
+      <Card>
+        <View style={layout.row}>
+          <IconTile icon={SCHEME_ICONS[scheme.category]} />
+          <View style={layout.fill}>
+            <Text variant="title" role="heading">
+              {scheme.title[language]}
+            </Text>
+            <Text variant="caption">{describeSchemeKind(scheme)}</Text>
+          </View>
+          <StarButton scheme={scheme} isSaved={isSaved} />
+        </View>
+        <View>
+          <Text variant="metric" color={primary}>
+            {scheme.highlight[language]}
+          </Text>
+          <Text>{scheme.summary[language]}</Text>
+        </View>
+        <Notice
+          {...ELIGIBILITY_APPEARANCE[assessment.status]}
+          title={t(`eligibility.statuses.${assessment.status}`)}
+          message={describeReason(assessment)}
+        />
+      </Card>
+      <Card title={t('schemes.benefits')}>
+        <PointList icon="gift-outline" points={splitLines(scheme.benefits[language])} />
+      </Card>
+      {assessment.status !== 'everyone' && <SchemeConditions scheme={scheme} eligibility={eligibility} />}
+      <Card title={t('schemes.howToApply')}>
+        <PointList icon={steps.length === 1 ? 'arrow-right' : undefined} points={steps} />
+      </Card>
+      <Notice
+        tone="neutral"
+        icon="information-outline"
+        title={t('schemes.informationDate', { month: formatMonth(getCalendarMonth(scheme.informationDate)) })}
+        message={t('schemes.disclaimer')}
+      />
+    </>
+  );
+}
