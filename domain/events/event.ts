@@ -23,11 +23,12 @@ export const localEventSchema = z.object({
 });
 export type LocalEvent = z.infer<typeof localEventSchema>;
 
-/** Document `eventDeliveries/{eventId}`: every citizen of `areaId` up to `lastUserId` has been notified. */
+/** Document `eventDeliveries/{eventId}`. Deleting it and clearing `notifiedAt` notifies every citizen again. */
 export interface EventDelivery {
   id: string;
-  areaId: string;
-  lastUserId: string;
+  deduplicationKey: string;
+  /** Every citizen up to this id has been notified. */
+  lastUserId: string | null;
 }
 
 /** An event has no end time, so it lasts until the end of its calendar date. */

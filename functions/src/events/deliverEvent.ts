@@ -1,4 +1,6 @@
-import { FieldPath, type DocumentSnapshot, type Query, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import { randomUUID } from 'node:crypto';
+
+import { FieldPath, type Query, type QueryDocumentSnapshot, type Transaction } from 'firebase-admin/firestore';
 
 import type { CitizenUser, OfficialUser } from '@/domain/accounts/user';
 import type { AreaPath } from '@/domain/areas/area';
@@ -11,7 +13,7 @@ import { createEventMessage } from './eventMessage';
 
 /**
  * Sends each page before it stores the cursor, so a crash misses no citizen. The next run sends that page again,
- * as does an overlapping run, and the PushSender drops the repeats.
+ * as does an overlapping run, and the PushSender drops the repeats by their `deduplicationKey`.
  */
 export async function deliverEvent(
   context: ServerContext,
@@ -19,33 +21,50 @@ export async function deliverEvent(
   { now, pageSize }: { now: Date; pageSize: number },
 ): Promise<void> {
   const event = snapshot.data();
-  const message = createEventMessage(event);
-  const isUnchanged = ({ updateTime }: DocumentSnapshot): boolean => Boolean(updateTime?.isEqual(snapshot.updateTime));
   const deliveryRef = getCollection(context, 'eventDeliveries').doc(event.id);
-  const delivery = (await deliveryRef.get()).data();
+  const delivery = await runIfUnchanged(snapshot, async (transaction) => {
+    const storedDelivery = (await transaction.get(deliveryRef)).data();
+    if (storedDelivery) return storedDelivery;
+    const newDelivery = { id: event.id, deduplicationKey: randomUUID(), lastUserId: null };
+    transaction.create(deliveryRef, newDelivery);
+    return newDelivery;
+  });
+  if (!delivery) return;
 
+  const message = createEventMessage(event, delivery.deduplicationKey);
   let pageQuery = createCitizenQuery(context, event).limit(pageSize);
-  if (delivery?.areaId === event.areaId) pageQuery = pageQuery.startAfter(delivery.lastUserId);
+  if (delivery.lastUserId) pageQuery = pageQuery.startAfter(delivery.lastUserId);
   let failureCount = 0;
 
   while (true) {
-    // The event was edited, archived or finished by another run. The next run reads it afresh.
-    if (!isUnchanged(await snapshot.ref.get())) return;
-
     const citizens = (await pageQuery.get()).docs.map((citizen) => citizen.data());
     failureCount += await notifyRecipients(context, citizens, message);
+    if (citizens.length < pageSize) break;
 
-    const lastUserId = citizens[pageSize - 1]?.id;
-    if (lastUserId === undefined) break;
+    const lastUserId = citizens.at(-1)?.id;
+    const canContinue = await runIfUnchanged(snapshot, async (transaction) => {
+      // After a failure the later pages are still sent, but the cursor stays before it for the next run.
+      if (failureCount === 0) transaction.update(deliveryRef, { lastUserId });
+      return true;
+    });
+    if (!canContinue) return;
     pageQuery = pageQuery.startAfter(lastUserId);
-    // After a failure the later pages are still sent, but the stored cursor stays before it for the next run.
-    if (failureCount === 0) await deliveryRef.set({ id: event.id, areaId: event.areaId, lastUserId });
   }
 
   if (failureCount > 0) throw new Error(`${failureCount} notification(s) of event "${event.id}" failed`);
-  await context.firestore.runTransaction(async (transaction) => {
-    const current = await transaction.get(snapshot.ref);
-    if (isUnchanged(current)) transaction.update(snapshot.ref, { notifiedAt: now.toISOString() });
+  await runIfUnchanged(snapshot, async (transaction) => {
+    transaction.update(snapshot.ref, { notifiedAt: now.toISOString() });
+  });
+}
+
+/** Resolves to null when the event has been edited, archived or finished by another run since `snapshot` was read. */
+function runIfUnchanged<TResult>(
+  snapshot: QueryDocumentSnapshot<LocalEvent>,
+  applyChanges: (transaction: Transaction) => Promise<TResult>,
+): Promise<TResult | null> {
+  return snapshot.ref.firestore.runTransaction(async (transaction) => {
+    const { updateTime } = await transaction.get(snapshot.ref);
+    return updateTime?.isEqual(snapshot.updateTime) ? applyChanges(transaction) : null;
   });
 }
 

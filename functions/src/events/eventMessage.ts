@@ -17,9 +17,13 @@ const START_FORMATS: Record<Language, Intl.DateTimeFormat> = {
   hi: new Intl.DateTimeFormat('hi-IN', { ...START_OPTIONS, dayPeriod: 'long' }),
 };
 
-export function createEventMessage({ id, title, venue, startsAt }: LocalEvent): Message {
+export function createEventMessage({ id, title, venue, startsAt }: LocalEvent, deduplicationKey: string): Message {
   const createBody = (language: Language): string =>
     `${START_FORMATS[language].format(new Date(startsAt))} · ${venue[language]}`;
 
-  return { title, body: { en: createBody('en'), hi: createBody('hi') }, data: { kind: 'eventPublished', eventId: id } };
+  return {
+    title,
+    body: { en: createBody('en'), hi: createBody('hi') },
+    data: { kind: 'eventPublished', eventId: id, deduplicationKey },
+  };
 }

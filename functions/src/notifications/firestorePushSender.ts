@@ -5,18 +5,15 @@ import { GrpcStatus, type Firestore } from 'firebase-admin/firestore';
 import { getCollection } from '../core/collections';
 import type { PushSender } from '../core/context';
 
-/**
- * Delivers without a push vendor: the app listens to `notifications` and raises system notifications itself.
- * A message with `data.eventId` has one document id per user, so sending it again changes nothing.
- */
+/** Delivers without a push vendor: the app listens to `notifications` and raises system notifications itself. */
 export function createFirestorePushSender(firestore: Firestore): PushSender {
   const notifications = getCollection({ firestore }, 'notifications');
 
   return {
     send: async (userId, title, body, data) => {
-      // A digest spreads an event's writes over the key range; ids with a common prefix would form a hot spot.
-      const notificationRef = data.eventId
-        ? notifications.doc(hash('sha256', `${data.eventId}/${userId}`))
+      // A digest spreads one key's writes over the id range; ids with a common prefix would form a hot spot.
+      const notificationRef = data.deduplicationKey
+        ? notifications.doc(hash('sha256', `${data.deduplicationKey}/${userId}`))
         : notifications.doc();
       const createdAt = new Date().toISOString();
       await notificationRef
