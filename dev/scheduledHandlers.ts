@@ -2,6 +2,7 @@ import { completeAccountChanges } from '@/functions/src/accounts/completeAccount
 import { closeResolvedComplaints } from '@/functions/src/complaints/closeResolvedComplaints';
 import { flagReopenedComplaints } from '@/functions/src/complaints/flagReopenedComplaints';
 import type { ServerContext } from '@/functions/src/core/context';
+import { sendEventNotifications } from '@/functions/src/events/sendEventNotifications';
 import { deleteUnattachedMedia } from '@/functions/src/media/deleteUnattachedMedia';
 import { escalateComplaints } from '@/functions/src/oversight/escalateComplaints';
 
@@ -10,6 +11,7 @@ const SCHEDULED_HANDLERS = [
   closeResolvedComplaints,
   flagReopenedComplaints,
   escalateComplaints,
+  sendEventNotifications,
   deleteUnattachedMedia,
 ];
 

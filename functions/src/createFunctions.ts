@@ -5,6 +5,7 @@ import { createAccountFunctions } from './accounts';
 import { createAdminFunctions } from './admin';
 import { createAttendanceFunctions } from './attendance';
 import { createComplaintFunctions } from './complaints';
+import { createContractorFunctions } from './contractors';
 import type { CloudFunctions } from './core/cloudFunctions';
 import type { ServerContext, ServerServices } from './core/context';
 import { createEventFunctions } from './events';
@@ -26,6 +27,7 @@ export function createFunctions(services: ServerServices): CloudFunctions {
     ...createAdminFunctions(context),
     ...createAttendanceFunctions(context),
     ...createComplaintFunctions(context),
+    ...createContractorFunctions(context),
     ...createEventFunctions(context),
     ...createExportFunctions(context),
     ...createFeedbackFunctions(context),

@@ -82,6 +82,16 @@ describe.each([
     ]);
   });
 
+  it('records one message per user and deduplicationKey', async () => {
+    const userId = createUniqueId();
+    const keyedData = { ...data, deduplicationKey: 'key-1' };
+
+    await sender.send(userId, 'First', 'Body', keyedData);
+    await sender.send(userId, 'Second', 'Body', keyedData);
+
+    expect(await readNotifications(context, userId)).toMatchObject([{ title: 'First' }]);
+  });
+
   it('records two equal messages separately', async () => {
     const userId = createUniqueId();
 
