@@ -43,8 +43,9 @@ export function PhotoCaptureScreen(props: PhotoCaptureScreenProps): ReactElement
   );
 
   function handleReady(): void {
+    // A system dialog restarts the camera. If `onReady` opened that dialog, calling it again would loop.
+    if (!isReady) onReady?.();
     setIsReady(true);
-    onReady?.();
   }
 
   return (

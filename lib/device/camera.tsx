@@ -29,8 +29,12 @@ function Viewfinder({ ref, isTorchOn, onReady, onError, onCodeScanned }: Viewfin
   );
 }
 
+async function hasPermission(): Promise<boolean> {
+  return (await ExpoCamera.getCameraPermissionsAsync()).granted;
+}
+
 export const camera: Camera = {
-  hasPermission: async () => (await ExpoCamera.getCameraPermissionsAsync()).granted,
-  requestPermission: async () => (await ExpoCamera.requestCameraPermissionsAsync()).granted,
+  hasPermission,
+  requestPermission: async () => (await hasPermission()) || (await ExpoCamera.requestCameraPermissionsAsync()).granted,
   Viewfinder,
 };

@@ -1,4 +1,4 @@
-import { Directory, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { BackHandler, Linking, Platform } from 'react-native';
 
 import type { Device, SystemNotifier } from '@/context/device';
@@ -11,6 +11,8 @@ import { pickImageUri } from './imagePicker';
 import { MarkerMap } from './MarkerMap';
 import { portableDevice } from './portableDevice';
 import { sharing } from './sharing';
+
+const decodeImage = createImageDecoder(consumeFile);
 
 interface PhoneOptions {
   notifier: SystemNotifier;
@@ -28,7 +30,8 @@ export function createPhoneDevice({ notifier, hasGoogleMapsKey }: PhoneOptions):
     MarkerMap: Platform.OS === 'ios' || hasGoogleMapsKey ? MarkerMap : null,
     documentFiles: createFileStore(new Directory(Paths.document, 'unsent-media')),
     cacheFiles: createFileStore(new Directory(Paths.cache, 'downloaded-media')),
-    decodeImage: createImageDecoder(consumeFile),
+    // The camera and the picker each leave a full-size copy of several megabytes in the cache directory.
+    decodeImage: (uri) => decodeImage(uri).finally(() => new File(uri).delete()),
     openSettings: () => Linking.openSettings(),
     interceptBackButton(listener) {
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

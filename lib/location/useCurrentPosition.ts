@@ -10,13 +10,14 @@ import { requestPosition } from './requestPosition';
 export function useCurrentPosition(): Position | null {
   const { location } = useServices().device;
   const [position, setPosition] = useState<Position | null>(null);
-  const isDenied = useRef(false);
+  // Asking again would show the permission or "turn on location" dialog on every visit.
+  const hasFailed = useRef(false);
 
   useFocusEffect(
     useCallback(() => {
-      if (isDenied.current) return;
+      if (hasFailed.current) return;
       void requestPosition(location).then((result) => {
-        isDenied.current = result.status === 'denied';
+        hasFailed.current = result.status !== 'found';
         if (result.status === 'found') setPosition(result.position);
       });
     }, [location]),

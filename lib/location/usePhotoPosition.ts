@@ -44,7 +44,7 @@ export function usePhotoPosition(
   return {
     status,
     startSearch() {
-      // The permission prompt restarts the camera, which must not prompt again.
+      // One refusal holds for the whole form, so that each further photo does not prompt again.
       if (status !== 'searching' && status !== 'denied') search.current = searchPosition();
     },
     // Submit must not go on to queue a draft that the user has discarded or put aside meanwhile.
