@@ -23,7 +23,7 @@ export interface MonthAttendance extends DayCounts {
   statusByDate: Record<string, DayStatus>;
 }
 
-export function getDayStatus(date: string, records: SupervisorRecords): DayStatus {
+function getDayStatus(date: string, records: SupervisorRecords): DayStatus {
   const { postings, holidays, presentDates, pendingDates = [], asOfDate } = records;
   const isPending = pendingDates.includes(date);
   const posting = postings.find((candidate) => isPostedOn(candidate, date));

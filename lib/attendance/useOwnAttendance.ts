@@ -1,4 +1,5 @@
 import { postingSchema } from '@/domain/accounts/posting';
+import { findHoliday, isPostedOn } from '@/domain/attendance/calendar';
 import { getMonthAttendance, type MonthAttendance } from '@/domain/attendance/dayStatus';
 import type { Holiday } from '@/domain/attendance/holiday';
 import { isCountedScan } from '@/domain/attendance/scan';
@@ -6,7 +7,6 @@ import { combineQueries } from '@/lib/cache/combineQueries';
 import { useCachedList } from '@/lib/cache/useCachedList';
 import type { CachedQuery } from '@/lib/cache/useCachedQuery';
 import { useOfficial } from '@/lib/session/useIdentity';
-import { findHoliday, isPostedOn } from '@/domain/attendance/calendar';
 
 import { getAsOfDate } from './getAsOfDate';
 import { createOwnPostingsQuery, UNPAGED_LIMIT } from './queries';

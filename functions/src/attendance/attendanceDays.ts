@@ -1,6 +1,5 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { gpPathSchema } from '@/domain/areas/area';
 import { createAttendanceDayId, type AttendanceDay } from '@/domain/attendance/attendance';
 
 import { getCollection } from '../core/collections';
@@ -13,19 +12,19 @@ interface PreparedDay {
   writeSiteIds(siteIds: string[]): void;
 }
 
-/** Reads a supervisor's accepted sites on one date. A present day stays with the GP of its first accepted scan. */
+/** Reads the sites at which a supervisor is marked on one date. */
 export async function prepareAttendanceDay(
   context: ServerContext,
   transaction: Transaction,
-  { userId, date, ...scanPath }: Omit<AttendanceDay, 'id' | 'siteIds'>,
+  { userId, date, districtId, blockId, gpId }: Omit<AttendanceDay, 'id' | 'siteIds'>,
 ): Promise<PreparedDay> {
   const dayRef = getCollection(context, 'attendanceDays').doc(createAttendanceDayId(userId, date));
-  const storedDay = (await transaction.get(dayRef)).data();
-  const wasPresent = storedDay !== undefined && storedDay.siteIds.length > 0;
-  const path = gpPathSchema.parse(wasPresent ? storedDay : scanPath);
+  const storedSiteIds = (await transaction.get(dayRef)).data()?.siteIds ?? [];
+  const wasPresent = storedSiteIds.length > 0;
+  const path = { districtId, blockId, gpId };
 
   return {
-    siteIds: storedDay?.siteIds ?? [],
+    siteIds: storedSiteIds,
     writeSiteIds(siteIds) {
       transaction.set(dayRef, { id: dayRef.id, userId, date, ...path, siteIds });
       const isPresent = siteIds.length > 0;

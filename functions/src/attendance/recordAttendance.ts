@@ -30,7 +30,8 @@ export const recordAttendance = defineHandler(
     ]);
 
     return runIdempotentTransaction<ScanResult>(context, 'recordAttendance', call, async (transaction) => {
-      const posting = selectPosting(postings, date, site);
+      const posting = postings.find((candidate) => isPostedOn(candidate, date));
+      if (!posting) throw createRefusal('notPosted', `uid "${actor.uid}" has no posting on date "${date}"`);
       const countUsage = await prepareDailyUsage(context, transaction, call, 'scans');
       const day = await prepareAttendanceDay(context, transaction, { ...posting, date });
       const { requestId, position } = data;
@@ -62,14 +63,6 @@ async function readScannedSite(context: ServerContext, qrPayload: string): Promi
   const site = siteSnapshot.data();
   const secret = secretSnapshot.data();
   return site && !site.isArchived && secret && verifyQrPayload(qrPayload, secret) ? site : null;
-}
-
-/** When two postings share the date of a transfer, the one in the site's GP applies. */
-function selectPosting(postings: Posting[], date: string, site: Site | null): Posting {
-  const candidates = postings.filter((posting) => isPostedOn(posting, date));
-  const posting = candidates.find(({ gpId }) => gpId === site?.gpId) ?? candidates[0];
-  if (!posting) throw createRefusal('notPosted', `The caller has no posting on date "${date}"`);
-  return posting;
 }
 
 function createScanResult(scan: Attendance, site: Site | null): ScanResult {
