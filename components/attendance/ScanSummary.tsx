@@ -21,23 +21,23 @@ export function ScanSummary({ scan }: { scan: ScanView }): ReactElement {
   const captionParts = [formatDateTime(scannedAt), distanceM !== null && formatDistance(distanceM)];
 
   return (
-    <View style={[layout.spreadRow, styles.summary]}>
-      <View style={layout.shrink}>
+    <View style={styles.summary}>
+      <View style={layout.spreadRow}>
         <Text variant="label">{siteName ?? t('attendance.unknownSite')}</Text>
-        <Text variant="caption">{captionParts.filter(Boolean).join(' · ')}</Text>
-        {voidReason !== null && <Text variant="caption">“{voidReason}”</Text>}
+        <View style={[layout.wrappingRow, layout.shrink]}>
+          {isCountedScan(scan) && <StatusChip {...DAY_APPEARANCES.present} label={t('attendance.accepted')} />}
+          {isVoidableScan(scan) && <StatusChip tone="warning" icon="history" label={t('attendance.lateUpload')} />}
+          {voidReason !== null && (
+            <StatusChip tone="danger" icon="calendar-remove-outline" label={t('attendance.voided')} />
+          )}
+          {reason !== null && (
+            <StatusChip {...getRejectionAppearance(reason)} label={t(`attendance.reasons.${reason}`)} />
+          )}
+          {scan.isPending && <DeliveryChip status="pending" />}
+        </View>
       </View>
-      <View style={[layout.wrappingRow, layout.shrink]}>
-        {isCountedScan(scan) && <StatusChip {...DAY_APPEARANCES.present} label={t('attendance.accepted')} />}
-        {isVoidableScan(scan) && <StatusChip tone="warning" icon="history" label={t('attendance.lateUpload')} />}
-        {voidReason !== null && (
-          <StatusChip tone="danger" icon="calendar-remove-outline" label={t('attendance.voided')} />
-        )}
-        {reason !== null && (
-          <StatusChip {...getRejectionAppearance(reason)} label={t(`attendance.reasons.${reason}`)} />
-        )}
-        {scan.isPending && <DeliveryChip status="pending" />}
-      </View>
+      <Text variant="caption">{captionParts.filter(Boolean).join(' · ')}</Text>
+      {voidReason !== null && <Text variant="caption">“{voidReason}”</Text>}
     </View>
   );
 }

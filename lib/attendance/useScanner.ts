@@ -35,7 +35,6 @@ export function useScanner(): Scanner {
     isLocked.current = false;
     setAttempt({ phase: 'scanning' });
   }, []);
-  // A result left on the hidden tab would pass for the next day's.
   useFocusEffect(resetScanner);
 
   async function queueScan(qrPayload: string): Promise<Attempt> {

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { MessageState } from '@/components/ui/MessageState';
@@ -19,37 +19,44 @@ import { describeOutcome } from './describeOutcome';
 const RECORDED_KINDS: ScanOutcome['kind'][] = ['accepted', 'pending', 'alreadyMarked'];
 const SETTINGS_KINDS: ScanOutcome['kind'][] = ['locationOff', 'lowAccuracy'];
 
-/** Covers the foot of the viewfinder and leaves the tabs in reach, unlike a modal sheet. */
+/** Covers the viewfinder and leaves the tabs in reach, unlike a modal sheet. */
 export function ScanResultSheet({ outcome, onClose }: { outcome: ScanOutcome; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormat();
-  const { openSettings } = useServices().device;
+  const { openSettings, subscribeToForeground } = useServices().device;
   const { kind } = outcome;
   const isRecorded = RECORDED_KINDS.includes(kind);
 
   useBackHandler(onClose);
   useEffect(() => playHaptic(isRecorded ? 'success' : 'error'), [isRecorded]);
+  // A result that stayed open overnight would pass for the next day's.
+  useEffect(
+    () => subscribeToForeground((isForeground) => !isForeground && onClose()),
+    [subscribeToForeground, onClose],
+  );
 
   return (
-    <ScrollView style={styles.sheet}>
-      <MessageState
-        {...getOutcomeAppearance(kind)}
-        title={t(`attendanceScanner.titles.${kind}`)}
-        message={describeOutcome(outcome, formatter)}
-      >
-        {isRecorded ? (
-          <>
-            <Button label={t('attendanceScanner.openJobs')} onPress={() => router.navigate('/supervisor/today')} />
-            <Button variant="text" label={t('attendanceScanner.scanAnother')} onPress={onClose} />
-          </>
-        ) : (
-          <Button icon="qrcode-scan" label={t('attendanceScanner.scanAgain')} onPress={onClose} />
-        )}
-        {SETTINGS_KINDS.includes(kind) && (
-          <Button variant="text" icon="cog-outline" label={t('common.openSettings')} onPress={openSettings} />
-        )}
-      </MessageState>
-    </ScrollView>
+    <View style={styles.backdrop}>
+      <ScrollView style={styles.sheet}>
+        <MessageState
+          {...getOutcomeAppearance(kind)}
+          title={t(`attendanceScanner.titles.${kind}`)}
+          message={describeOutcome(outcome, formatter)}
+        >
+          {isRecorded ? (
+            <>
+              <Button label={t('attendanceScanner.openJobs')} onPress={() => router.navigate('/supervisor/today')} />
+              <Button variant="text" label={t('attendanceScanner.scanAnother')} onPress={onClose} />
+            </>
+          ) : (
+            <Button icon="qrcode-scan" label={t('attendanceScanner.scanAgain')} onPress={onClose} />
+          )}
+          {SETTINGS_KINDS.includes(kind) && (
+            <Button variant="text" icon="cog-outline" label={t('common.openSettings')} onPress={openSettings} />
+          )}
+        </MessageState>
+      </ScrollView>
+    </View>
   );
 }
 
@@ -70,10 +77,10 @@ function getOutcomeAppearance(kind: ScanOutcome['kind']): StatusAppearance {
 }
 
 const styles = StyleSheet.create({
+  // The zIndex covers the torch button too.
+  backdrop: { flex: 1, zIndex: 1, justifyContent: 'flex-end', backgroundColor: colors.backdrop },
   sheet: {
     flexGrow: 0,
-    // Above the torch button, which a tall sheet reaches on a small screen.
-    zIndex: 1,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.surface,

@@ -5,6 +5,7 @@ import { createRoster, type RosterEntry } from '@/domain/attendance/roster';
 
 import { getCollection } from '../core/collections';
 import type { ServerContext } from '../core/context';
+import { readResults } from '../core/readResults';
 
 /** Reads only the postings, scans and holidays of `date`, so the cost does not grow with history. */
 export async function readRoster(
@@ -14,17 +15,13 @@ export async function readRoster(
 ): Promise<{ roster: RosterEntry[]; unmarkedStatus: AttendanceReport['unmarkedStatus'] }> {
   const areaField = `${area.type}Id`;
   const areaPostings = getCollection(context, 'postings').where(areaField, '==', area.id);
-  const [openPostings, endedPostings, scanResults, holidayResults] = await Promise.all([
-    areaPostings.where('endDate', '==', null).get(),
-    areaPostings.where('endDate', '>=', date).get(),
-    getCollection(context, 'attendance').where(areaField, '==', area.id).where('date', '==', date).get(),
-    getCollection(context, 'holidays').where('date', '==', date).get(),
+  const [openPostings, endedPostings, scans, holidays] = await Promise.all([
+    readResults(areaPostings.where('endDate', '==', null)),
+    readResults(areaPostings.where('endDate', '>=', date)),
+    readResults(getCollection(context, 'attendance').where(areaField, '==', area.id).where('date', '==', date)),
+    readResults(getCollection(context, 'holidays').where('date', '==', date)),
   ]);
-  const postings = [...endedPostings.docs, ...openPostings.docs]
-    .map((snapshot) => snapshot.data())
-    .filter((posting) => isPostedOn(posting, date));
-  const scans = scanResults.docs.map((snapshot) => snapshot.data());
-  const holidays = holidayResults.docs.map((snapshot) => snapshot.data());
+  const postings = [...endedPostings, ...openPostings].filter((posting) => isPostedOn(posting, date));
 
   const workingStatus = date < today ? 'absent' : 'notMarked';
   const unmarkedStatus = isWorkingDate(holidays, districtId, date) ? workingStatus : 'dayOff';

@@ -13,6 +13,7 @@ import type { ServerContext } from '../core/context';
 import { prepareDailyUsage } from '../core/dailyLimit';
 import { defineHandler } from '../core/handler';
 import { runIdempotentTransaction } from '../core/idempotency';
+import { readResults } from '../core/readResults';
 import { createRefusal } from '../core/refusal';
 import { verifyQrPayload } from '../sites/siteSecrets';
 import { prepareAttendanceDay } from './attendanceDays';
@@ -46,9 +47,9 @@ export const recordAttendance = defineHandler(
 );
 
 async function readPostings(context: ServerContext, userId: string): Promise<Posting[]> {
-  const { docs } = await getCollection(context, 'postings').where('userId', '==', userId).get();
-  if (docs.length === 0) throw createRefusal('notAllowed', `uid "${userId}" has never been a supervisor`);
-  return docs.map((snapshot) => snapshot.data());
+  const postings = await readResults(getCollection(context, 'postings').where('userId', '==', userId));
+  if (postings.length === 0) throw createRefusal('notAllowed', `uid "${userId}" has never been a supervisor`);
+  return postings;
 }
 
 /** Returns null unless `qrPayload` is the current code of an active site. */

@@ -11,6 +11,7 @@ import { getCollection } from '../core/collections';
 import type { ServerContext } from '../core/context';
 import { defineHandler } from '../core/handler';
 import { readDocuments } from '../core/readDocuments';
+import { readResults } from '../core/readResults';
 import { readSite } from './readSite';
 import { createQrPayload } from './siteSecrets';
 
@@ -47,5 +48,5 @@ export const getSiteCodes = defineHandler(
 async function readBlockSites(context: ServerContext, actor: OfficialActor, blockId: string): Promise<Site[]> {
   assertWithinArea(actor, await readArea(context, 'block', blockId));
   const query = getCollection(context, 'sites').where('blockId', '==', blockId).where('isArchived', '==', false);
-  return (await query.get()).docs.map((snapshot) => snapshot.data());
+  return readResults(query);
 }
