@@ -1,5 +1,6 @@
-import type { ImportCause, ImportProblem, ImportReport, ImportTotals } from '@/domain/imports/report';
+import type { ImportCause, ImportProblem, ImportReport, ImportTotals, PlannedRecord } from '@/domain/imports/report';
 import { MAX_IMPORT_BYTES, MAX_IMPORT_ROW_COUNT, MAX_NAME_LENGTH } from '@/domain/limits';
+import { MAX_SITE_RADIUS_M, MIN_SITE_RADIUS_M } from '@/domain/sites/site';
 
 const SAVE_AS_ADVICE = 'Save the original workbook as "CSV UTF-8" or as XLSX.';
 
@@ -22,8 +23,22 @@ const CAUSE_MESSAGES: Record<ImportCause, string> = {
   invalidName: 'The value is a spreadsheet formula or error, or contains a control character.',
   invalidCode: 'The code is not a whole number of at most 9 digits.',
   invalidCoordinate: 'The value is not decimal degrees within India. Check that the two columns are not swapped.',
-  conflictingValue: 'An earlier row gives the same area another value.',
+  invalidRadius: `The value is not a whole number of metres from ${MIN_SITE_RADIUS_M} to ${MAX_SITE_RADIUS_M}.`,
+  invalidDate: 'The value is not a date such as 26/01/2026 (day first), 26 Jan 2026 or 2026-01-26.',
+  invalidOfficialId: 'The ID is not 3 to 40 Latin letters and digits, with single ".", "_" or "-" between them.',
+  invalidRole: 'The role is not supervisor, VDO, BDO, CEO or SMD.',
+  invalidYesNo: 'The value is not yes or no.',
+  conflictingValue: 'An earlier row gives the same record another value.',
   parentChanged: 'An area in this row is stored under another parent, and an import does not move areas.',
+  unknownArea: 'No active area has this code. Import the areas first.',
+  areaMismatch: "The account's area is not inside this area. Leave the codes below the role's level empty.",
+  unknownContractor: "No contractor of the account's district has this registration number.",
+  ambiguousSite: 'The GP has several active sites with this name. Rename one in the app.',
+  notForRole: 'Only a CEO or SMD can be an administrator, and only a supervisor can have a contractor.',
+  stateAdministrator: 'An import does not remove a state administrator. Change the account in the app.',
+  outsideArea: "The area is outside the administrator's district.",
+  roleNotAllowed: 'Only a state administrator can give this role.',
+  accountNotAllowed: "The ID belongs to a CEO, an SMD or an account outside the administrator's district.",
 };
 
 function formatProblem({ row, column, cause, value, expected }: ImportProblem): string {
@@ -36,10 +51,17 @@ function formatTotals({ recordType, createdCount, changedCount, unchangedCount }
   return `${recordType}: ${createdCount} created, ${changedCount} changed, ${unchangedCount} unchanged`;
 }
 
+function formatChanges({ label, changes }: PlannedRecord): string[] {
+  return changes.map(
+    ({ column, before, after }) => `${label}, ${column}: ${JSON.stringify(before)} -> ${JSON.stringify(after)}`,
+  );
+}
+
 export function formatImportReport(report: ImportReport): string {
-  const { totals, problems, problemCount, refusedRowCount, isApplied } = report;
+  const { totals, records, problems, problemCount, refusedRowCount, isApplied } = report;
   if (problemCount === 0) {
-    return [...totals.map(formatTotals), isApplied ? 'Import complete.' : 'Dry run: nothing was written.'].join('\n');
+    const outcome = isApplied ? 'Import complete.' : 'Dry run: nothing was written.';
+    return [...records.flatMap(formatChanges), ...totals.map(formatTotals), outcome].join('\n');
   }
   const summary = `Problems: ${problemCount} (${problems.length} listed). Refused rows: ${refusedRowCount}.`;
   return [...problems.map(formatProblem), `${summary} Nothing was written.`].join('\n');

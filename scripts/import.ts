@@ -1,16 +1,14 @@
 import { createReadStream } from 'node:fs';
-import { resolve } from 'node:path';
+import { basename, resolve } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { parseArgs } from 'node:util';
-
-import { getFirestore } from 'firebase-admin/firestore';
 
 import { importKindSchema } from '@/domain/imports/report';
 import { MAX_IMPORT_BYTES } from '@/domain/limits';
 import { runImport } from '@/functions/src/imports/runImport';
 
-import { connectToProject } from './connectToProject';
 import { formatImportReport } from './formatImportReport';
+import { assertAccountSettings, createOperatorContext } from './operatorContext';
 import { runCommand } from './runCommand';
 
 const USAGE = `Usage: npm run import -- <${importKindSchema.options.join('|')}> <file.csv|file.xlsx> [--dry-run]`;
@@ -29,8 +27,16 @@ runCommand(async () => {
   // `end` is inclusive, so an oversized file is read one byte past the limit: enough to refuse it.
   const bytes = await buffer(createReadStream(filePath, { end: MAX_IMPORT_BYTES }));
 
-  console.log(`Project: ${connectToProject()}`);
-  const report = await runImport({ firestore: getFirestore() }, { kind, bytes, isDryRun: values['dry-run'] });
+  const context = createOperatorContext();
+  if (kind === 'accounts') await assertAccountSettings(context);
+
+  const report = await runImport(context, {
+    kind,
+    bytes,
+    fileName: basename(filePath),
+    isDryRun: values['dry-run'],
+    onProgress: async ({ writtenCount, totalCount }) => console.log(`Written: ${writtenCount} of ${totalCount}`),
+  });
   if (report.problemCount > 0) throw new Error(formatImportReport(report));
   console.log(formatImportReport(report));
 });

@@ -2,7 +2,7 @@ import { isWithinArea, type AreaPath } from '../areas/area';
 import { ADMIN_ROLES, OFFICIAL_ROLES, type OfficialRole } from './roles';
 import type { OfficialUser } from './user';
 
-type RoleAndArea = AreaPath & { role: OfficialRole };
+export type RoleAndArea = AreaPath & { role: OfficialRole };
 
 /** Returns the roles whose accounts `administrator` may create and change. */
 export function getManageableRoles(administrator: RoleAndArea): OfficialRole[] {

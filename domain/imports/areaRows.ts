@@ -9,6 +9,7 @@ import {
   longitudeCellSchema,
   nameCellSchema,
 } from './cells';
+import type { Cells } from './plannedRecords';
 import { createProblem, type ImportCause, type ImportProblem } from './report';
 import type { TableRow } from './table';
 
@@ -63,6 +64,10 @@ export function mergeArea(area: Area, previous: Area | undefined): Area {
     centroidLat: area.centroidLat ?? previous.centroidLat,
     centroidLng: area.centroidLng ?? previous.centroidLng,
   };
+}
+
+export function getAreaCells({ type, name, nameHi, centroidLat, centroidLng }: Area): Cells {
+  return { [`${type}_name`]: name, [`${type}_name_hi`]: nameHi, latitude: centroidLat, longitude: centroidLng };
 }
 
 interface CellMismatch {

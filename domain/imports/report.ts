@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
-export const importKindSchema = z.enum(['areas']);
+import { AREA_TYPES } from '../areas/area';
+
+export const importKindSchema = z.enum(['areas', 'accounts', 'sites', 'holidays']);
 export type ImportKind = z.infer<typeof importKindSchema>;
 
 export const importCauseSchema = z.enum([
@@ -26,38 +28,78 @@ export const importCauseSchema = z.enum([
   'invalidName',
   'invalidCode',
   'invalidCoordinate',
+  'invalidRadius',
+  'invalidDate',
+  'invalidOfficialId',
+  'invalidRole',
+  'invalidYesNo',
   'conflictingValue',
+  // One cell against the stored records
   'parentChanged',
+  'unknownArea',
+  'areaMismatch',
+  'unknownContractor',
+  'ambiguousSite',
+  'notForRole',
+  'stateAdministrator',
+  // One cell against the administrator's authority
+  'outsideArea',
+  'roleNotAllowed',
+  'accountNotAllowed',
 ]);
 export type ImportCause = z.infer<typeof importCauseSchema>;
 
-export interface ImportProblem {
+const importProblemSchema = z.object({
   /** The row number that a spreadsheet shows, from 1; null for a problem of the whole file. */
-  row: number | null;
-  column: string | null;
-  cause: ImportCause;
-  value: string | null;
+  row: z.number().nullable(),
+  column: z.string().nullable(),
+  cause: importCauseSchema,
+  value: z.string().nullable(),
   /** What an earlier row or the stored record has instead of `value`. */
-  expected?: string;
-}
+  expected: z.string().nullish(),
+});
+export type ImportProblem = z.infer<typeof importProblemSchema>;
+
+export const recordTypeSchema = z.enum([...AREA_TYPES, 'account', 'site', 'holiday']);
 
 /** What an import does to the stored records of one type. */
-export interface ImportTotals {
-  recordType: string;
-  createdCount: number;
-  changedCount: number;
-  unchangedCount: number;
-}
+const importTotalsSchema = z.object({
+  recordType: recordTypeSchema,
+  createdCount: z.number(),
+  changedCount: z.number(),
+  unchangedCount: z.number(),
+});
+export type ImportTotals = z.infer<typeof importTotalsSchema>;
 
-export interface ImportReport {
+/** What an import does to one record. `changes` is empty unless the outcome is `changed`. */
+const plannedRecordSchema = z.object({
+  recordType: recordTypeSchema,
+  label: z.string(),
+  outcome: z.enum(['created', 'changed', 'unchanged']),
+  changes: z.array(z.object({ column: z.string(), before: z.string(), after: z.string() })),
+});
+export type PlannedRecord = z.infer<typeof plannedRecordSchema>;
+
+export const importReportSchema = z.object({
   /** The effect of the rows that have no problem. */
-  totals: ImportTotals[];
-  refusedRowCount: number;
-  problemCount: number;
+  totals: z.array(importTotalsSchema),
+  /** The first changed and then created records; `totals` counts them all. */
+  records: z.array(plannedRecordSchema),
+  refusedRowCount: z.number(),
+  problemCount: z.number(),
   /** The first problems in row order; `problemCount` counts them all. */
-  problems: ImportProblem[];
+  problems: z.array(importProblemSchema),
   /** False after a dry run, and whenever the file has a problem. */
-  isApplied: boolean;
+  isApplied: z.boolean(),
+});
+export type ImportReport = z.infer<typeof importReportSchema>;
+
+export function sumTotals(totals: ImportTotals[]): Omit<ImportTotals, 'recordType'> {
+  return {
+    createdCount: totals.reduce((sum, { createdCount }) => sum + createdCount, 0),
+    changedCount: totals.reduce((sum, { changedCount }) => sum + changedCount, 0),
+    unchangedCount: totals.reduce((sum, { unchangedCount }) => sum + unchangedCount, 0),
+  };
 }
 
 export function createProblem(cause: ImportCause, location: Partial<Omit<ImportProblem, 'cause'>> = {}): ImportProblem {

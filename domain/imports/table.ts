@@ -32,20 +32,38 @@ function normalizeCell(text: string): string {
     .trim();
 }
 
-/** Returns the index of the first row that names at least half of `columns`, or -1. */
-export function findHeaderIndex(sheet: Sheet, columns: string[]): number {
+export function listRequiredColumns({ shape }: z.ZodObject): string[] {
+  return Object.keys(shape).filter((column) => !shape[column].safeParse(undefined).success);
+}
+
+/** Returns the index of the first row that names more than half of `requiredColumns`, or -1. */
+export function findHeaderIndex(sheet: Sheet, requiredColumns: string[]): number {
   return sheet.slice(0, HEADER_SEARCH_ROW_COUNT).findIndex((cells) => {
     const headings = cells.map(normalizeHeading);
-    return columns.filter((column) => headings.includes(normalizeHeading(column))).length >= columns.length / 2;
+    const namedColumns = requiredColumns.filter((column) => headings.includes(normalizeHeading(column)));
+    return namedColumns.length > requiredColumns.length / 2;
   });
 }
 
-function getColumnIndexes(header: string[], rowNumber: number, columns: string[]): [column: string, index: number][] {
+/** The index of an optional column that the header leaves out is -1. */
+function getColumnIndexes(
+  header: string[],
+  rowNumber: number,
+  rowSchema: z.ZodObject,
+): [column: string, index: number][] {
+  const columns = Object.keys(rowSchema.shape);
+  const requiredColumns = listRequiredColumns(rowSchema);
   const headings = header.map(normalizeHeading);
+  const extraHeadings = headings.filter((heading) => !columns.map(normalizeHeading).includes(heading));
+
   const problems = columns.flatMap((column) => {
     const headingCount = headings.filter((heading) => heading === normalizeHeading(column)).length;
-    if (headingCount === 1) return [];
-    return createProblem(headingCount === 0 ? 'missingColumn' : 'duplicateColumn', { row: rowNumber, column });
+    if (headingCount > 1) return createProblem('duplicateColumn', { row: rowNumber, column });
+
+    // Ignoring a "District" column that stands for district_code would make every holiday state-wide.
+    const [firstWord = column] = column.split('_');
+    const isExpected = requiredColumns.includes(column) || extraHeadings.some((heading) => heading.includes(firstWord));
+    return headingCount === 0 && isExpected ? createProblem('missingColumn', { row: rowNumber, column }) : [];
   });
   if (problems.length > 0) throw new UnreadableFileError(...problems);
   return columns.map((column) => [column, headings.indexOf(normalizeHeading(column))]);
@@ -56,13 +74,13 @@ export function parseTable<RowSchema extends z.ZodObject>(
   sheet: Sheet,
   rowSchema: RowSchema,
 ): Table<z.output<RowSchema>> {
-  const columns = Object.keys(rowSchema.shape);
+  const columns = listRequiredColumns(rowSchema);
   const headerIndex = findHeaderIndex(sheet, columns);
   const header = sheet[headerIndex];
   if (!header) throw new UnreadableFileError(createProblem('missingHeader', { expected: columns.join(', ') }));
 
   const headerRowNumber = headerIndex + 1;
-  const columnIndexes = getColumnIndexes(header, headerRowNumber, columns);
+  const columnIndexes = getColumnIndexes(header, headerRowNumber, rowSchema);
   const body = sheet.slice(headerRowNumber);
   if (body.length > MAX_IMPORT_ROW_COUNT) throw new UnreadableFileError(createProblem('tooManyRows'));
 

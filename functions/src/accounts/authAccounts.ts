@@ -6,12 +6,13 @@ import { createOfficialEmail } from '@/domain/accounts/officialId';
 import { officialClaimsSchema } from '@/domain/accounts/roles';
 import type { OfficialUser } from '@/domain/accounts/user';
 
+import { splitIntoBatches } from '../core/batches';
 import type { ServerContext } from '../core/context';
 
 const UID_LENGTH = 32;
 
 /** The most accounts that one `getUsers` call looks up. */
-export const MAX_AUTH_BATCH_SIZE = 100;
+const MAX_LOOKUP_COUNT = 100;
 
 /** Only the Admin SDK can choose a uid, so a derived uid tells an official's account from a self-registered one. */
 export function createOfficialUid(officialId: string): string {
@@ -59,8 +60,12 @@ export async function importAuthAccounts(context: ServerContext, accounts: Offic
     customClaims: officialClaimsSchema.parse(account),
   }));
 
-  const { users } = await context.auth.getUsers(records.map(({ email }) => ({ email })));
-  await deleteSelfRegistered(context, users, accounts);
+  await Promise.all(
+    splitIntoBatches(records, MAX_LOOKUP_COUNT).map(async (batch) => {
+      const { users } = await context.auth.getUsers(batch.map(({ email }) => ({ email })));
+      await deleteSelfRegistered(context, users, accounts);
+    }),
+  );
 
   const [failure] = (await context.auth.importUsers(records)).errors;
   if (failure) throw failure.error;

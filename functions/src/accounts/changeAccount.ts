@@ -1,7 +1,7 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
+import { applyAccountChange, listChangedFields } from '@/domain/accounts/accountChange';
 import { isStateAdministrator } from '@/domain/accounts/permissions';
-import { ADMIN_ROLES } from '@/domain/accounts/roles';
 import { createSearchKeys } from '@/domain/accounts/searchKeys';
 import type { OfficialUser, StoredAccount, UpdateAccountRequest } from '@/domain/accounts/user';
 import { areaPathSchema, getAreaId, type AreaPath } from '@/domain/areas/area';
@@ -15,9 +15,6 @@ import { assertValidAccount, readAccountArea } from './accountFields';
 import { completeAccountChange } from './completeAccountChanges';
 import { preparePostingChange } from './postings';
 
-const ACCESS_FIELDS = ['isActive', 'role', 'isAdmin', 'districtId', 'blockId', 'gpId'] as const;
-const EDITABLE_FIELDS = [...ACCESS_FIELDS, 'name', 'contractorId'] as const;
-
 /** Changes an account. A repeated request changes nothing, and completes a change that an earlier one left pending. */
 export async function changeAccount(
   context: ServerContext,
@@ -29,10 +26,10 @@ export async function changeAccount(
   const account = await context.firestore.runTransaction(async (transaction) => {
     const before = parseAccount(await transaction.get(userRef));
     if (administrator) assertCanManageAccount(administrator, before);
-    const after = applyRequest(before, request, await readRequestedArea(context, before, request));
+    const after = applyAccountChange(before, request, await readRequestedArea(context, before, request));
     if (administrator) assertCanManageAccount(administrator, after);
 
-    const changedFields = EDITABLE_FIELDS.filter((field) => before[field] !== after[field]);
+    const changedFields = listChangedFields(before, after);
     if (changedFields.length === 0) return before;
 
     await assertValidAccount(context, after);
@@ -67,19 +64,6 @@ async function readRequestedArea(
   // An account in an archived area can still be renamed or deactivated.
   if (role === before.role && areaId === getAreaId(before) && !isReactivation) return areaPathSchema.parse(before);
   return readAccountArea(context, { role, areaId });
-}
-
-function applyRequest(before: OfficialUser, request: UpdateAccountRequest, area: AreaPath): OfficialUser {
-  const { name = before.name, role = before.role, isActive = before.isActive } = request;
-  const canKeepContractor = role === 'supervisor' && area.districtId === before.districtId;
-  const {
-    isAdmin = before.isAdmin && ADMIN_ROLES.includes(role),
-    contractorId = canKeepContractor ? before.contractorId : null,
-  } = request;
-
-  const after = { ...before, ...area, name, role, isActive, isAdmin, contractorId };
-  if (ACCESS_FIELDS.every((field) => before[field] === after[field])) return after;
-  return { ...after, accessVersion: before.accessVersion + 1, isChangePending: true };
 }
 
 async function assertOtherStateAdministrator(

@@ -4,9 +4,11 @@ import type { OfficialUser } from '@/domain/accounts/user';
 import { ASSIGNED_STATUSES, type Complaint } from '@/domain/complaints/complaint';
 import { getAllowedStatuses } from '@/domain/complaints/stateMachine';
 
+import { createComplaintMessage } from '../complaints/complaintMessages';
 import { writeTransition } from '../complaints/writeComplaint';
 import { getCollection } from '../core/collections';
 import type { ServerContext } from '../core/context';
+import { notifyOfficers } from '../notifications/notify';
 import { parseAccount } from './accountAccess';
 import { getPostedGpId } from './postings';
 
@@ -20,7 +22,8 @@ export async function returnOpenWork(context: ServerContext, assignee: OfficialU
 
   // One at a time, because every transaction writes the assignee's openComplaintCount.
   for (const { id } of docs) {
-    await returnComplaint(context, { complaintId: id, assigneeId: assignee.id, now });
+    const complaint = await returnComplaint(context, { complaintId: id, assigneeId: assignee.id, now });
+    if (complaint) await notifyOfficers(context, 'vdo', complaint, createComplaintMessage('workReturned', complaint));
   }
 }
 

@@ -1,34 +1,25 @@
-import { isDeepStrictEqual } from 'node:util';
-
-import { AREA_TYPES, type Area, type AreaType } from '@/domain/areas/area';
+import { AREA_TYPES, type Area } from '@/domain/areas/area';
 import { deriveAreaLocations } from '@/domain/imports/areaLocations';
-import { areaRowSchema, collectAreas, mergeArea, type AreasById } from '@/domain/imports/areaRows';
-import type { ImportTotals } from '@/domain/imports/report';
+import { areaRowSchema, collectAreas, getAreaCells, mergeArea, type AreasById } from '@/domain/imports/areaRows';
+import { compareRecords } from '@/domain/imports/plannedRecords';
 
 import { getCollection } from '../core/collections';
-import type { ImportContext, ImportPlan } from './importPlan';
+import type { ServerContext } from '../core/context';
+import { createSteps, type ImportPlan } from './importPlan';
 import { readTable } from './readTable';
 
-const BATCH_WRITE_COUNT = 500;
-
-async function readStoredAreas(context: ImportContext): Promise<AreasById> {
+async function readStoredAreas(context: ServerContext): Promise<AreasById> {
   const snapshot = await getCollection(context, 'areas').get();
   return new Map(snapshot.docs.map((document) => [document.id, document.data()]));
 }
 
-async function writeAreas(context: ImportContext, areas: Area[]): Promise<void> {
-  // Parents go first, so that an interrupted import leaves no area without its parent.
-  const orderedAreas = AREA_TYPES.flatMap((type) => areas.filter((area) => area.type === type));
-  for (let startIndex = 0; startIndex < orderedAreas.length; startIndex += BATCH_WRITE_COUNT) {
-    const batch = context.firestore.batch();
-    for (const area of orderedAreas.slice(startIndex, startIndex + BATCH_WRITE_COUNT)) {
-      batch.set(getCollection(context, 'areas').doc(area.id), area);
-    }
-    await batch.commit();
-  }
+async function writeAreas(context: ServerContext, areas: Area[]): Promise<void> {
+  const batch = context.firestore.batch();
+  for (const area of areas) batch.set(getCollection(context, 'areas').doc(area.id), area);
+  await batch.commit();
 }
 
-export async function planAreaImport(context: ImportContext, bytes: Buffer): Promise<ImportPlan> {
+export async function planAreaImport(context: ServerContext, bytes: Buffer): Promise<ImportPlan> {
   const table = await readTable(bytes, areaRowSchema);
   const storedAreas = await readStoredAreas(context);
   const { fileAreas, problems } = collectAreas(table.rows, storedAreas);
@@ -37,22 +28,18 @@ export async function planAreaImport(context: ImportContext, bytes: Buffer): Pro
   const allAreas = new Map(storedAreas);
   for (const area of fileAreas.values()) allAreas.set(area.id, mergeArea(area, storedAreas.get(area.id)));
   const areas = deriveAreaLocations([...allAreas.values()]).filter((area) => fileAreas.has(area.id));
-  const modifiedAreas = areas.filter((area) => !isDeepStrictEqual(area, storedAreas.get(area.id)));
 
-  const getTotals = (type: AreaType): ImportTotals => {
-    const modifiedIds = modifiedAreas.filter((area) => area.type === type).map((area) => area.id);
-    const changedCount = modifiedIds.filter((id) => storedAreas.has(id)).length;
-    return {
-      recordType: type,
-      createdCount: modifiedIds.length - changedCount,
-      changedCount,
-      unchangedCount: areas.filter((area) => area.type === type).length - modifiedIds.length,
-    };
-  };
+  // Parents go first, so that an interrupted import leaves no area without its parent.
+  const records = AREA_TYPES.flatMap((type) => areas.filter((area) => area.type === type)).map((area) => ({
+    recordType: area.type,
+    label: `${area.name} (${area.code})`,
+    ...compareRecords(storedAreas.get(area.id), area, getAreaCells),
+  }));
+  const modifiedAreas = records.filter(({ outcome }) => outcome !== 'unchanged').map(({ after }) => after);
 
   return {
-    totals: AREA_TYPES.map(getTotals),
+    records,
     problems: [...table.problems, ...problems],
-    apply: () => writeAreas(context, modifiedAreas),
+    steps: createSteps(modifiedAreas, (batch) => writeAreas(context, batch)),
   };
 }

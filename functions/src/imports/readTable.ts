@@ -4,7 +4,14 @@ import readExcelFile, { type CellValue } from 'read-excel-file/node';
 import type { z } from 'zod';
 
 import { createProblem, UnreadableFileError } from '@/domain/imports/report';
-import { findHeaderIndex, HEADER_SEARCH_ROW_COUNT, parseTable, type Sheet, type Table } from '@/domain/imports/table';
+import {
+  findHeaderIndex,
+  HEADER_SEARCH_ROW_COUNT,
+  listRequiredColumns,
+  parseTable,
+  type Sheet,
+  type Table,
+} from '@/domain/imports/table';
 import { MAX_IMPORT_BYTES, MAX_IMPORT_ROW_COUNT } from '@/domain/limits';
 
 const CSV_DELIMITERS = [',', ';', '\t'];
@@ -83,7 +90,7 @@ export async function readTable<RowSchema extends z.ZodObject>(
 ): Promise<Table<z.output<RowSchema>>> {
   if (bytes.length > MAX_IMPORT_BYTES) throw new UnreadableFileError(createProblem('fileTooLarge'));
 
-  const columns = Object.keys(rowSchema.shape);
+  const columns = listRequiredColumns(rowSchema);
   const isWorkbook = bytes.subarray(0, ZIP_SIGNATURE.length).equals(ZIP_SIGNATURE);
   const sheet = isWorkbook ? await readXlsxSheet(bytes, columns) : readCsvSheet(bytes, columns);
   return parseTable(sheet, rowSchema);
