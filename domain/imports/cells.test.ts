@@ -24,6 +24,7 @@ describe('nameCellSchema', () => {
     ['an empty cell', '', 'missingValue'],
     ['101 characters', 'a'.repeat(101), 'valueTooLong'],
     ['a formula error', '#N/A', 'invalidName'],
+    ['UTF-8 that was decoded as Windows-1252', 'à¤®à¥‹à¤¹à¥€', 'notDevanagari'],
     ['a control character', 'Mohi\u0000', 'invalidName'],
   ])('refuses %s', (_description, text, cause) => {
     expect(getCauses(nameCellSchema, text)).toEqual([cause]);

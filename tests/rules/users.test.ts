@@ -1,9 +1,14 @@
 import { deleteDoc, deleteField, doc, getDoc, runTransaction, setDoc, where } from 'firebase/firestore';
 
+import { OFFICIAL_ROLES } from '@/domain/accounts/roles';
+
 import { ALL_CALLERS, OFFICERS_OF_DISTRICT, OFFICERS_OF_GP, STATE_OFFICERS } from './support/callers';
 import { getDocument, listDocuments, setUpRulesTest, testAccess, updateDocument } from './support/rulesTest';
 
 setUpRulesTest();
+
+const CITIZENS = ['citizen', 'otherCitizen'];
+const ADMINISTRATORS = ['ceoAdmin', 'smdAdmin'];
 
 function excludeCallers(...excludedCallers) {
   return ALL_CALLERS.filter((caller) => !excludedCallers.includes(caller));
@@ -14,6 +19,8 @@ describe('own document', () => {
     runTransaction(firestore, async (transaction) => {
       transaction.update(doc(firestore, 'users', uid), fields);
     });
+  const updateEligibility = (answers) =>
+    updateOwnUser({ eligibility: { householdType: ['smallFarmer'], category: 'sc', incomeBand: 'bpl', ...answers } });
 
   testAccess('get', (firestore, uid) => getDoc(doc(firestore, 'users', uid)), excludeCallers('signedOut'));
   testAccess(
@@ -24,7 +31,28 @@ describe('own document', () => {
   testAccess('an unknown language', updateOwnUser({ language: 'fr' }), []);
   testAccess('removal of language', updateOwnUser({ language: deleteField() }), []);
   testAccess('a pushEnabled that is no boolean', updateOwnUser({ pushEnabled: 'yes' }), []);
-  for (const field of ['role', 'isAdmin', 'isActive', 'accessVersion', 'districtId', 'blockId', 'gpId', 'name']) {
+  testAccess('update of eligibility', updateEligibility({}), CITIZENS);
+  testAccess(
+    'unanswered eligibility',
+    updateEligibility({ householdType: null, category: null, incomeBand: null }),
+    CITIZENS,
+  );
+  testAccess('an unknown household type', updateEligibility({ householdType: ['landlord'] }), []);
+  testAccess('an unknown category', updateEligibility({ category: 'other' }), []);
+  testAccess('an unknown income band', updateEligibility({ incomeBand: 'high' }), []);
+  testAccess('an extra eligibility answer', updateEligibility({ religion: null }), []);
+  for (const field of [
+    'contractorId',
+    'isChangePending',
+    'role',
+    'isAdmin',
+    'isActive',
+    'accessVersion',
+    'districtId',
+    'blockId',
+    'gpId',
+    'name',
+  ]) {
     testAccess(`update of ${field}`, updateOwnUser({ [field]: 'changed' }), []);
   }
   testAccess(
@@ -37,9 +65,13 @@ describe('own document', () => {
 
 describe("another user's document", () => {
   testAccess('get of a citizen', getDocument('users/citizen'), ['citizen']);
-  testAccess('get of a VDO', getDocument('users/vdo'), ['vdo']);
+  testAccess('get of a VDO', getDocument('users/vdo'), ['vdo', ...ADMINISTRATORS]);
+  testAccess('get of an SMD', getDocument('users/smd'), ['smd', 'smdAdmin']);
   testAccess('get of a supervisor', getDocument('users/supervisor'), ['supervisor', ...OFFICERS_OF_GP]);
-  testAccess('get of an inactive supervisor', getDocument('users/inactiveSupervisor'), ['inactiveSupervisor']);
+  testAccess('get of an inactive supervisor', getDocument('users/inactiveSupervisor'), [
+    'inactiveSupervisor',
+    ...ADMINISTRATORS,
+  ]);
   testAccess('update of a citizen', updateDocument('users/citizen', { language: 'en' }), ['citizen']);
   testAccess('update of a supervisor', updateDocument('users/supervisor', { language: 'en' }), ['supervisor']);
 });
@@ -60,4 +92,10 @@ describe('lists', () => {
     ...OFFICERS_OF_DISTRICT,
   ]);
   testAccess("all of a GP's users", listDocuments('users', gpFilter), []);
+
+  const districtFilter = where('districtId', '==', 'district-1');
+  const officialsFilter = where('role', 'in', OFFICIAL_ROLES);
+  testAccess("a district's officials", listDocuments('users', districtFilter, officialsFilter), ADMINISTRATORS);
+  testAccess("the state's officials", listDocuments('users', officialsFilter), ['smdAdmin']);
+  testAccess("a district's citizens", listDocuments('users', districtFilter, where('role', '==', 'citizen')), []);
 });

@@ -14,8 +14,10 @@ export async function completeAccountChange(context: ServerContext, account: Off
   const userRef = getCollection(context, 'users').doc(account.id);
   // The transaction orders concurrent changes, so the claims that Auth keeps are those of the latest document.
   await context.firestore.runTransaction(async (transaction) => {
-    await writeAuthAccount(context, parseAccount(await transaction.get(userRef)));
-    transaction.update(userRef, { isChangePending: false });
+    const latest = parseAccount(await transaction.get(userRef));
+    await writeAuthAccount(context, latest);
+    // A later change has open work of its own to return.
+    if (latest.accessVersion === account.accessVersion) transaction.update(userRef, { isChangePending: false });
   });
 }
 

@@ -6,9 +6,11 @@ import { createAreas } from '@/tests/support/areas';
 import { createUniqueId, sharedContext as context } from '@/tests/support/context';
 import { readUser } from '@/tests/support/documents';
 import { callAuthApi, signInOfficial } from '@/tests/support/http';
+import { setPassword } from '@/tests/support/passwords';
 import { createCitizen, createOfficial } from '@/tests/support/users';
 
 import { expectRefusal } from '../support/expectRefusal';
+import { findDocuments } from '../support/findDocuments';
 
 let district, block, gp, stateAdmin, districtAdmin;
 beforeAll(async () => {
@@ -20,11 +22,6 @@ beforeAll(async () => {
 function requestAccount({ actor = stateAdmin, now = new Date(), ...fields } = {}) {
   const data = { officialId: createUniqueId(), name: 'Meena', role: 'vdo', areaId: gp.id, isAdmin: false, ...fields };
   return createAccount(context, { actor, data, now });
-}
-
-async function findDocuments(collectionName, field, value) {
-  const { docs } = await context.firestore.collection(collectionName).where(field, '==', value).get();
-  return docs.map((snapshot) => snapshot.data());
 }
 
 describe('a new account', () => {
@@ -53,8 +50,7 @@ describe('a new account', () => {
     const officialId = createUniqueId();
     const { uid, resetLink } = await requestAccount({ officialId });
 
-    const oobCode = new URL(resetLink).searchParams.get('oobCode');
-    await callAuthApi('resetPassword', { oobCode, newPassword: 'first-password' });
+    await setPassword(resetLink, 'first-password');
 
     expect(await signInOfficial({ officialId, password: 'first-password' })).toMatchObject({ uid });
   });
@@ -62,7 +58,7 @@ describe('a new account', () => {
   it('is recorded in the audit log of its area', async () => {
     const { uid } = await requestAccount();
 
-    expect(await findDocuments('auditLog', 'documentPath', `users/${uid}`)).toMatchObject([
+    expect(await findDocuments(context, 'auditLog', 'documentPath', `users/${uid}`)).toMatchObject([
       { action: 'createAccount', actorId: stateAdmin.uid, districtId: district.id, changes: { role: 'vdo' } },
     ]);
   });
@@ -70,14 +66,14 @@ describe('a new account', () => {
   it("starts a supervisor's posting on the date at +05:30", async () => {
     const { uid } = await requestAccount({ role: 'supervisor', now: new Date('2026-03-31T19:00:00Z') });
 
-    const postings = postingSchema.array().parse(await findDocuments('postings', 'userId', uid));
+    const postings = postingSchema.array().parse(await findDocuments(context, 'postings', 'userId', uid));
     expect(postings).toMatchObject([{ gpId: gp.id, startDate: '2026-04-01', endDate: null }]);
   });
 
   it('starts no posting for an officer', async () => {
     const { uid } = await requestAccount();
 
-    expect(await findDocuments('postings', 'userId', uid)).toEqual([]);
+    expect(await findDocuments(context, 'postings', 'userId', uid)).toEqual([]);
   });
 });
 

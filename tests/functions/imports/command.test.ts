@@ -1,10 +1,9 @@
-import { execFile } from 'node:child_process';
 import { rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { promisify } from 'node:util';
 
 import { createUniqueId } from '@/tests/support/context';
+import { runScript } from '@/tests/support/scripts';
 
 import { createAreaCsv, MOHI_ROW } from './areaCsv';
 
@@ -14,13 +13,12 @@ afterAll(() => rm(filePath));
 
 async function runImportCommand(rows, projectId = `demo-${createUniqueId()}`) {
   await writeFile(filePath, createAreaCsv(rows));
-  const env = { ...process.env, GOOGLE_CLOUD_PROJECT: projectId, GCLOUD_PROJECT: '' };
-  return promisify(execFile)(process.execPath, ['--import', 'tsx', 'scripts/import.ts', 'areas', filePath], { env });
+  return runScript('import', ['areas', filePath], { GOOGLE_CLOUD_PROJECT: projectId });
 }
 
 describe('npm run import', () => {
   it('prints what it created', async () => {
-    const { stdout } = await runImportCommand([MOHI_ROW]);
+    const stdout = await runImportCommand([MOHI_ROW]);
 
     expect(stdout).toContain('gp: 1 created, 0 changed, 0 unchanged\nImport complete.');
   });
