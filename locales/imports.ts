@@ -1,5 +1,99 @@
-const en = {};
+import { common } from './common';
+import { importCauses } from './importCauses';
+import { importColumns } from './importColumns';
 
-const hi: typeof en = {};
+const en = {
+  imports: {
+    title: 'Import',
+    kind: 'What is in the file?',
+    kinds: { areas: 'Areas', accounts: 'Accounts', sites: 'Sites', holidays: 'Holidays' },
+    instructions: {
+      areas: 'One row for each Gram Panchayat, with its block and district. Import areas before anything else.',
+      accounts: 'One row for each officer or supervisor. Importing again changes nobody’s password.',
+      sites: 'One row for each place where attendance is marked. Importing again changes no QR code.',
+      holidays: 'One row for each holiday. Nobody counts as absent on these days.',
+    },
+    fileHint: 'Use a CSV or Excel (XLSX) file. You see what would change before anything is saved.',
+    shareTemplate: 'Share template',
+    columnsTitle: 'Columns and examples',
+    chooseFile: 'Choose file',
+    chooseCorrectedFile: 'Choose corrected file',
+    unreadableFile: 'Could not open the file. Save it on this phone and choose it again.',
+    checking: 'Checking the file…',
+    checkFailed: 'Could not check the file',
+    checkAgain: 'Check the file again',
+    confirm_one: 'Import {{number}} record',
+    confirm_other: 'Import {{number}} records',
+    starting: 'Starting the import…',
+    progress: '{{written}} of {{total}} saved',
+    progressHint: 'Keep this screen open to see the result.',
+    interrupted: 'The import may be incomplete',
+    interruptedAdvice: 'What was saved stays, and a new check shows what is left.',
+    startAnother: 'Import another file',
+    statuses: {
+      ready: { title: 'Ready to import', message: 'Nothing is saved until you confirm.' },
+      refused: { title: 'The file has errors', message: 'Nothing was saved. Correct them and choose the file again.' },
+      upToDate: { title: 'Nothing to import', message: 'Everything in this file is already saved.' },
+      applied: { title: 'Import complete', message: 'These records are now in use.' },
+    },
+    outcomes: { created: 'New', changed: 'Changed', unchanged: 'Same', refused: 'Refused' },
+    problemsTitle: 'Errors',
+    recordsTitle: 'Records',
+    wholeFile: 'Whole file',
+    row: 'Row {{row}}',
+    expected: 'Expected: {{expected}}',
+    unlisted: 'and {{number}} more',
+    recordTypes: { ...common.en.areaTypes, account: 'Account', site: 'Site', holiday: 'Holiday' },
+    columns: importColumns.en,
+    causes: importCauses.en,
+  },
+};
+
+const hi: typeof en = {
+  imports: {
+    title: 'इम्पोर्ट',
+    kind: 'फ़ाइल में क्या है?',
+    kinds: { areas: 'क्षेत्र', accounts: 'खाते', sites: 'साइट', holidays: 'छुट्टियाँ' },
+    instructions: {
+      areas: 'हर ग्राम पंचायत की एक पंक्ति, उसके ब्लॉक और ज़िले के साथ। सबसे पहले क्षेत्र इम्पोर्ट करें।',
+      accounts: 'हर अधिकारी या सुपरवाइज़र की एक पंक्ति। दोबारा इम्पोर्ट करने से किसी का पासवर्ड नहीं बदलता।',
+      sites: 'हाज़िरी लगाने की हर जगह की एक पंक्ति। दोबारा इम्पोर्ट करने से कोई QR कोड नहीं बदलता।',
+      holidays: 'हर छुट्टी की एक पंक्ति। इन दिनों किसी की गैरहाज़िरी नहीं लगती।',
+    },
+    fileHint: 'CSV या Excel (XLSX) फ़ाइल लें। सेव होने से पहले आप देख सकेंगे कि क्या बदलेगा।',
+    shareTemplate: 'खाली नमूना फ़ाइल भेजें',
+    columnsTitle: 'कॉलम और उदाहरण',
+    chooseFile: 'फ़ाइल चुनें',
+    chooseCorrectedFile: 'ठीक की हुई फ़ाइल चुनें',
+    unreadableFile: 'फ़ाइल नहीं खुली। इसे फ़ोन में सेव करके फिर चुनें।',
+    checking: 'फ़ाइल की जाँच हो रही है…',
+    checkFailed: 'फ़ाइल की जाँच नहीं हो सकी',
+    checkAgain: 'फ़ाइल फिर जाँचें',
+    confirm_one: '{{number}} रिकॉर्ड इम्पोर्ट करें',
+    confirm_other: '{{number}} रिकॉर्ड इम्पोर्ट करें',
+    starting: 'इम्पोर्ट शुरू हो रहा है…',
+    progress: '{{total}} में से {{written}} सेव हुए',
+    progressHint: 'नतीजा देखने के लिए यह स्क्रीन खुली रखें।',
+    interrupted: 'इम्पोर्ट अधूरा हो सकता है',
+    interruptedAdvice: 'जो सेव हुआ, वह बना रहेगा। फिर जाँचने पर दिखेगा कि क्या बाकी है।',
+    startAnother: 'दूसरी फ़ाइल इम्पोर्ट करें',
+    statuses: {
+      ready: { title: 'इम्पोर्ट के लिए तैयार', message: 'आपके पक्का करने तक कुछ सेव नहीं होगा।' },
+      refused: { title: 'फ़ाइल में गलतियाँ हैं', message: 'कुछ सेव नहीं हुआ। गलतियाँ ठीक करके फ़ाइल फिर चुनें।' },
+      upToDate: { title: 'कुछ नया नहीं है', message: 'इस फ़ाइल का सब कुछ पहले से सेव है।' },
+      applied: { title: 'इम्पोर्ट पूरा हुआ', message: 'ये रिकॉर्ड अब चालू हैं।' },
+    },
+    outcomes: { created: 'नया', changed: 'बदलाव', unchanged: 'पहले जैसा', refused: 'गलत' },
+    problemsTitle: 'गलतियाँ',
+    recordsTitle: 'रिकॉर्ड',
+    wholeFile: 'पूरी फ़ाइल',
+    row: 'पंक्ति {{row}}',
+    expected: 'होना चाहिए: {{expected}}',
+    unlisted: '{{number}} और',
+    recordTypes: { ...common.hi.areaTypes, account: 'खाता', site: 'साइट', holiday: 'छुट्टी' },
+    columns: importColumns.hi,
+    causes: importCauses.hi,
+  },
+};
 
 export const imports = { en, hi };

@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { StatusChip } from '@/components/ui/StatusChip';
+import { Text } from '@/components/ui/Text';
+import type { OfficialUser } from '@/domain/accounts/user';
+import { getAreaId } from '@/domain/areas/area';
+import { useAreaLabel } from '@/lib/areas/useHomeAreaLabel';
+import { layout } from '@/styles/layout';
+
+export function AccountCard({ account }: { account: OfficialUser }): ReactElement {
+  return (
+    <Card onPress={() => router.push(`/admin/accounts/${account.id}`)}>
+      <AccountSummary account={account} trailing={<Icon name="chevron-right" />} />
+    </Card>
+  );
+}
+
+export function AccountSummary({
+  account,
+  trailing,
+}: {
+  account: OfficialUser;
+  trailing?: ReactElement;
+}): ReactElement {
+  const { t } = useTranslation();
+  const areaLabel = useAreaLabel(getAreaId(account));
+
+  return (
+    <View style={layout.row}>
+      <IconTile
+        icon={account.role === 'supervisor' ? 'account-hard-hat-outline' : 'account-tie-outline'}
+        tone={account.isActive ? undefined : 'neutral'}
+        size={44}
+      />
+      <View style={layout.fill}>
+        <Text variant="label">{account.name}</Text>
+        <Text variant="caption">{[t(`accounts.roles.${account.role}`), areaLabel].filter(Boolean).join(' · ')}</Text>
+        <View style={layout.wrappingRow}>
+          <Text variant="caption" style={layout.shrink}>
+            {account.officialId}
+          </Text>
+          {account.isAdmin && <StatusChip tone="info" icon="shield-account-outline" label={t('accounts.admin')} />}
+          {!account.isActive && <StatusChip tone="danger" icon="account-off-outline" label={t('accounts.inactive')} />}
+        </View>
+      </View>
+      {trailing}
+    </View>
+  );
+}
