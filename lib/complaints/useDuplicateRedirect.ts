@@ -1,6 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { router } from 'expo-router';
-import { useEffect } from 'react';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
 
 import { useServices } from '@/context/services';
 import { logError } from '@/lib/logError';
@@ -15,12 +14,13 @@ export function getDuplicatePath(complaintId: string): string {
 /** Opens the existing complaint, once, when the server reports a queued one as its duplicate. */
 export function useDuplicateRedirect(): void {
   const { queue } = useServices();
-  const isFocused = useIsFocused();
   const item = useQueueItems().find(getDuplicatedComplaintId);
 
-  useEffect(() => {
-    const complaintId = item && getDuplicatedComplaintId(item);
-    if (!isFocused || !complaintId) return;
-    queue.discard(item.id).then(() => router.push(getDuplicatePath(complaintId)), logError);
-  }, [queue, isFocused, item]);
+  useFocusEffect(
+    useCallback(() => {
+      const complaintId = item && getDuplicatedComplaintId(item);
+      if (!complaintId) return;
+      queue.discard(item.id).then(() => router.push(getDuplicatePath(complaintId)), logError);
+    }, [queue, item]),
+  );
 }

@@ -1,9 +1,7 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DraftScreen } from '@/components/drafts/DraftScreen';
-import { Button } from '@/components/ui/Button';
 import { Field, FieldError } from '@/components/ui/Field';
 import { ScrollContent } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
@@ -13,17 +11,13 @@ import { COMPLAINT_TYPES } from '@/domain/complaints/complaint';
 import { MAX_NOTE_LENGTH } from '@/domain/limits';
 import { useHomeAreaLabel } from '@/lib/areas/useHomeAreaLabel';
 import type { ComplaintDraft } from '@/lib/complaints/useComplaintDraft';
-import { getDuplicatePath } from '@/lib/complaints/useDuplicateRedirect';
 import type { PhotoPosition } from '@/lib/location/usePhotoPosition';
-import { navigateBack } from '@/lib/ui/navigateBack';
-import { playHaptic, showToast } from '@/lib/ui/toast';
-import { useAction } from '@/lib/ui/useAction';
 import { useVoiceRecorder } from '@/lib/voice/useVoiceRecorder';
 
 import { NearbyComplaintCard } from '../shared/NearbyComplaintCard';
-import { ConfirmGpSheet } from './ConfirmGpSheet';
 import { PhotoStrip } from './PhotoStrip';
 import { PositionLine } from './PositionLine';
+import { SubmitComplaintButton } from './SubmitComplaintButton';
 import { TypeTiles } from './TypeTiles';
 
 interface ComplaintFormProps {
@@ -36,29 +30,9 @@ export function ComplaintForm({ draft, photoPosition, onAddPhoto }: ComplaintFor
   const { t } = useTranslation();
   const areaLabel = useHomeAreaLabel();
   const [showsErrors, setShowsErrors] = useState(false);
-  const [isConfirmingGp, setIsConfirmingGp] = useState(false);
   const { photoUrls, type, note, voiceNoteUrl } = draft.values;
   const recorder = useVoiceRecorder((url) => draft.update({ voiceNoteUrl: url }));
   const spokenTypes = COMPLAINT_TYPES.map((option) => t(`voice.typePictures.${option}`)).join(' ');
-
-  const submit = useAction(async () => {
-    if (!type || photoUrls.length === 0) {
-      playHaptic('error');
-      return setShowsErrors(true);
-    }
-    await recorder.stop();
-    const position = await photoPosition.waitForPosition();
-    if (!position && !isConfirmingGp) return setIsConfirmingGp(true);
-
-    const duplicate = position && draft.findDuplicate(type, position);
-    if (duplicate) {
-      await draft.discard();
-      return router.replace(getDuplicatePath(duplicate.id));
-    }
-    await draft.submit(type, position);
-    navigateBack();
-    showToast('success', t('filing.saved'));
-  });
 
   return (
     <DraftScreen
@@ -67,7 +41,14 @@ export function ComplaintForm({ draft, photoPosition, onAddPhoto }: ComplaintFor
       draft={draft}
       isEmpty={photoUrls.length === 0 && note === '' && voiceNoteUrl === null}
       actions={<SpeakerAction text={t('voice.complaintForm', { types: spokenTypes })} />}
-      footer={<Button icon="send" label={t('common.submit')} isLoading={submit.isRunning} onPress={submit.run} />}
+      footer={
+        <SubmitComplaintButton
+          draft={draft}
+          photoPosition={photoPosition}
+          recorder={recorder}
+          onInvalid={() => setShowsErrors(true)}
+        />
+      }
     >
       <ScrollContent>
         <PhotoStrip urls={photoUrls} onAdd={onAddPhoto} onChange={(urls) => draft.update({ photoUrls: urls })} />
@@ -87,7 +68,6 @@ export function ComplaintForm({ draft, photoPosition, onAddPhoto }: ComplaintFor
         />
         <PositionLine status={photoPosition.status} position={draft.values.position} />
       </ScrollContent>
-      {isConfirmingGp && <ConfirmGpSheet onConfirm={submit.run} onClose={() => setIsConfirmingGp(false)} />}
     </DraftScreen>
   );
 }

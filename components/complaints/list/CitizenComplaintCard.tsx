@@ -1,6 +1,8 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
+import { useServices } from '@/context/services';
 import { OPEN_STATUSES } from '@/domain/complaints/complaint';
 import { isOverdue } from '@/domain/complaints/deadlines';
 import type { ComplaintView } from '@/lib/complaints/complaintView';
@@ -10,9 +12,17 @@ import { DueChip, ProgressChips } from '../ComplaintChips';
 import { ComplaintCard } from './ComplaintCard';
 import { StepBar } from './StepBar';
 
-export function CitizenComplaintCard({ complaint }: { complaint: ComplaintView }): ReactElement {
+// Views are rebuilt on each change of the queue or the list, so they are compared by value.
+export const CitizenComplaintCard = memo(
+  CardContent,
+  (previous, next) => JSON.stringify(previous) === JSON.stringify(next),
+);
+
+function CardContent({ complaint }: { complaint: ComplaintView }): ReactElement {
   const { t } = useTranslation();
   const { formatAge, formatDate } = useFormat();
+  // Renders again when the app returns to the foreground, which renews the age and the overdue state.
+  useStore(useServices().connection.store, (state) => state.isForeground);
   const isSent = complaint.submissionStatus === 'sent';
   const isLate = isSent && isOverdue(complaint, new Date());
 
