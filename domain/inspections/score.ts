@@ -8,9 +8,14 @@ export const SCORE_RANGES: Record<ScoreBand, { min: number; max: number }> = {
   poor: { min: 0, max: 49 },
 };
 
+export function countYesAnswers(items: { answer: boolean }[]): { yesCount: number; totalCount: number } {
+  return { yesCount: items.filter((item) => item.answer).length, totalCount: items.length };
+}
+
 /** Returns the percentage of yes answers, rounded to a whole number. `items` is not empty. */
 export function calculateScore(items: { answer: boolean }[]): number {
-  return Math.round((100 * items.filter((item) => item.answer).length) / items.length);
+  const { yesCount, totalCount } = countYesAnswers(items);
+  return Math.round((100 * yesCount) / totalCount);
 }
 
 export function getScoreBand(score: number): ScoreBand {

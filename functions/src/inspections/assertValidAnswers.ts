@@ -1,5 +1,5 @@
-import { listIncompleteQuestions } from '@/domain/inspections/answers';
-import { listQuestions, listSiteSections, type Checklist } from '@/domain/inspections/checklist';
+import { listIncompleteQuestions, listPhotoUrls, listRequiredSections } from '@/domain/inspections/answers';
+import { listQuestions, type Checklist } from '@/domain/inspections/checklist';
 import type { Answer } from '@/domain/inspections/inspection';
 import type { Site } from '@/domain/sites/site';
 
@@ -13,12 +13,13 @@ export function assertValidAnswers(checklist: Checklist, site: Site, answers: An
     throw createRefusal('invalidRequest', `A questionId is repeated or not in checklist version ${checklist.version}`);
   }
 
-  // An administrator can remove a section from the site while an inspection that covers it is queued.
-  const siteSections = listSiteSections(checklist, site);
-  const requiredSections = checklist.sections.filter(
-    (section) => siteSections.includes(section) || section.questions.some(({ id }) => answeredIds.has(id)),
-  );
-  const incompleteIds = listIncompleteQuestions(listQuestions(requiredSections), answers).map(({ id }) => id);
+  const photoUrls = listPhotoUrls(answers);
+  if (new Set(photoUrls).size !== photoUrls.length) {
+    throw createRefusal('invalidRequest', 'A photoUrl occurs in more than one of items');
+  }
+
+  const questions = listQuestions(listRequiredSections(checklist, site, answers));
+  const incompleteIds = listIncompleteQuestions(questions, answers).map((question) => question.id);
   if (incompleteIds.length > 0) {
     throw createRefusal('incompleteInspection', `items lacks an answer or photoUrl for ${incompleteIds.join(', ')}`);
   }

@@ -10,7 +10,6 @@ import { getInspectionCounts } from '@/domain/inspections/inspectionCounts';
 import { queuedRequestSchema, type QueuedRequest } from '@/domain/schemas';
 import { correctCaptureTime, getCalendarMonth } from '@/domain/time';
 
-import { assertWithinArea } from '../areas/assertWithinArea';
 import { readGp } from '../areas/readArea';
 import { getCollection } from '../core/collections';
 import type { ServerContext } from '../core/context';
@@ -18,6 +17,7 @@ import { defineHandler, type Call } from '../core/handler';
 import { runIdempotentTransaction } from '../core/idempotency';
 import { createRefusal } from '../core/refusal';
 import { prepareMediaAttachment } from '../media/mediaRecords';
+import { readSite } from '../sites/readSite';
 import { updateAreaStats } from '../stats/updateAreaStats';
 import { assertValidAnswers } from './assertValidAnswers';
 
@@ -49,15 +49,11 @@ async function buildInspection(
   context: ServerContext,
   { actor, data, now }: Call<InspectionSubmission & QueuedRequest, 'vdo'>,
 ): Promise<Inspection> {
-  const [siteSnapshot, checklistSnapshot, officerSnapshot] = await Promise.all([
-    getCollection(context, 'sites').doc(data.siteId).get(),
+  const [site, checklistSnapshot, officerSnapshot] = await Promise.all([
+    readSite(context, actor, data.siteId),
     getCollection(context, 'checklists').doc(String(data.checklistVersion)).get(),
     getCollection(context, 'users').doc(actor.uid).get(),
   ]);
-
-  const site = siteSnapshot.data();
-  if (!site) throw createRefusal('notFound', `siteId "${data.siteId}" does not exist`);
-  assertWithinArea(actor, site);
 
   const checklist = checklistSnapshot.data();
   if (!checklist) throw createRefusal('notFound', `checklistVersion ${data.checklistVersion} does not exist`);
