@@ -1,0 +1,86 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AreaPickerSheet } from '@/components/areas/AreaPickerSheet';
+import { Chip, ChipGroup } from '@/components/ui/Chips';
+import { ListRow } from '@/components/ui/ListRow';
+import { Sheet } from '@/components/ui/Sheet';
+import type { Area } from '@/domain/areas/area';
+import { SCORE_BANDS, SCORE_RANGES } from '@/domain/inspections/score';
+import { useFormat } from '@/lib/i18n/useFormat';
+import { SCORE_BAND_TONES } from '@/lib/inspections/describeInspection';
+import type { InspectionFilter } from '@/lib/inspections/inspectionQuery';
+import { useIdentity } from '@/lib/session/useIdentity';
+
+import { SCORE_BAND_ICONS } from '../ScoreBandChip';
+import { DateRangeSheet } from './DateRangeSheet';
+
+type FilterName = keyof InspectionFilter;
+
+interface InspectionFilterBarProps {
+  filter: InspectionFilter;
+  onChange: (filter: InspectionFilter) => void;
+}
+
+/** One chip per filter: an unset one opens its sheet, and a set one shows its value and clears it. */
+export function InspectionFilterBar({ filter, onChange }: InspectionFilterBarProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatAreaName, formatDate } = useFormat();
+  const { blockId } = useIdentity().area;
+  const [openName, setOpenName] = useState<FilterName | null>(null);
+  const [gp, setGp] = useState<Area | null>(null);
+  const { gpId, dateRange, scoreBand } = filter;
+  const closeSheet = (): void => setOpenName(null);
+
+  function applyChange(change: InspectionFilter): void {
+    onChange({ ...filter, ...change });
+    closeSheet();
+  }
+
+  function renderChip(name: FilterName, label: string, valueLabel: string | null | undefined): ReactElement {
+    if (!valueLabel)
+      return <Chip icon="chevron-down" label={label} isSelected={false} onPress={() => setOpenName(name)} />;
+    return <Chip icon="close" label={valueLabel} isSelected onPress={() => applyChange({ [name]: undefined })} />;
+  }
+
+  return (
+    <ChipGroup>
+      {renderChip('gpId', t('inspectionFilters.gp'), gpId && gp && formatAreaName(gp))}
+      {renderChip(
+        'dateRange',
+        t('inspectionFilters.dates'),
+        dateRange && `${formatDate(dateRange.fromDate)} – ${formatDate(dateRange.toDate)}`,
+      )}
+      {renderChip('scoreBand', t('inspections.score'), scoreBand && t(`inspections.bands.${scoreBand}`))}
+
+      {openName === 'gpId' && (
+        <AreaPickerSheet
+          title={t('location.choose.gp')}
+          parentId={blockId}
+          onSelect={(area) => {
+            setGp(area);
+            applyChange({ gpId: area.id });
+          }}
+          onClose={closeSheet}
+        />
+      )}
+      {openName === 'dateRange' && (
+        <DateRangeSheet onApply={(range) => applyChange({ dateRange: range })} onClose={closeSheet} />
+      )}
+      {openName === 'scoreBand' && (
+        <Sheet title={t('inspections.score')} onClose={closeSheet}>
+          {SCORE_BANDS.map((band) => (
+            <ListRow
+              key={band}
+              icon={SCORE_BAND_ICONS[band]}
+              tone={SCORE_BAND_TONES[band]}
+              title={t(`inspections.bands.${band}`)}
+              description={t('inspectionFilters.scoreRange', SCORE_RANGES[band])}
+              onPress={() => applyChange({ scoreBand: band })}
+            />
+          ))}
+        </Sheet>
+      )}
+    </ChipGroup>
+  );
+}
