@@ -23,12 +23,11 @@ export async function seedInspections(context: ServerContext, now: Date): Promis
   await installDefaultChecklist(context, now);
   const vdo = await readSeededActor(context, 'vdo');
 
-  await Promise.all(
-    SAMPLE_INSPECTIONS.map((sample) => {
-      const date = addCalendarDays(getCalendarDate(now), -sample.ageDays);
-      return submitSample(context, vdo, sample, addHours(getStartOfDate(date), VISIT_HOUR));
-    }),
-  );
+  // One user's concurrent uploads contend for their dailyUsage document, so running in sequence is faster.
+  for (const sample of SAMPLE_INSPECTIONS) {
+    const date = addCalendarDays(getCalendarDate(now), -sample.ageDays);
+    await submitSample(context, vdo, sample, addHours(getStartOfDate(date), VISIT_HOUR));
+  }
 }
 
 async function submitSample(
@@ -41,14 +40,14 @@ async function submitSample(
   const site = await readSite(context, vdo, siteId);
   const checklist = createDefaultChecklist(now);
 
-  async function createAnswer(questionId: string): Promise<Answer> {
-    const scene = sceneByQuestionId[questionId];
-    if (!scene) return { questionId, answer: true };
-    const content = await renderPicture(scene, 'dirty', sample.ageDays);
-    return { questionId, answer: false, photoUrl: await uploadPhoto(context, vdo, { content, now }) };
+  const items: Answer[] = [];
+  for (const { id } of listQuestions(listSiteSections(checklist, site))) {
+    const scene = sceneByQuestionId[id];
+    const content = scene && (await renderPicture(scene, 'dirty', sample.ageDays));
+    const photoUrl = content ? await uploadPhoto(context, vdo, { content, now }) : null;
+    items.push({ questionId: id, answer: photoUrl === null, photoUrl });
   }
 
-  const items = await Promise.all(listQuestions(listSiteSections(checklist, site)).map(({ id }) => createAnswer(id)));
   const { latitude, longitude } = computeDestinationPoint(site, distanceM, 0);
   const position = { lat: latitude, lng: longitude, accuracyM: 8, isMocked: false };
   const submission = { siteId, checklistVersion: checklist.version, items, remarks, position };

@@ -1,7 +1,12 @@
 import type { Actor } from '@/domain/accounts/roles';
 import { listQuestions, listSiteSections } from '@/domain/inspections/checklist';
 import { createDefaultChecklist } from '@/domain/inspections/defaultChecklist';
-import { inspectionSchema, type Inspection, type InspectionSubmission } from '@/domain/inspections/inspection';
+import {
+  inspectionSchema,
+  type Answer,
+  type Inspection,
+  type InspectionSubmission,
+} from '@/domain/inspections/inspection';
 import type { QueuedRequest } from '@/domain/schemas';
 import type { Site } from '@/domain/sites/site';
 import { getCollection } from '@/functions/src/core/collections';
@@ -33,13 +38,12 @@ export async function createInspectionRequest(
 ): Promise<InspectionRequest> {
   await installDefaultChecklist(context, now);
   const questions = listQuestions(listSiteSections(createDefaultChecklist(now), site));
-  const items = await Promise.all(
-    questions.map(async ({ id }, index) =>
-      index < failedCount
-        ? { questionId: id, answer: false, photoUrl: await uploadPhoto(context, vdo, { now }) }
-        : { questionId: id, answer: true },
-    ),
-  );
+  const items: Answer[] = [];
+  // One user's concurrent uploads contend for their dailyUsage document, and each retry takes seconds.
+  for (const [index, { id }] of questions.entries()) {
+    const photoUrl = index < failedCount ? await uploadPhoto(context, vdo, { now }) : null;
+    items.push({ questionId: id, answer: photoUrl === null, photoUrl });
+  }
   const position = { lat: site.lat, lng: site.lng, accuracyM: 10, isMocked: false };
   return {
     ...createQueuedFields(now),
