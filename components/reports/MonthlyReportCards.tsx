@@ -25,7 +25,7 @@ export function MonthlyReportCards({ report }: { report: MonthlyReport }): React
   return (
     <>
       <MetricRow>
-        {listReportMetrics(totals, format).map((metric) => (
+        {listReportMetrics(report, format).map((metric) => (
           <MetricCard key={metric.label} {...metric} />
         ))}
       </MetricRow>

@@ -34,7 +34,7 @@ export function createMonthlyPdf(report: MonthlyReport, origin: ReportOrigin, fo
     photoUrls: listPhotoUrls(report.failedQuestions),
     renderBody: (photos) => [
       staleSince ? renderNotice(t('reports.asOf', { time: format.formatDateTime(staleSince) })) : null,
-      renderMetrics(listReportMetrics(report.totals, format)),
+      renderMetrics(listReportMetrics(report, format)),
       renderComplaints(report, format),
       renderAttendance(report),
       renderInspections(report, format),

@@ -2,6 +2,7 @@ import type { Inspection } from '@/domain/inspections/inspection';
 import { listMostFailedQuestions, type FailedQuestion } from '@/domain/inspections/summary';
 import type { Counts } from '@/domain/stats/areaStats';
 import { getTotals, type Totals } from '@/domain/stats/dashboard';
+import { getAverageInspectionScore } from '@/domain/stats/rates';
 import type { SupervisorAttendance } from '@/lib/attendance/supervisorAttendance';
 
 export type StatusGroup = 'resolvedOnTime' | 'resolvedLate' | 'open' | 'overdue' | 'rejected' | 'withdrawn';
@@ -20,6 +21,7 @@ export interface MonthlyReport extends Omit<MonthRecords, 'counts'> {
   totals: Totals;
   /** Each of the month's complaints is in exactly one group. */
   statuses: { group: StatusGroup; count: number }[];
+  inspectionScore: number | null;
   failedQuestions: FailedQuestion[];
 }
 
@@ -35,6 +37,7 @@ export function createMonthlyReport({ counts, ...records }: MonthRecords): Month
       { group: 'rejected', count: counts.rejectedCount },
       { group: 'withdrawn', count: counts.withdrawnCount },
     ],
+    inspectionScore: getAverageInspectionScore(counts),
     failedQuestions: listMostFailedQuestions(records.inspections),
   };
 }
