@@ -1,11 +1,10 @@
-import type { Query } from 'firebase-admin/firestore';
-
 import { countGpDays, getAttendanceRatePct } from '@/domain/attendance/dayCounts';
 import { rankGps, rankingsRequestSchema, type Rankings } from '@/domain/stats/rankings';
 import { addCalendarMonths, getCalendarDate } from '@/domain/time';
 
 import { getCollection } from '../core/collections';
 import { defineHandler } from '../core/handler';
+import { readResults } from '../core/readResults';
 import { createRefusal } from '../core/refusal';
 import { readCounts } from './readCounts';
 import { readPermittedPath } from './readPermittedPath';
@@ -49,7 +48,3 @@ export const getRankings = defineHandler(
     };
   },
 );
-
-async function readResults<TDocument>(query: Query<TDocument>): Promise<TDocument[]> {
-  return (await query.get()).docs.map((snapshot) => snapshot.data());
-}
