@@ -33,6 +33,7 @@ export function MetricRow({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, gap: 0 },
+  // The smaller right padding lets "100%" keep its size at 320 dp.
+  card: { flexGrow: 1, gap: 0, paddingRight: spacing.xs },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });
