@@ -19,6 +19,8 @@ import { MOHI_COORDINATES, MOHI_GP_ID } from './sampleAreas';
 import { SAMPLE_COMPLAINTS, type SampleComplaint } from './sampleComplaints';
 import { readSeededActor } from './seedAccounts';
 
+const AFTER_PHOTO_OFFSET_M = 6;
+
 const ROLE_BY_STATUS = {
   verified: 'vdo',
   rejected: 'vdo',
@@ -36,8 +38,8 @@ interface ComplaintScenario extends SampleComplaint {
 }
 
 /** Returns a point on a spiral around the village centre. */
-function createPosition(index: number): Position {
-  const { latitude, longitude } = computeDestinationPoint(MOHI_COORDINATES, 150 + index * 40, index * 100);
+function createPosition(index: number, offsetM = 0): Position {
+  const { latitude, longitude } = computeDestinationPoint(MOHI_COORDINATES, 150 + index * 40 + offsetM, index * 100);
   return { lat: latitude, lng: longitude, accuracyM: 8, isMocked: false };
 }
 
@@ -70,7 +72,7 @@ async function applySteps(context: ServerContext, scenario: ComplaintScenario, c
       complaintId,
       fromStatus,
       assigneeId: actors.supervisor.uid,
-      position: createPosition(scenario.index),
+      position: createPosition(scenario.index, AFTER_PHOTO_OFFSET_M),
       photoUrl: step.toStatus === 'resolved' ? await uploadAfterPhoto(now) : undefined,
     });
     const actor = actors[ROLE_BY_STATUS[step.toStatus]];

@@ -33,29 +33,6 @@ defineTour('filing a complaint', async (app, capture) => {
   await capture('uploads-pending');
 });
 
-defineTour('following a complaint', async (app, capture) => {
-  const { t, page, language, pressButton, getControl, getText } = app;
-  const uid = await app.continueAsCitizen();
-  await seedComplaints(sharedContext, new Date(), { uid, language });
-  await page.reload();
-  await expect(getControl('img', t('complaints.photo'))).toBeVisible();
-  await capture('citizen-complaints');
-
-  await getText(t('complaints.askIfFixed')).click();
-  await expect(getText(t('timeline.inProgress'))).toBeVisible();
-  await capture('citizen-complaint-resolved');
-  await pressButton(t('complaintDetail.after'));
-  await capture('photo-viewer');
-  await pressButton(t('common.close'));
-  await pressButton(t('actions.reopened'));
-  await getControl('checkbox', t('reason.reopened.choices.1')).click();
-  await capture('citizen-reopen');
-
-  await page.goto('/notifications');
-  await expect(getText(t('notifications.unread'))).toBeVisible();
-  await capture('notifications');
-});
-
 defineTour(
   'denied camera',
   async (app, capture) => {
@@ -104,4 +81,28 @@ defineTour('supervisor jobs', async (app, capture) => {
   await app.takePhoto();
   await getControl('checkbox', t('resolution.choices.1')).click();
   await capture('supervisor-resolve');
+});
+
+// Last, because it files the sample complaints in Mohi once more.
+defineTour('following a complaint', async (app, capture) => {
+  const { t, page, language, pressButton, getControl, getText } = app;
+  const uid = await app.continueAsCitizen();
+  await seedComplaints(sharedContext, new Date(), { uid, language });
+  await page.reload();
+  await expect(getControl('img', t('complaints.photo'))).toBeVisible();
+  await capture('citizen-complaints');
+
+  await getText(t('complaints.askIfFixed')).click();
+  await expect(getText(t('timeline.inProgress'))).toBeVisible();
+  await capture('citizen-complaint-resolved');
+  await pressButton(t('complaintDetail.after'));
+  await capture('photo-viewer');
+  await pressButton(t('common.close'));
+  await pressButton(t('actions.reopened'));
+  await getControl('checkbox', t('reason.reopened.choices.1')).click();
+  await capture('citizen-reopen');
+
+  await page.goto('/notifications');
+  await expect(getText(t('notifications.unread'))).toBeVisible();
+  await capture('notifications');
 });
