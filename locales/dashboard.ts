@@ -10,7 +10,7 @@ const en = {
       reopened: 'Reopened',
       rejected: 'Rejected',
     },
-    scope: 'Open and overdue include every month. Updated {{time}}.',
+    scope: 'Open, overdue: all months · Updated {{time}}',
     needYou_one: '{{count}} complaint needs you',
     needYou_other: '{{count}} complaints need you',
     needAttention_one: '{{count}} complaint needs attention',

@@ -49,7 +49,7 @@ export function MonthSheet({ month, onSelect, onClose }: MonthSheetProps): React
           <Button
             key={option}
             variant={option === month ? 'filled' : 'outlined'}
-            label={formatPattern(`${option}-01`, 'MMM')}
+            label={formatPattern(`${option}-01`, 'MMMM')}
             isDisabled={option > currentMonth}
             onPress={() => onSelect(option)}
             style={[styles.month, { flexBasis: MIN_MONTH_WIDTH_DP * fontScale }]}
@@ -61,5 +61,5 @@ export function MonthSheet({ month, onSelect, onClose }: MonthSheetProps): React
 }
 
 const styles = StyleSheet.create({
-  month: { flexGrow: 1 },
+  month: { flexGrow: 1, paddingHorizontal: 0 },
 });

@@ -3,6 +3,7 @@ import { expect, type Locator } from '@playwright/test';
 import { MOHI_GP_ID } from '@/dev/seed/sampleAreas';
 import { TEST_LOGINS } from '@/dev/testLogins';
 import { addCalendarMonths, getCalendarMonth } from '@/domain/time';
+import type { AppPage } from '@/tests/e2e/support/appPage';
 
 import { defineTour } from './capture';
 
@@ -14,6 +15,12 @@ function scrollToTop(locator: Locator): Promise<void> {
     element.style.scrollMarginTop = '28px';
     element.scrollIntoView();
   });
+}
+
+async function followLink({ t, pressButton, getControl }: AppPage, title: string): Promise<void> {
+  await pressButton(title);
+  await expect(getControl('heading', title)).toBeVisible();
+  await pressButton(t('common.back'));
 }
 
 defineTour('block dashboard', async (app, capture) => {
@@ -59,6 +66,8 @@ defineTour('state dashboard', async (app, capture) => {
   await pressButton(/^(Rajsamand|राजसमन्द)/);
   await expect(getControl('button', t('tabs.rankings'))).toBeVisible();
   await capture('dashboard-state-district');
+
+  for (const title of [t('tabs.attendance'), t('tabs.contractors'), t('tabs.rankings')]) await followLink(app, title);
 });
 
 defineTour('district dashboard and rankings', async (app, capture) => {
@@ -66,6 +75,7 @@ defineTour('district dashboard and rankings', async (app, capture) => {
   await app.signIn(TEST_LOGINS.ceo);
   await expect(getText(t('dashboard.trend'))).toBeVisible();
   await capture('dashboard-district');
+  for (const title of [t('tabs.export'), t('admin.title')]) await followLink(app, title);
 
   await page.goto(`/ceo/rankings?month=${previousMonth}`);
   await expect(getText(t('rankings.parts.inspectionScore.label'))).toBeVisible();

@@ -30,7 +30,9 @@ export function SelectedComplaints({ selection }: { selection: ComplaintSelectio
     >
       <CachedList
         query={complaints}
-        header={<Text variant="caption">{t(`dashboardLists.${metric}.description`)}</Text>}
+        header={
+          complaints.data?.length ? <Text variant="caption">{t(`dashboardLists.${metric}.description`)}</Text> : null
+        }
         renderItem={(complaint) => (
           <OfficerComplaintCard complaint={complaint} extraChips={<OutcomeChips complaint={complaint} />} />
         )}

@@ -1,22 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { ComplaintSearchAction } from '@/components/complaints/list/ComplaintSearchAction';
 import { CachedView } from '@/components/data/CachedView';
-import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
 import { getChildAreaType } from '@/domain/areas/area';
 import { useAreaLabel } from '@/lib/areas/useHomeAreaLabel';
 import { openAreaDashboard, openSelectedComplaints } from '@/lib/oversight/navigation';
 import { useDashboard } from '@/lib/oversight/useDashboard';
-import { layout } from '@/styles/layout';
 
 import { MonthScreen } from '../MonthScreen';
-import { RatingSummary } from '../RatingSummary';
 import { ChildAreaTable } from './ChildAreaTable';
 import { DashboardLinks } from './DashboardLinks';
 import { DashboardMetrics } from './DashboardMetrics';
+import { RatingCard } from './RatingCard';
 import { TrendCard } from './TrendCard';
 import { TypeCard } from './TypeCard';
 
@@ -67,17 +63,7 @@ function DashboardContent({ areaId, month }: { areaId: string | null; month: str
             totals={totals}
             onSelect={(type) => openSelectedComplaints({ ...area, month, metric: 'received', type })}
           />
-          <Card
-            title={t('dashboard.rating')}
-            onPress={() => openSelectedComplaints({ ...area, month, metric: 'rated' })}
-          >
-            <View style={layout.row}>
-              <View style={layout.fill}>
-                <RatingSummary averageRating={totals.averageRating} ratingCount={totals.ratingCount} />
-              </View>
-              <Icon name="chevron-right" />
-            </View>
-          </Card>
+          <RatingCard totals={totals} onPress={() => openSelectedComplaints({ ...area, month, metric: 'rated' })} />
         </>
       )}
     </CachedView>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { Button, ButtonRow } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
@@ -20,10 +21,24 @@ export function DashboardLinks({ area, month }: { area: AreaPath; month: string 
   if (getAreaId(area) === getAreaId(official)) {
     if (official.role !== 'ceo' && !official.isAdmin) return null;
     return (
-      <Card style={styles.card}>
-        {official.role === 'ceo' && <LinkTile icon="tray-arrow-down" label={t('tabs.export')} path="/export" />}
-        {official.isAdmin && <LinkTile icon="shield-account-outline" label={t('admin.title')} path="/admin" />}
-      </Card>
+      <ButtonRow>
+        {official.role === 'ceo' && (
+          <Button
+            variant="outlined"
+            icon="tray-arrow-down"
+            label={t('tabs.export')}
+            onPress={() => router.push('/export')}
+          />
+        )}
+        {official.isAdmin && (
+          <Button
+            variant="outlined"
+            icon="shield-account-outline"
+            label={t('admin.title')}
+            onPress={() => router.push('/admin')}
+          />
+        )}
+      </ButtonRow>
     );
   }
 

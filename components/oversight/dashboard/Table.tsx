@@ -7,7 +7,7 @@ import { colors, TOUCH_TARGET_DP } from '@/styles/tokens';
 import type { TextVariant } from '@/styles/typography';
 
 const MIN_LABEL_WIDTH_DP = 88;
-const CELL_WIDTH_DP = 72;
+const CELL_WIDTH_DP = 80;
 /** Above this scale, two cells are wider than a 320 dp screen's card. */
 const MAX_CELL_FONT_SCALE = 1.6;
 

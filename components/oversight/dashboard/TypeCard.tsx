@@ -55,7 +55,7 @@ export function TypeCard({ totals, onSelect }: TypeCardProps): ReactElement {
 
   return (
     <Card title={t('dashboard.byType')} style={styles.card}>
-      <View style={layout.center}>
+      <View style={styles.chart}>
         <DonutChart
           data={slices}
           valueKey="receivedCount"
@@ -89,5 +89,6 @@ export function TypeCard({ totals, onSelect }: TypeCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingBottom: 0 },
+  chart: { alignItems: 'center', paddingBottom: spacing.sm },
   row: { minHeight: TOUCH_TARGET_DP, gap: spacing.sm, borderTopWidth: 1, borderColor: colors.border },
 });

@@ -32,10 +32,19 @@ export function OnTimeCard({ figures: { resolutionRate } }: { figures: Scorecard
       <Text variant="heading" role="heading" color={tones[tone].text} align="center">
         {t(`scorecard.verdicts.${tone}`)}
       </Text>
-      {filledCount !== null && <Pictogram filledCount={filledCount} />}
-      <Text align="center">
-        {filledCount === null ? t('scorecard.noRate') : t('scorecard.onTimeRate', { filledCount })}
-      </Text>
+      {filledCount === null ? (
+        <Text align="center">{t('scorecard.noRate')}</Text>
+      ) : (
+        <>
+          <Pictogram filledCount={filledCount} />
+          <Text align="center" style={styles.sentence}>
+            {t('scorecard.onTimeRate', { filledCount })}
+          </Text>
+          <Text variant="caption" align="center">
+            {t('scorecard.rateScope')}
+          </Text>
+        </>
+      )}
     </Card>
   );
 }
@@ -57,4 +66,5 @@ function Pictogram({ filledCount }: { filledCount: number }): ReactElement {
 const styles = StyleSheet.create({
   card: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.lg },
   pictogram: { flexDirection: 'row' },
+  sentence: { paddingHorizontal: spacing.xl },
 });
