@@ -36,6 +36,7 @@ export type AuditValues = z.infer<typeof auditValuesSchema>;
 
 /** Edited fields that the log only names, because their value is long or an id. */
 const NAMED_FIELDS = [
+  'name',
   'title',
   'nameHi',
   'level',
@@ -131,8 +132,13 @@ export function createAuditItem(entry: AuditEntry, actorName: string | null, rec
     recordName: getRecordName({ ...record, ...changes }),
     operation,
     values: auditValuesSchema.parse(changes),
-    namedFields: operation === 'created' ? [] : NAMED_FIELDS.filter((field) => field in changes),
+    namedFields: operation === 'created' ? [] : listNamedFields(entry),
   };
+}
+
+function listNamedFields({ action, changes }: AuditEntry): AuditItem['namedFields'] {
+  // Actions other than saves record `name` to identify their subject, whether or not it changed.
+  return NAMED_FIELDS.filter((field) => field in changes && (field !== 'name' || action.startsWith('save')));
 }
 
 function getOperation({ action, changes }: AuditEntry): AuditOperation {

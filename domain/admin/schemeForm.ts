@@ -5,7 +5,7 @@ import {
   HOUSEHOLD_TYPES,
   INCOME_BANDS,
   SOCIAL_CATEGORIES,
-  type EligibilityCondition,
+  type EligibilityAnswer,
   type EligibilityRule,
 } from '../schemes/eligibility';
 import { saveSchemeSchema } from './requests';
@@ -24,15 +24,13 @@ export const RULE_QUESTIONS = [
   { field: 'incomeBand', answers: INCOME_BANDS },
 ] as const;
 
-export type RuleAnswer = EligibilityCondition['values'][number];
-
 /** No two questions share an answer, so a rule is fully described by the answers that satisfy it. */
-export function listRuleAnswers(rule: EligibilityRule): RuleAnswer[] {
-  return rule.anyOf.flatMap((condition): RuleAnswer[] => condition.values);
+export function listRuleAnswers(rule: EligibilityRule): EligibilityAnswer[] {
+  return rule.anyOf.flatMap((condition): EligibilityAnswer[] => condition.values);
 }
 
 /** Returns the rule that any one of `selectedAnswers` satisfies. There must be at least one. */
-export function createRule(selectedAnswers: RuleAnswer[]): EligibilityRule {
+export function createRule(selectedAnswers: EligibilityAnswer[]): EligibilityRule {
   const conditions = RULE_QUESTIONS.map(({ field, answers }) => ({
     field,
     values: answers.filter((answer) => selectedAnswers.includes(answer)),

@@ -1,12 +1,11 @@
-import { finished } from 'node:stream/promises';
-
-import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import type { Query } from 'firebase-admin/firestore';
 
 import { assessGps, sumGpCounts, type GpIdsByRequirement, type Readiness } from '@/domain/admin/readiness';
-import { areaNameSchema, type AreaPath } from '@/domain/areas/area';
+import { areaNameSchema, type Area, type AreaPath } from '@/domain/areas/area';
 
 import { getCollection } from '../core/collections';
 import type { ServerContext } from '../core/context';
+import { streamDocuments } from '../core/streamDocuments';
 import { filterByArea } from './filterByArea';
 
 type Context = Pick<ServerContext, 'firestore'>;
@@ -18,9 +17,8 @@ type Context = Pick<ServerContext, 'firestore'>;
 export async function refreshReadiness(context: Context, area: AreaPath): Promise<void> {
   const scope = { districtId: area.districtId, blockId: area.blockId, gpId: null };
   // The other reads follow this one, so the count includes every change committed before its readTime.
-  const { docs, readTime } = await filterByArea(getCollection(context, 'areas'), scope).get();
+  const { areas, readTime } = await readAreas(context, scope);
   const gpIds = await readGpIdsByRequirement(context, scope);
-  const areas = docs.map((snapshot) => snapshot.data());
   const districtIds = new Set(areas.flatMap(({ districtId }) => districtId ?? []));
 
   function assessBlocks(districtId: string): Readiness[] {
@@ -29,7 +27,7 @@ export async function refreshReadiness(context: Context, area: AreaPath): Promis
       .filter(({ type }) => type === 'block')
       .map(({ id, name, nameHi }) => {
         const gps = districtAreas.filter(({ parentId }) => parentId === id);
-        return { id, type: 'block', districtId, name, nameHi, ...assessGps(gps, gpIds), readTime: readTime.valueOf() };
+        return { id, type: 'block', districtId, name, nameHi, ...assessGps(gps, gpIds), readTime };
       });
   }
   await Promise.all(
@@ -48,6 +46,16 @@ export function refreshStateReadiness(context: Context): Promise<void> {
   return refreshReadiness(context, { districtId: null, blockId: null, gpId: null });
 }
 
+async function readAreas(context: Context, scope: AreaPath): Promise<{ areas: Area[]; readTime: string }> {
+  const areas: Area[] = [];
+  let readTime = '';
+  for await (const snapshot of streamDocuments(filterByArea(getCollection(context, 'areas'), scope))) {
+    areas.push(snapshot.data());
+    readTime ||= snapshot.readTime.valueOf();
+  }
+  return { areas, readTime };
+}
+
 async function readGpIdsByRequirement(context: Context, scope: AreaPath): Promise<GpIdsByRequirement> {
   const officials = filterByArea(getCollection(context, 'users'), scope).where('isActive', '==', true);
   const [vdo, supervisor, site] = await Promise.all([
@@ -58,11 +66,9 @@ async function readGpIdsByRequirement(context: Context, scope: AreaPath): Promis
   return { vdo, supervisor, site };
 }
 
-/** Streams the results, because a state has tens of thousands. */
 async function readGpIds(query: Query): Promise<Set<string>> {
   const gpIds = new Set<string>();
-  const stream = query.select('gpId').stream();
-  await finished(stream.on('data', (snapshot: QueryDocumentSnapshot) => gpIds.add(snapshot.get('gpId'))));
+  for await (const snapshot of streamDocuments(query.select('gpId'))) gpIds.add(snapshot.get('gpId'));
   return gpIds;
 }
 
