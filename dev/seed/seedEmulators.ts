@@ -1,3 +1,4 @@
+import { refreshStateReadiness } from '@/functions/src/admin/refreshReadiness';
 import type { ServerContext } from '@/functions/src/core/context';
 
 import { seedAccounts } from './seedAccounts';
@@ -19,6 +20,7 @@ const SEED_STEPS: Record<string, (context: ServerContext, now: Date) => Promise<
   attendance: seedAttendance,
   inspections: seedInspections,
   history: seedHistory,
+  readiness: refreshStateReadiness,
 };
 
 /** Runs each step that this database has not had yet, so saved data keeps its edits and still gets a new step. */

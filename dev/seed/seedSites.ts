@@ -18,5 +18,5 @@ export const SAMPLE_SITES = [
 
 export async function seedSites(context: ServerContext, now: Date): Promise<void> {
   const actor = await readSeededActor(context, 'ceo');
-  await Promise.all(SAMPLE_SITES.map((data) => saveSite(context, { actor, data, now })));
+  for (const data of SAMPLE_SITES) await saveSite(context, { actor, data, now });
 }

@@ -41,12 +41,12 @@ export async function createOfficial(
 }
 
 /** Edits an account as an administrator does, with its claims, postings and open work. */
-export function changeOfficial(
+export async function changeOfficial(
   context: ServerContext,
   { uid }: TestOfficial,
   { now = new Date(), ...changes }: Omit<UpdateAccountRequest, 'uid'> & { now?: Date },
 ): Promise<void> {
-  return changeAccount(context, { uid, ...changes }, { administrator: null, now });
+  await changeAccount(context, { uid, ...changes }, { administrator: null, now });
 }
 
 /** Makes the official's existing ID tokens stale, as any account edit does. */

@@ -20,17 +20,17 @@ export async function changeAccount(
   context: ServerContext,
   request: UpdateAccountRequest,
   { administrator, now }: ChangeOrigin,
-): Promise<void> {
+): Promise<{ before: StoredAccount; after: StoredAccount }> {
   const userRef = getCollection(context, 'users').doc(request.uid);
 
-  const account = await context.firestore.runTransaction(async (transaction) => {
+  const change = await context.firestore.runTransaction(async (transaction) => {
     const before = parseAccount(await transaction.get(userRef));
     if (administrator) assertCanManageAccount(administrator, before);
     const after = applyAccountChange(before, request, await readRequestedArea(context, before, request));
     if (administrator) assertCanManageAccount(administrator, after);
 
     const changedFields = listChangedFields(before, after);
-    if (changedFields.length === 0) return before;
+    if (changedFields.length === 0) return { before, after: before };
 
     await assertValidAccount(context, after);
     if (isStateAdministrator(before) && !isStateAdministrator(after)) {
@@ -49,10 +49,11 @@ export async function changeAccount(
       changes: { name: after.name, ...Object.fromEntries(changedFields.map((field) => [field, after[field]])) },
       createdAt: now.toISOString(),
     });
-    return storedAccount;
+    return { before, after: storedAccount };
   });
 
-  if (account.isChangePending) await completeAccountChange(context, account, now);
+  if (change.after.isChangePending) await completeAccountChange(context, change.after, now);
+  return change;
 }
 
 async function readRequestedArea(

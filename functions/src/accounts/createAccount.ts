@@ -1,6 +1,7 @@
 import { ADMIN_ROLES } from '@/domain/accounts/roles';
 import { createAccountSchema } from '@/domain/accounts/user';
 
+import { refreshReadinessOfGps } from '../admin/refreshReadiness';
 import { assertWithinArea } from '../areas/assertWithinArea';
 import { defineHandler } from '../core/handler';
 import { assertCanManageRole } from './accountAccess';
@@ -15,6 +16,7 @@ export const createAccount = defineHandler(
     assertWithinArea(actor, await readAccountArea(context, data));
 
     const account = await provisionAccount(context, data, { actorId: actor.uid, now });
+    await refreshReadinessOfGps(context, [account]);
     return { uid: account.id, resetLink: await createResetLink(context, account) };
   },
 );

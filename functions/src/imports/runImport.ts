@@ -11,6 +11,7 @@ import {
 } from '@/domain/imports/report';
 
 import type { ChangeOrigin } from '../accounts/accountAccess';
+import { refreshReadiness } from '../admin/refreshReadiness';
 import { writeAuditEntry } from '../core/auditLog';
 import type { ServerContext } from '../core/context';
 import type { ImportOrigin, ImportPlan, ImportStep } from './importPlan';
@@ -59,6 +60,8 @@ export async function runImport(
     await auditImport(context, request, origin, report);
     await runSteps(plan.steps, request.onProgress);
   }
+  // Also without steps, because the import that this one repeats may have ended before its refresh.
+  if (report.isApplied && request.kind !== 'holidays') await refreshReadiness(context, origin.scope);
   return report;
 }
 

@@ -1,6 +1,8 @@
 import { gpPathSchema } from '@/domain/areas/area';
 import { saveSiteSchema } from '@/domain/sites/site';
 
+import { getChangedFields } from '../admin/getChangedFields';
+import { refreshReadinessOfGps } from '../admin/refreshReadiness';
 import { assertWithinArea } from '../areas/assertWithinArea';
 import { readGp } from '../areas/readArea';
 import { writeAuditEntry } from '../core/auditLog';
@@ -17,7 +19,7 @@ export const saveSite = defineHandler(
     const siteRef = getCollection(context, 'sites').doc(data.id);
     const secretRef = getCollection(context, 'siteSecrets').doc(data.id);
 
-    return context.firestore.runTransaction(async (transaction) => {
+    const { previousSite, qrPayload } = await context.firestore.runTransaction(async (transaction) => {
       const storedSite = (await transaction.get(siteRef)).data();
       if (storedSite) assertWithinArea(actor, storedSite);
       const secret = (await transaction.get(secretRef)).data() ?? createSiteSecret(data.id);
@@ -29,10 +31,12 @@ export const saveSite = defineHandler(
         action: 'saveSite',
         actorId: actor.uid,
         documentPath: siteRef.path,
-        changes: data,
+        changes: getChangedFields(storedSite, data),
         createdAt: now.toISOString(),
       });
-      return { qrPayload: createQrPayload(secret) };
+      return { previousSite: storedSite, qrPayload: createQrPayload(secret) };
     });
+    await refreshReadinessOfGps(context, [previousSite, path]);
+    return { qrPayload };
   },
 );
