@@ -74,7 +74,6 @@ const en = {
     explanation: 'A household must meet every rule.',
     instruction: 'A household meets this rule if any one chosen answer fits it.',
     done: 'Done',
-    or: ' or ',
   },
 };
 
@@ -154,7 +153,6 @@ const hi: typeof en = {
     explanation: 'परिवार को हर नियम पूरा करना होगा।',
     instruction: 'चुने गए जवाबों में से कोई एक भी परिवार पर लागू हो, तो यह नियम पूरा है।',
     done: 'ठीक है',
-    or: ' या ',
   },
 };
 

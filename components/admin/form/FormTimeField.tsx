@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 
-import { Chip, ChipGroup } from '@/components/ui/Chips';
+import { Button, ButtonRow } from '@/components/ui/Button';
 import { SelectField } from '@/components/ui/SelectField';
 import { Sheet } from '@/components/ui/Sheet';
 import { combineDateAndTime } from '@/domain/admin/eventForm';
@@ -13,7 +13,6 @@ import type { BoundFieldProps } from './boundField';
 const FIRST_HOUR = 6;
 const HOUR_COUNT = 16;
 const HOURS = Array.from({ length: HOUR_COUNT }, (_, index) => String(FIRST_HOUR + index).padStart(2, '0'));
-const TIMES = HOURS.flatMap((hour) => [`${hour}:00`, `${hour}:30`]);
 
 /** The form's value is an HH:mm time. The sheet offers each half hour from 06:00 to 21:30. */
 export function FormTimeField<Values extends FieldValues, Output>({
@@ -42,16 +41,18 @@ export function FormTimeField<Values extends FieldValues, Output>({
       />
       {isOpen && (
         <Sheet title={props.label} onClose={() => setIsOpen(false)}>
-          <ChipGroup>
-            {TIMES.map((time) => (
-              <Chip
-                key={time}
-                label={getLabel(time)}
-                isSelected={time === field.value}
-                onPress={() => selectTime(time)}
-              />
-            ))}
-          </ChipGroup>
+          {HOURS.map((hour) => (
+            <ButtonRow key={hour}>
+              {[`${hour}:00`, `${hour}:30`].map((time) => (
+                <Button
+                  key={time}
+                  variant={time === field.value ? 'filled' : 'outlined'}
+                  label={getLabel(time)}
+                  onPress={() => selectTime(time)}
+                />
+              ))}
+            </ButtonRow>
+          ))}
         </Sheet>
       )}
     </>

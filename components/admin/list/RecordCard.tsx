@@ -9,19 +9,24 @@ interface RecordCardProps {
   title: string;
   /** Joined into one caption. Those that are missing or still loading are left out. */
   details: (string | null | undefined)[];
+  /** Takes a line of its own. */
+  areaLabel?: string;
   isArchived?: boolean;
   onPress?: () => void;
   children?: ReactNode;
 }
 
-export function RecordCard({ icon, title, details, isArchived, onPress, children }: RecordCardProps): ReactElement {
+export function RecordCard(props: RecordCardProps): ReactElement {
+  const { icon, title, details, areaLabel, isArchived, onPress, children } = props;
+  const lines = [details.filter(Boolean).join(' · '), areaLabel];
+
   return (
     <Card onPress={onPress}>
       <ListRow
         icon={icon}
         tone={isArchived ? 'neutral' : undefined}
         title={title}
-        description={details.filter(Boolean).join(' · ')}
+        description={lines.filter(Boolean).join('\n')}
         trailing={onPress && <Icon name="chevron-right" />}
       />
       {children}

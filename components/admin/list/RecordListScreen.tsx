@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Chip, ChipGroup } from '@/components/ui/Chips';
 import { EmptyState, MessageState } from '@/components/ui/MessageState';
 import { RECORD_KINDS, type RecordKind } from '@/domain/admin/recordKind';
-import { areaPathSchema, type AreaType } from '@/domain/areas/area';
+import { areaPathSchema, getAreaId, type AreaType } from '@/domain/areas/area';
 import type { RecordList } from '@/lib/admin/useRecordList';
-import { useHomeAreaLabel } from '@/lib/areas/useHomeAreaLabel';
+import { useAreaLabel } from '@/lib/areas/useHomeAreaLabel';
 
 import { RECORD_ICONS } from '../recordIcons';
 import { AdminListScreen } from './AdminListScreen';
@@ -17,7 +17,7 @@ interface RecordListScreenProps<Item> {
   kind: RecordKind;
   list: RecordList<Item>;
   renderItem: (item: Item) => ReactElement;
-  /** The smallest area that the list narrows to. Left out for records that have no area. */
+  /** The smallest area that the list narrows to. Left out for state-wide records. */
   lowestAreaType?: AreaType;
   actions?: ReactNode;
 }
@@ -25,8 +25,8 @@ interface RecordListScreenProps<Item> {
 export function RecordListScreen<Item extends { id: string }>(props: RecordListScreenProps<Item>): ReactElement {
   const { kind, list, lowestAreaType, ...screen } = props;
   const { t } = useTranslation();
-  const areaLabel = useHomeAreaLabel();
   const { area, isArchived } = list.filter;
+  const areaLabel = useAreaLabel(lowestAreaType ? getAreaId(area) : null);
 
   /** The form reads the area with `useRouteArea`. */
   function openNewRecord(): void {

@@ -30,13 +30,14 @@ export function SchemeRecordCard({ scheme }: { scheme: Scheme }): ReactElement {
 }
 
 export function EventRecordCard({ event }: { event: LocalEvent }): ReactElement {
-  const { language, formatDateTime } = useFormat();
+  const { language, formatDate, formatTime } = useFormat();
   const areaLabel = useAreaLabel(event.areaId);
   return (
     <RecordCard
       icon={RECORD_ICONS.event}
       title={event.title[language]}
-      details={[formatDateTime(event.startsAt), areaLabel]}
+      details={[formatDate(event.startsAt), formatTime(event.startsAt)]}
+      areaLabel={areaLabel}
       isArchived={event.isArchived}
       onPress={() => router.push(`/admin/events/${event.id}`)}
     />
@@ -49,7 +50,8 @@ export function ContractorRecordCard({ contractor }: { contractor: Contractor })
     <RecordCard
       icon={RECORD_ICONS.contractor}
       title={contractor.name}
-      details={[contractor.registrationNo, areaLabel]}
+      details={[contractor.registrationNo, contractor.phoneMasked]}
+      areaLabel={areaLabel}
       isArchived={contractor.isArchived}
       onPress={() => router.push(`/admin/contractors/${contractor.id}`)}
     />
@@ -63,7 +65,8 @@ export function ProjectRecordCard({ project }: { project: Project }): ReactEleme
     <RecordCard
       icon={RECORD_ICONS.project}
       title={project.title[language]}
-      details={[formatAreaName(project.gpName), t(`projectStatuses.${project.status}`), `${project.progressPct}%`]}
+      details={[t(`projectStatuses.${project.status}`), `${project.progressPct}%`]}
+      areaLabel={t('areaLabels.gp', { name: formatAreaName(project.gpName) })}
       isArchived={project.isArchived}
       onPress={() => router.push(`/admin/projects/${project.id}`)}
     >
@@ -79,7 +82,8 @@ export function SiteRecordCard({ site }: { site: Site }): ReactElement {
     <RecordCard
       icon={RECORD_ICONS.site}
       title={site.name}
-      details={[gpLabel, blockLabel]}
+      details={[gpLabel]}
+      areaLabel={blockLabel}
       isArchived={site.isArchived}
       onPress={() => router.push(`/admin/sites/${site.id}`)}
     />
@@ -95,7 +99,8 @@ export function HolidayRecordCard({ holiday }: { holiday: Holiday }): ReactEleme
     <RecordCard
       icon={RECORD_ICONS.holiday}
       title={holiday.name[language]}
-      details={[formatFullDate(holiday.date), areaLabel]}
+      details={[formatFullDate(holiday.date)]}
+      areaLabel={areaLabel}
       isArchived={holiday.isArchived}
       onPress={canEdit ? () => router.push(`/admin/holidays/${holiday.id}`) : undefined}
     />

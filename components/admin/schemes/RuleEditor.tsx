@@ -5,9 +5,11 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
+import { PointList } from '@/components/ui/PointList';
 import { Text } from '@/components/ui/Text';
 import { listRuleAnswers } from '@/domain/admin/schemeForm';
 import type { EligibilityRule } from '@/domain/schemes/eligibility';
+import { layout } from '@/styles/layout';
 
 import { ItemHeader } from '../form/ItemHeader';
 import { RuleSheet } from './RuleSheet';
@@ -41,11 +43,7 @@ export function RuleEditor({ rules, onChange, error }: RuleEditorProps): ReactEl
               onPress={() => setOpenIndex(index)}
             />
           </ItemHeader>
-          <Text>
-            {listRuleAnswers(rule)
-              .map((answer) => t(`eligibilityAnswers.${answer}`))
-              .join(t('adminRules.or'))}
-          </Text>
+          <RuleAnswers rule={rule} />
         </View>
       ))}
       {error !== undefined && <FieldError message={error} />}
@@ -59,5 +57,17 @@ export function RuleEditor({ rules, onChange, error }: RuleEditorProps): ReactEl
         />
       )}
     </>
+  );
+}
+
+function RuleAnswers({ rule }: { rule: EligibilityRule }): ReactElement {
+  const { t } = useTranslation();
+  const labels = listRuleAnswers(rule).map((answer) => t(`eligibilityAnswers.${answer}`));
+
+  return (
+    <View style={layout.stack}>
+      {labels.length > 1 && <Text variant="captionLabel">{t('eligibility.anyOf')}</Text>}
+      <PointList icon="check" points={labels} />
+    </View>
   );
 }
