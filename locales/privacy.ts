@@ -41,7 +41,7 @@ const en = {
     neighbours: {
       title: 'What neighbours see',
       points: [
-        'They see only a complaint’s type, status and approximate place, so that they can say they have the problem too.',
+        'They see only a complaint’s type, status and approximate place, with its number and dates, so that they can say they have the problem too.',
         'They never see who filed it, or its photos, note or voice note.',
       ],
     },
@@ -110,7 +110,7 @@ const hi: typeof en = {
     neighbours: {
       title: 'पड़ोसियों को क्या दिखता है',
       points: [
-        'उन्हें सिर्फ़ शिकायत का प्रकार, स्थिति और अंदाज़न जगह दिखती है, ताकि वे बता सकें कि उन्हें भी यही परेशानी है।',
+        'उन्हें सिर्फ़ शिकायत का प्रकार, नंबर, तारीख, स्थिति और अंदाज़न जगह दिखती है, ताकि वे बता सकें कि उन्हें भी यही परेशानी है।',
         'शिकायत किसने की, उसकी फ़ोटो, लिखी बात और आवाज़ उन्हें कभी नहीं मिलती।',
       ],
     },

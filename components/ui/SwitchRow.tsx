@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Pressable } from 'react-native';
 import { Switch } from 'react-native-paper';
 
 import type { IconName } from './Icon';
@@ -12,6 +13,11 @@ interface SwitchRowProps {
   onChange: (value: boolean) => void;
 }
 
+/** The whole row toggles, because the switch alone is smaller than a touch target. */
 export function SwitchRow({ value, onChange, ...row }: SwitchRowProps): ReactElement {
-  return <ListRow {...row} trailing={<Switch aria-label={row.title} value={value} onValueChange={onChange} />} />;
+  return (
+    <Pressable accessible={false} tabIndex={-1} onPress={() => onChange(!value)}>
+      <ListRow {...row} trailing={<Switch accessibilityLabel={row.title} value={value} onValueChange={onChange} />} />
+    </Pressable>
+  );
 }

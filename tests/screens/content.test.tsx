@@ -61,6 +61,16 @@ describe('Schemes', () => {
     expect(screen.queryByText('GOBARdhan')).toBeNull();
   });
 
+  it('deletes the saved document when the star is pressed again', async () => {
+    const phone = await launchAsCitizen('/citizen/schemes/all');
+    await pressButton('Save GOBARdhan');
+    await waitForDocuments('savedSchemes', phone.getCitizen().uid, [{ schemeId: 'gobardhan' }]);
+
+    await pressButton('Remove GOBARdhan from Saved');
+
+    await waitForDocuments('savedSchemes', phone.getCitizen().uid, []);
+  });
+
   it('sends a star set offline once the network is back, after a restart', async () => {
     const phone = await restartOfflineOnceStored('citizen/schemes');
     await pressControl('tab', 'Schemes');
@@ -182,9 +192,9 @@ describe('Contractors', () => {
 describe('Profile and account', () => {
   it('stores the notification switch on the server', async () => {
     const phone = await launchAsCitizen('/citizen/profile');
-    const notificationSwitch = await screen.findByLabelText('Get notifications');
+    const switchRow = await screen.findByText('Get notifications');
 
-    await act(async () => fireEvent(notificationSwitch, 'valueChange', false));
+    await act(async () => fireEvent.press(switchRow));
 
     await waitForUser(phone.getCitizen().uid, { pushEnabled: false });
   });

@@ -1,9 +1,9 @@
 import type { StarterScheme } from './starterSchemes';
 
-// The sources do not confirm that Swachh Bharat Mission (Gramin) continues after 2025-26.
+// The sources do not confirm that Swachh Bharat Mission (Gramin) continues after the financial year 2025-26.
 const MISSION_CAVEAT = {
-  en: 'Ask the Gram Panchayat whether the scheme is still open after 2025-26.',
-  hi: 'ग्राम पंचायत से पूछ लें कि योजना 2025-26 के बाद भी चालू है या नहीं।',
+  en: 'Ask the Gram Panchayat whether the scheme is still open after March 2026.',
+  hi: 'ग्राम पंचायत से पूछ लें कि योजना मार्च 2026 के बाद भी चालू है या नहीं।',
 };
 
 export const SANITATION_SCHEMES: StarterScheme[] = [
