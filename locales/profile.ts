@@ -2,7 +2,6 @@ import { privacy } from './privacy';
 
 const en = {
   profile: {
-    scorecard: 'Village scorecard',
     scorecardHint: 'How many complaints were fixed',
     notifications: 'Get notifications',
     notificationsOn: 'News reaches this phone',
@@ -29,7 +28,6 @@ const en = {
 
 const hi: typeof en = {
   profile: {
-    scorecard: 'गाँव का रिपोर्ट कार्ड',
     scorecardHint: 'कितनी शिकायतें हल हुईं',
     notifications: 'सूचनाएँ पाएँ',
     notificationsOn: 'खबर इस फ़ोन पर आएगी',

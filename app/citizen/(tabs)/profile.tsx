@@ -40,7 +40,7 @@ export default function ProfileScreen(): ReactElement {
           />
           <ListRow
             icon="chart-box-outline"
-            title={t('profile.scorecard')}
+            title={t('scorecard.title')}
             description={t('profile.scorecardHint')}
             onPress={() => router.push('/citizen/scorecard')}
           />
