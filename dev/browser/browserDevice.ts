@@ -8,6 +8,7 @@ import { pickImageUri } from '@/lib/device/imagePicker';
 import { portableDevice } from '@/lib/device/portableDevice';
 
 import { createBrowserFileStore } from './browserFileStore';
+import { browserLocation } from './browserLocation';
 import { browserSharing } from './browserSharing';
 import { SchematicMap } from './SchematicMap';
 
@@ -24,6 +25,7 @@ async function pickFile(): Promise<PickedFile | null> {
 
 export const browserDevice: Device = {
   ...portableDevice,
+  location: browserLocation,
   notifier: consoleNotifier,
   sharing: browserSharing,
   pickers: { pickImageUri, pickFile },
