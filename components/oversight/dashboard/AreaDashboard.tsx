@@ -35,7 +35,6 @@ export function AreaDashboard({ areaId, isTopLevel = false }: AreaDashboardProps
 }
 
 function DashboardContent({ areaId, month }: { areaId: string | null; month: string }): ReactElement {
-  const { t } = useTranslation();
   const query = useDashboard(areaId, month);
 
   return (
