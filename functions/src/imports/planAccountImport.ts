@@ -26,8 +26,6 @@ const CONCURRENT_CHANGE_COUNT = 25;
 
 interface PlannedAccount extends PlannedRecord {
   values: AccountValues;
-  /** True when an interrupted run stored the account and did not finish its Auth account. */
-  isChangePending: boolean;
 }
 
 export async function planAccountImport(
@@ -53,7 +51,7 @@ export async function planAccountImport(
   });
   const records = rows.map(({ values }) => values);
   const newAccounts = records.filter(({ outcome }) => outcome === 'created');
-  const changedAccounts = records.filter(({ outcome, isChangePending }) => outcome === 'changed' || isChangePending);
+  const changedAccounts = records.filter(({ outcome }) => outcome === 'changed');
 
   return {
     records,
@@ -71,11 +69,12 @@ function planAccount(
   contractors: Contractor[],
 ): PlannedAccount {
   const record = { recordType: 'account', label: `${values.name} (${values.officialId})`, values } as const;
-  if (!stored) return { ...record, outcome: 'created', changes: [], isChangePending: false };
+  if (!stored) return { ...record, outcome: 'created', changes: [] };
 
   const after = applyAccountChange(stored, values, values.area);
   const { outcome, changes } = compareRecords(stored, after, (account) => getAccountCells(account, contractors));
-  return { ...record, outcome, changes, isChangePending: stored.isChangePending };
+  // An interrupted run can have stored the account without finishing its Auth account.
+  return { ...record, outcome: stored.isChangePending ? 'changed' : outcome, changes };
 }
 
 async function createAccounts(context: ServerContext, records: PlannedAccount[], now: Date): Promise<void> {
