@@ -34,7 +34,9 @@ export function AccountEditor({ account }: { account: OfficialUser }): ReactElem
         <AccountSummary account={account} />
         {account.isActive ? <PasswordLinkButton account={account} /> : <ReactivateButton account={account} />}
       </Card>
-      <AccountFields form={form} />
+      <Card>
+        <AccountFields form={form} />
+      </Card>
       {returnsOpenWork && (
         <Notice
           tone="warning"

@@ -6,7 +6,6 @@ import { FormChoiceField } from '@/components/admin/form/FormChoiceField';
 import { FormContractorField } from '@/components/admin/form/FormContractorField';
 import { AreaField } from '@/components/areas/AreaField';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { getManageableRoles } from '@/domain/accounts/permissions';
@@ -81,14 +80,12 @@ export function AccountFields({ form: { control } }: { form: AccountForm }): Rea
         />
       )}
       {ADMIN_ROLES.includes(role) && (
-        <Card>
-          <SwitchRow
-            title={t('accounts.admin')}
-            description={t('accounts.form.adminHint')}
-            value={adminField.value}
-            onChange={adminField.onChange}
-          />
-        </Card>
+        <SwitchRow
+          title={t('accounts.admin')}
+          description={t('accounts.form.adminHint')}
+          value={adminField.value}
+          onChange={adminField.onChange}
+        />
       )}
     </>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AdminFormScreen } from '@/components/admin/form/AdminFormScreen';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { MessageState } from '@/components/ui/MessageState';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
@@ -34,16 +35,18 @@ export function NewAccount({ suggestion }: { suggestion: PostingSuggestion }): R
         playHaptic('success');
       }}
     >
-      <FormTextField
-        control={form.control}
-        name="officialId"
-        label={t('login.officialId')}
-        hint={t('accounts.form.officialIdHint')}
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
-      <AccountFields form={form} />
+      <Card>
+        <FormTextField
+          control={form.control}
+          name="officialId"
+          label={t('login.officialId')}
+          hint={t('accounts.form.officialIdHint')}
+          inputMode="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+        <AccountFields form={form} />
+      </Card>
     </AdminFormScreen>
   );
 }

@@ -3,8 +3,8 @@ import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import sharp from 'sharp';
 
-import { DEV_PROJECT_ID, EMULATOR_PORTS } from '@/dev/emulators';
 import { TEST_PASSWORD } from '@/dev/testLogins';
+import { sharedContext } from '@/tests/support/context';
 import { setPassword } from '@/tests/support/passwords';
 import { runScript } from '@/tests/support/scripts';
 
@@ -25,14 +25,12 @@ const ACCOUNT_LINES = [
 ];
 const coordinates = { lat: 25.58, lng: 75.63 };
 
+// The Firestore emulator's own reset fails while it holds a listener whose client has gone.
 async function clearEmulators(): Promise<void> {
-  const project = `emulator/v1/projects/${DEV_PROJECT_ID}`;
-  for (const url of [
-    `http://127.0.0.1:${EMULATOR_PORTS.firestore}/${project}/databases/(default)/documents`,
-    `http://127.0.0.1:${EMULATOR_PORTS.auth}/${project}/accounts`,
-  ]) {
-    expect((await fetch(url, { method: 'DELETE' })).status).toBe(200);
-  }
+  const { firestore, auth } = sharedContext;
+  const writer = firestore.bulkWriter({ throttling: false });
+  for (const collection of await firestore.listCollections()) await firestore.recursiveDelete(collection, writer);
+  await auth.deleteUsers((await auth.listUsers()).users.map(({ uid }) => uid));
 }
 
 // Each of these steps starts on the admin home screen.
