@@ -1,16 +1,18 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, renderHook, screen } from '@testing-library/react-native';
 import { collection, disableNetwork, getDocs, limit, query } from 'firebase/firestore';
+import { z } from 'zod';
 
+import { ServicesContext } from '@/context/services';
 import { saveCitizenLocation } from '@/lib/account/profile';
+import { useCachedQuery } from '@/lib/cache/useCachedQuery';
 import { CITIZEN_OWNER_ID } from '@/lib/session/identity';
 import { changeStatus, createComplaintInStatus, fileComplaint } from '@/tests/support/complaints';
 import { readGpComplaints } from '@/tests/support/documents';
 import { enqueueComplaint } from '@/tests/support/phone/queuedComplaint';
 import { createJpeg } from '@/tests/support/photos';
-import { createPosition } from '@/tests/support/requests';
 import { createStaffedGp, type StaffedGp } from '@/tests/support/staffedGp';
 
-import { fillComplaintForm, pressButton, pressControl, submitNewComplaint } from './support/actions';
+import { submitNewComplaint } from './support/actions';
 import { createCitizenPhone, createEnglishPhone, createOfficialPhone, type TestPhone } from './support/testPhone';
 import { waitForComplaint, waitForTextCount } from './support/waits';
 
@@ -114,19 +116,6 @@ describe('a citizen', () => {
     expect(await screen.findByText('Verified')).toBeOnTheScreen();
   });
 
-  it('F6: is told of a failed storage write, and can submit the same form again', async () => {
-    await phone.launchApp();
-    await fillComplaintForm();
-    const storageWrites = jest.spyOn(phone.device.storage, 'setItem').mockRejectedValue(new Error('SQLITE_FULL'));
-
-    await pressButton('Submit');
-    await screen.findAllByText('Could not save on this phone. Free some space and try again.');
-    storageWrites.mockRestore();
-    await pressButton('Submit');
-
-    expect(await screen.findByText('Submitted')).toBeOnTheScreen();
-  });
-
   it('F7: has 2 stored items sent once each when a connectivity event arrives during a slow storage read', async () => {
     const { storage, uploadBytes } = phone.device;
     const { multiGet } = storage;
@@ -175,30 +164,20 @@ describe('a citizen', () => {
     expect(await screen.findByText('Submitted')).toBeOnTheScreen();
   });
 
-  it('F12: gets the draft back with its photo after a kill before Submit', async () => {
-    await phone.launchApp();
-    await fillComplaintForm();
+  it('F9: is told after 10 s that a hanging query is offline, and again after asking for its next page', () => {
+    const wrapper = ({ children }) => <ServicesContext value={phone.getServices()}>{children}</ServicesContext>;
+    const source = { key: 'hanging', schema: z.string(), subscribe: () => () => {} };
+    jest.useFakeTimers();
+    const hook = renderHook((limit) => useCachedQuery({ ...source, limit }).status, { wrapper, initialProps: 20 });
 
-    await phone.restartApp();
-    await pressButton('You have an unfinished complaint');
-    await pressButton('Submit');
+    const statuses = [20, 40].map((pageLimit) => {
+      hook.rerender(pageLimit);
+      act(() => jest.advanceTimersByTime(10_000));
+      return hook.result.current;
+    });
+    jest.useRealTimers();
 
-    await screen.findByText('Submitted');
-    expect(await readComplaints()).toMatchObject([{ type: 'drainage', photoUrls: [expect.any(String)] }]);
-  });
-
-  it('does not get a submitted draft back after a kill that preceded its deletion', async () => {
-    await phone.launchApp();
-    await fillComplaintForm();
-    const storageRemovals = jest.spyOn(phone.device.storage, 'removeItem').mockReturnValue(new Promise(() => {}));
-    await pressButton('Submit');
-    await screen.findByText('Submitted');
-    storageRemovals.mockRestore();
-    expect(phone.listStoredEntries('drafts')).toHaveLength(1);
-
-    await phone.restartServices();
-
-    expect(phone.listStoredEntries('drafts')).toEqual([]);
+    expect(statuses).toEqual(['offline', 'offline']);
   });
 });
 
@@ -219,57 +198,19 @@ it('a citizen whose anonymous sign-in is refused queues a complaint, which is se
   expect(await screen.findByText('Submitted')).toBeOnTheScreen();
 });
 
-describe('a supervisor', () => {
-  let complaintId: string;
+it('F13: a supervisor sees the tabs, cached jobs and photos offline with an expired ID token', async () => {
+  await createComplaintInStatus(fixture, 'assigned');
+  phone = await createOfficialPhone(fixture.supervisor);
+  await phone.launchApp();
+  await screen.findByLabelText('Complaint photo');
+  await phone.setAirplaneMode(true);
+  replaceInStorage(/"expirationTime":\d+/, '"expirationTime":1');
 
-  beforeEach(async () => {
-    complaintId = (await createComplaintInStatus(fixture, 'assigned')).id;
-    phone = await createOfficialPhone(fixture.supervisor);
-    await phone.launchApp();
-    await screen.findByLabelText('Complaint photo');
-    await phone.setAirplaneMode(true);
-  });
+  await phone.restartApp();
+  const user = await phone.getServices().session.getAuthUser(fixture.supervisor.uid);
 
-  async function fillResolutionForm() {
-    for (const name of ['Start work', 'Resolve with photo', 'Take photo']) await pressButton(name);
-    await pressControl('checkbox', 'Waste removed');
-  }
-
-  it('F13: sees the tabs, cached jobs and photos offline with an expired ID token', async () => {
-    replaceInStorage(/"expirationTime":\d+/, '"expirationTime":1');
-
-    await phone.restartApp();
-    const user = await phone.getServices().session.getAuthUser(fixture.supervisor.uid);
-
-    await expect(user.getIdToken()).rejects.toMatchObject({ code: 'auth/network-request-failed' });
-    expect(await screen.findByLabelText('Complaint photo')).toBeOnTheScreen();
-    expect(screen.getByRole('tab', { name: 'Today' })).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Start work' })).toBeOnTheScreen();
-  });
-
-  it('F12: starts a job offline, and resolves it from the draft that a kill left', async () => {
-    await fillResolutionForm();
-
-    await phone.restartApp();
-    await pressButton('Resolve with photo');
-    await pressButton('Mark resolved');
-    await screen.findByText('No jobs right now');
-    await phone.setAirplaneMode(false);
-
-    await waitForComplaint(complaintId, { status: 'resolved', resolutionNote: 'Waste removed' });
-    await waitFor(() => expect(phone.device.documentFiles.files.size).toBe(0));
-  });
-
-  it('loses no resolution by retaking its photo while Submit waits for the position', async () => {
-    let reportPosition;
-    phone.device.location.getPosition.mockReturnValue(new Promise((resolve) => (reportPosition = resolve)));
-    await fillResolutionForm();
-
-    for (const name of ['Mark resolved', 'Retake', 'Take photo']) await pressButton(name);
-    await screen.findByText('Retake');
-    reportPosition(createPosition());
-    await phone.setAirplaneMode(false);
-
-    await waitForComplaint(complaintId, { status: 'resolved' });
-  });
+  await expect(user.getIdToken()).rejects.toMatchObject({ code: 'auth/network-request-failed' });
+  expect(await screen.findByLabelText('Complaint photo')).toBeOnTheScreen();
+  expect(screen.getByRole('tab', { name: 'Today' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Start work' })).toBeOnTheScreen();
 });

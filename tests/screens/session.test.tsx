@@ -1,5 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { router } from 'expo-router';
+import { screen, waitFor } from '@testing-library/react-native';
 import { onAuthStateChanged } from 'firebase/auth';
 import { TimeoutError } from 'p-timeout';
 

@@ -1,0 +1,126 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { createComplaintInStatus } from '@/tests/support/complaints';
+import { readGpComplaints } from '@/tests/support/documents';
+import { createPosition } from '@/tests/support/requests';
+import { createStaffedGp, type StaffedGp } from '@/tests/support/staffedGp';
+
+import { fillComplaintForm, pressButton, pressControl } from './support/actions';
+import { createCitizenPhone, createOfficialPhone, type TestPhone } from './support/testPhone';
+import { waitForComplaint } from './support/waits';
+
+jest.mock('@/lib/logError');
+
+let fixture: StaffedGp;
+let phone: TestPhone;
+
+beforeEach(async () => {
+  fixture = await createStaffedGp();
+});
+
+/** Keeps the position search running until the returned function is called. */
+function delayPosition(): () => Promise<void> {
+  let resolvePosition;
+  phone.device.location.getPosition.mockReturnValue(new Promise((resolve) => (resolvePosition = resolve)));
+  return () => act(async () => resolvePosition(createPosition()));
+}
+
+describe('a citizen', () => {
+  beforeEach(async () => {
+    phone = await createCitizenPhone(fixture);
+    await phone.launchApp();
+  });
+
+  it('F6: is told of a failed storage write, and can submit the same form again', async () => {
+    await fillComplaintForm();
+    const storageWrites = jest.spyOn(phone.device.storage, 'setItem').mockRejectedValue(new Error('SQLITE_FULL'));
+
+    await pressButton('Submit');
+    await screen.findAllByText('Could not save on this phone. Free some space and try again.');
+    storageWrites.mockRestore();
+    await pressButton('Submit');
+
+    expect(await screen.findByText('Submitted')).toBeOnTheScreen();
+  });
+
+  it('F12: gets the draft back with its photo after a kill before Submit', async () => {
+    await fillComplaintForm();
+
+    await phone.restartApp();
+    await pressButton('You have an unfinished complaint');
+    await pressButton('Submit');
+
+    await screen.findByText('Submitted');
+    expect(await readGpComplaints(fixture.context, fixture.gp.id)).toMatchObject([
+      { type: 'drainage', photoUrls: [expect.any(String)] },
+    ]);
+  });
+
+  it('does not get a submitted draft back after a kill that preceded its deletion', async () => {
+    await fillComplaintForm();
+    const storageRemovals = jest.spyOn(phone.device.storage, 'removeItem').mockReturnValue(new Promise(() => {}));
+    await pressButton('Submit');
+    await screen.findByText('Submitted');
+    storageRemovals.mockRestore();
+    expect(phone.listStoredEntries('drafts')).toHaveLength(1);
+
+    await phone.restartServices();
+
+    expect(phone.listStoredEntries('drafts')).toEqual([]);
+  });
+
+  it('who discards the draft while Submit waits for the position sends nothing and keeps no photo', async () => {
+    const reportPosition = delayPosition();
+    const enqueue = jest.spyOn(phone.getServices().queue, 'enqueue');
+    await fillComplaintForm();
+
+    for (const name of ['Submit', 'Back', 'Discard']) await pressButton(name);
+    await screen.findByText('My complaints');
+    await reportPosition();
+
+    expect(enqueue).not.toHaveBeenCalled();
+    expect(await phone.device.documentFiles.list()).toEqual([]);
+  });
+});
+
+describe('a supervisor', () => {
+  let complaintId: string;
+
+  beforeEach(async () => {
+    complaintId = (await createComplaintInStatus(fixture, 'assigned')).id;
+    phone = await createOfficialPhone(fixture.supervisor);
+    await phone.launchApp();
+    await screen.findByText('Start work');
+    await phone.setAirplaneMode(true);
+  });
+
+  async function fillResolutionForm() {
+    for (const name of ['Start work', 'Resolve with photo', 'Take photo']) await pressButton(name);
+    await pressControl('checkbox', 'Waste removed');
+  }
+
+  it('F12: starts a job offline, and resolves it from the draft that a kill left', async () => {
+    await fillResolutionForm();
+
+    await phone.restartApp();
+    await pressButton('Resolve with photo');
+    await pressButton('Mark resolved');
+    await screen.findByText('No jobs right now');
+    await phone.setAirplaneMode(false);
+
+    await waitForComplaint(complaintId, { status: 'resolved', resolutionNote: 'Waste removed' });
+    await waitFor(() => expect(phone.device.documentFiles.files.size).toBe(0));
+  });
+
+  it('loses no resolution by retaking its photo while Submit waits for the position', async () => {
+    const reportPosition = delayPosition();
+    await fillResolutionForm();
+
+    for (const name of ['Mark resolved', 'Retake', 'Take photo']) await pressButton(name);
+    await screen.findByText('Retake');
+    await reportPosition();
+    await phone.setAirplaneMode(false);
+
+    await waitForComplaint(complaintId, { status: 'resolved' });
+  });
+});
