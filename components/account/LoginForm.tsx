@@ -12,6 +12,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
 import { useServices } from '@/context/services';
 import { getLoginFailure, type LoginFailure } from '@/lib/account/loginFailure';
+import { saveLanguage } from '@/lib/account/profile';
 import { logError } from '@/lib/logError';
 import { requestNotificationPermission } from '@/lib/notifications/requestNotificationPermission';
 import { useSessionState } from '@/lib/session/useIdentity';
@@ -23,7 +24,7 @@ const loginSchema = z.object({ officialId: z.string().trim().min(1), password: z
 export function LoginForm(): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
-  const { signOutReason } = useSessionState();
+  const { language, signOutReason } = useSessionState();
   const { control, formState, getValues, handleSubmit, setFocus } = useValidatedForm(loginSchema, {
     officialId: '',
     password: '',
@@ -35,6 +36,8 @@ export function LoginForm(): ReactElement {
     setFailure(null);
     try {
       await services.session.signInOfficial(officialId, password);
+      // Notifications are written in the account's language, which a choice on Welcome has not changed.
+      saveLanguage(services, language).catch(logError);
       requestNotificationPermission(services).catch(logError);
     } catch (error) {
       playHaptic('error');
