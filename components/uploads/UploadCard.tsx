@@ -104,7 +104,7 @@ function Failure({ itemId, refusal }: { itemId: string; refusal: Refusal }): Rea
           label={t('common.discard')}
           onPress={() => setIsConfirming(true)}
         />
-        <Button icon="refresh" label={t('common.retry')} onPress={retry.run} />
+        <Button label={t('common.retry')} onPress={retry.run} />
       </ButtonRow>
       {isConfirming && (
         <ConfirmSheet
