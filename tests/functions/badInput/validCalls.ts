@@ -10,6 +10,7 @@ import { createContractor } from '@/tests/support/contractors';
 import { createInspectionRequest } from '@/tests/support/inspections';
 import { createJpeg } from '@/tests/support/photos';
 import { createPosition, createQueuedFields } from '@/tests/support/requests';
+import { createSite } from '@/tests/support/sites';
 import { createStaffedGp } from '@/tests/support/staffedGp';
 import { createCitizen, createOfficial } from '@/tests/support/users';
 
