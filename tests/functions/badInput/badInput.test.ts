@@ -4,9 +4,9 @@ import { initializeApp } from 'firebase-admin/app';
 import { REFUSAL_REASONS } from '@/domain/refusals';
 import { createFunctions } from '@/functions/src/createFunctions';
 import { createIsolatedContext } from '@/tests/support/context';
+import * as handlers from '@/tests/support/handlers';
 
 import { expectRefusal } from '../support/expectRefusal';
-import * as handlers from './handlers';
 import { createValidCalls } from './validCalls';
 
 const FUNCTION_NAMES = Object.keys(handlers);
