@@ -47,7 +47,7 @@ const hi: typeof en = {
     reversedRange: 'यह तारीख शुरू की तारीख से पहले नहीं हो सकती।',
     contents: 'एक zip में Excel की दो फ़ाइलें',
     complaintColumns: 'नंबर, ग्राम पंचायत, स्थिति, तारीखें और विवरण',
-    inspectionColumns: 'स्थल, अधिकारी, अंक और कमियाँ',
+    inspectionColumns: 'साइट, अधिकारी, अंक और कमियाँ',
     privacy: 'नागरिकों के फ़ोन नंबर, फ़ोटो और लोकेशन इसमें नहीं जाते।',
     submit: 'फ़ाइल बनाकर भेजें',
     preparing: 'फ़ाइल बन रही है…',

@@ -84,7 +84,7 @@ export const INSPECTION_TABLE: ExportTable<Pick<Inspection, (typeof INSPECTION_F
   dateField: 'capturedAt',
   fields: INSPECTION_FIELDS,
   columns: [
-    { en: 'Site', hi: 'स्थल', getCell: ({ siteName }) => formatUserText(siteName) },
+    { en: 'Site', hi: 'साइट', getCell: ({ siteName }) => formatUserText(siteName) },
     { en: 'Inspected at', hi: 'निरीक्षण का समय', getCell: ({ capturedAt }) => formatInstant(capturedAt) },
     { en: 'Officer', hi: 'अधिकारी', getCell: ({ officerName }) => formatUserText(officerName) },
     { en: 'Score out of 100', hi: 'अंक (100 में से)', getCell: ({ score }) => score },
