@@ -2,7 +2,7 @@ import type { AreaPath, AreaType, GpPath } from '../areas/area';
 
 export const ALL_TIME_PERIOD = 'allTime';
 
-/** Every document holds every counter, because a Firestore sum() skips documents that lack a summed field. */
+/** Every document holds every counter. */
 export const COUNTER_NAMES = [
   'receivedCount',
   'openCount',
@@ -47,6 +47,8 @@ interface AreaStatsKey extends AreaPath {
 export interface AreaStats extends AreaStatsKey, Counts {
   /** Supervisors present on each yyyy-MM-dd date, holidays included. Only a GP's monthly documents have it. */
   presentCountByDate?: Record<string, number>;
+  /** By yyyy-MM month. Only the `allTime` documents have it, so that a trend costs a dashboard no further read. */
+  trendByMonth?: Record<string, { receivedCount: number; resolvedCount: number }>;
 }
 
 export function createAreaStatsId(areaId: string, period: string): string {

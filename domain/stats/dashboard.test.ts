@@ -1,5 +1,5 @@
 import { ZERO_COUNTS } from './areaStats';
-import { getTotals, listTrendMonths, monthSchema } from './dashboard';
+import { getTotals, getTrend, monthSchema } from './dashboard';
 
 function getMonthlyTotals(counts) {
   return getTotals({ monthly: { ...ZERO_COUNTS, ...counts }, allTime: ZERO_COUNTS });
@@ -37,7 +37,7 @@ it('F21: gives null, not NaN, for 0 of 0', () => {
 });
 
 it('lists 12 trend months across a year boundary', () => {
-  const months = listTrendMonths('2026-03');
+  const months = getTrend([], '2026-03').map((point) => point.month);
 
   expect([months.length, months[0], months.at(-1)]).toEqual([12, '2025-04', '2026-03']);
 });

@@ -4,7 +4,7 @@ import { areaNameSchema, areaPathSchema, type Area } from '../areas/area';
 import { COMPLAINT_TYPES, complaintTypeSchema } from '../complaints/complaint';
 import { idSchema } from '../schemas';
 import { addCalendarMonths } from '../time';
-import type { Counts } from './areaStats';
+import type { AreaStats, Counts } from './areaStats';
 import { countResolved, getAverageRating, getPercentage, getRejectionRate, getResolutionRate } from './rates';
 
 const TREND_MONTH_COUNT = 12;
@@ -74,9 +74,15 @@ export function createChildAreaRow({ id, name, nameHi }: Area, counts: AreaCount
   return { areaId: id, name, nameHi, receivedCount, resolutionRate, openCount, overdueCount };
 }
 
-/** Returns the 12 months that end with `month`, oldest first. */
-export function listTrendMonths(month: string): string[] {
-  return Array.from({ length: TREND_MONTH_COUNT }, (_, index) =>
-    addCalendarMonths(month, index + 1 - TREND_MONTH_COUNT),
-  );
+/** Sums the `allTime` documents of some areas into the 12 months that end with `lastMonth`, oldest first. */
+export function getTrend(allTimeStats: Pick<AreaStats, 'trendByMonth'>[], lastMonth: string): TrendPoint[] {
+  return Array.from({ length: TREND_MONTH_COUNT }, (_, index) => {
+    const month = addCalendarMonths(lastMonth, index + 1 - TREND_MONTH_COUNT);
+    const addends = allTimeStats.flatMap((stats) => stats.trendByMonth?.[month] ?? []);
+    return {
+      month,
+      receivedCount: addends.reduce((sum, counts) => sum + counts.receivedCount, 0),
+      resolvedCount: addends.reduce((sum, counts) => sum + counts.resolvedCount, 0),
+    };
+  });
 }

@@ -121,6 +121,16 @@ describe('dashboard', () => {
     expect(await findGpNames()).toEqual(['Kelwa', 'Mohi']);
   });
 
+  it('gets all its figures in one request', async () => {
+    const phone = await createOfficialPhone(bdo);
+    const callFunction = jest.spyOn(phone.getServices().api, 'callFunction');
+
+    await phone.launchApp();
+    await findGpNames();
+
+    expect(callFunction.mock.calls.map(([, name]) => name)).toEqual(['getDashboard']);
+  });
+
   it('shows the month that the user picks', async () => {
     await launchAsOfficial(bdo, '/bdo/dashboard?month=2022-01');
 

@@ -4,6 +4,7 @@ import {
   createChildAreaRow,
   dashboardRequestSchema,
   getTotals,
+  getTrend,
   type AreaCounts,
   type Dashboard,
 } from '@/domain/stats/dashboard';
@@ -13,27 +14,27 @@ import type { ServerContext } from '../core/context';
 import { defineHandler } from '../core/handler';
 import { readCounts } from './readCounts';
 import { readPermittedPath } from './readPermittedPath';
-import { readTrend } from './readTrend';
 
-type Summary = Pick<Dashboard, 'totals' | 'childAreas'>;
+type Summary = Omit<Dashboard, 'area'>;
 
-/** Costs 3 reads per child area and at most 15 more, whatever the number of complaints. */
+/** Costs 3 reads per child area and at most 3 more, whatever the number of complaints. */
 export const getDashboard = defineHandler(
   { roles: ['vdo', 'bdo', 'ceo', 'smd'], schema: dashboardRequestSchema },
   async (context, { actor, data: { areaId = null, month } }): Promise<Dashboard> => {
     const area = await readPermittedPath(context, actor, areaId);
-    const [summary, trend] = await Promise.all([
-      area.gpId === null ? summarizeChildAreas(context, areaId, month) : summarizeGp(context, area.gpId, month),
-      readTrend(context, areaId, month),
-    ]);
-    return { area, ...summary, trend };
+    const summary =
+      area.gpId === null
+        ? await summarizeChildAreas(context, areaId, month)
+        : await summarizeGp(context, area.gpId, month);
+    return { area, ...summary };
   },
 );
 
 async function summarizeGp(context: ServerContext, gpId: string, month: string): Promise<Summary> {
   const getCounts = await readCounts(context, [gpId], [month, ALL_TIME_PERIOD]);
-  const totals = getTotals({ monthly: getCounts(gpId, month), allTime: getCounts(gpId, ALL_TIME_PERIOD) });
-  return { totals, childAreas: [] };
+  const allTime = getCounts(gpId, ALL_TIME_PERIOD);
+  const totals = getTotals({ monthly: getCounts(gpId, month), allTime });
+  return { totals, childAreas: [], trend: getTrend([allTime], month) };
 }
 
 async function summarizeChildAreas(context: ServerContext, parentId: string | null, month: string): Promise<Summary> {
@@ -45,13 +46,15 @@ async function summarizeChildAreas(context: ServerContext, parentId: string | nu
     monthly: getCounts(snapshot.id, month),
     allTime: getCounts(snapshot.id, ALL_TIME_PERIOD),
   }));
+  const allTimeStats = children.map((child) => child.allTime);
 
   return {
     totals: getTotals({
       monthly: sumCounts(children.map((child) => child.monthly)),
-      allTime: sumCounts(children.map((child) => child.allTime)),
+      allTime: sumCounts(allTimeStats),
     }),
     childAreas: children.filter(isListed).map(({ area, ...counts }) => createChildAreaRow(area, counts)),
+    trend: getTrend(allTimeStats, month),
   };
 }
 

@@ -5,7 +5,7 @@ import type { ServerContext } from '../core/context';
 import { readDocuments } from '../core/readDocuments';
 
 /** Returns zeros for an area that has no activity in `period`, and so no document. */
-type CountsLookup = (areaId: string, period: string) => Counts & Pick<AreaStats, 'presentCountByDate'>;
+type CountsLookup = (areaId: string, period: string) => Counts & Pick<AreaStats, 'presentCountByDate' | 'trendByMonth'>;
 
 /** Reads the statistics of each area for each period by key, in one batch. */
 export async function readCounts(context: ServerContext, areaIds: string[], periods: string[]): Promise<CountsLookup> {

@@ -4,6 +4,7 @@ import type { Complaint } from '@/domain/complaints/complaint';
 import type { Inspection } from '@/domain/inspections/inspection';
 import { getInspectionCounts } from '@/domain/inspections/inspectionCounts';
 import {
+  ALL_TIME_PERIOD,
   COUNTER_NAMES,
   createAreaStatsId,
   getAreaStatsKeys,
@@ -12,6 +13,7 @@ import {
   type Counts,
 } from '@/domain/stats/areaStats';
 import { getComplaintCounts } from '@/domain/stats/complaintCounts';
+import { countResolved } from '@/domain/stats/rates';
 import { getCalendarMonth } from '@/domain/time';
 
 import { getCollection } from '../core/collections';
@@ -25,8 +27,20 @@ function addCounts(recount: Recount, path: GpPath, month: string, counts: Partia
   for (const key of getAreaStatsKeys(path, month)) {
     const stats = recount.get(key.id) ?? { ...key, ...ZERO_COUNTS };
     for (const name of COUNTER_NAMES) stats[name] += counts[name] ?? 0;
+    if (key.period === ALL_TIME_PERIOD) addToTrend(stats, month, { ...ZERO_COUNTS, ...counts });
     recount.set(key.id, stats);
   }
+}
+
+function addToTrend(allTimeStats: AreaStats, month: string, counts: Counts): void {
+  const { receivedCount = 0, resolvedCount = 0 } = allTimeStats.trendByMonth?.[month] ?? {};
+  allTimeStats.trendByMonth = {
+    ...allTimeStats.trendByMonth,
+    [month]: {
+      receivedCount: receivedCount + counts.receivedCount,
+      resolvedCount: resolvedCount + countResolved(counts),
+    },
+  };
 }
 
 export function addComplaint(recount: Recount, complaint: Complaint): void {

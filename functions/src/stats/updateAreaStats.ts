@@ -1,7 +1,8 @@
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
 import type { GpPath } from '@/domain/areas/area';
-import { getAreaStatsKeys, subtractCounts, type Counts } from '@/domain/stats/areaStats';
+import { ALL_TIME_PERIOD, getAreaStatsKeys, subtractCounts, type Counts } from '@/domain/stats/areaStats';
+import { countResolved } from '@/domain/stats/rates';
 
 import { getCollection } from '../core/collections';
 import type { ServerContext } from '../core/context';
@@ -20,13 +21,22 @@ export function updateAreaStats(
   transaction: Transaction,
   { path, month, before, after }: CountsChange,
 ): void {
-  const differences = Object.entries(subtractCounts(after, before));
-  if (differences.every(([, difference]) => difference === 0)) return;
+  const differences = subtractCounts(after, before);
+  if (Object.values(differences).every((difference) => difference === 0)) return;
 
   const increments = Object.fromEntries(
-    differences.map(([name, difference]) => [name, FieldValue.increment(difference)]),
+    Object.entries(differences).map(([name, difference]) => [name, FieldValue.increment(difference)]),
   );
+  const trendIncrements = {
+    receivedCount: FieldValue.increment(differences.receivedCount),
+    resolvedCount: FieldValue.increment(countResolved(differences)),
+  };
   for (const key of getAreaStatsKeys(path, month)) {
-    transaction.set(getCollection(context, 'areaStats').doc(key.id), { ...key, ...increments }, { merge: true });
+    const trend = key.period === ALL_TIME_PERIOD && { trendByMonth: { [month]: trendIncrements } };
+    transaction.set(
+      getCollection(context, 'areaStats').doc(key.id),
+      { ...key, ...increments, ...trend },
+      { merge: true },
+    );
   }
 }

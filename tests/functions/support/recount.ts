@@ -1,4 +1,5 @@
 import type { ServerContext } from '@/functions/src/core/context';
+import { readResults } from '@/functions/src/core/readResults';
 
 // A second statement of the counting rules. It imports nothing from domain/, so a fault there cannot cancel out.
 
@@ -30,22 +31,21 @@ function countComplaint({ type, rating, isFlagged, escalationLevel }, events) {
   };
 }
 
-async function readDocuments(query) {
-  return (await query.get()).docs.map((snapshot) => snapshot.data());
+function formatMonth(instant) {
+  return monthFormat.format(new Date(instant));
 }
 
 /** Recounts a project's records. The result maps "{areaId} {period} {counter}" to each count that is not 0. */
 export async function recountProject({ firestore }: ServerContext): Promise<Record<string, number>> {
   const [complaints, events, inspections, scans] = await Promise.all([
-    readDocuments(firestore.collection('complaints')),
-    readDocuments(firestore.collectionGroup('events').orderBy('at')),
-    readDocuments(firestore.collection('inspections')),
-    readDocuments(firestore.collection('attendance').where('accepted', '==', true).where('voidReason', '==', null)),
+    readResults(firestore.collection('complaints')),
+    readResults(firestore.collectionGroup('events').orderBy('at')),
+    readResults(firestore.collection('inspections')),
+    readResults(firestore.collection('attendance').where('accepted', '==', true).where('voidReason', '==', null)),
   ]);
 
   const totals = {};
-  function addCounts({ gpId, blockId, districtId }, instant, counts) {
-    const periods = [monthFormat.format(new Date(instant)), 'allTime'];
+  function addCounts({ gpId, blockId, districtId }, periods, counts) {
     const prefixes = [gpId, blockId, districtId].flatMap((areaId) => periods.map((period) => `${areaId} ${period}`));
     for (const [name, count] of Object.entries(counts).filter(([, count]) => count)) {
       for (const prefix of prefixes) totals[`${prefix} ${name}`] = (totals[`${prefix} ${name}`] ?? 0) + Number(count);
@@ -54,22 +54,39 @@ export async function recountProject({ firestore }: ServerContext): Promise<Reco
 
   for (const complaint of complaints) {
     const ownEvents = events.filter(({ complaintId }) => complaintId === complaint.id);
-    addCounts(complaint, ownEvents[0].at, countComplaint(complaint, ownEvents));
+    const month = formatMonth(ownEvents[0].at);
+    const counts = countComplaint(complaint, ownEvents);
+    const resolvedCount = counts.resolvedOnTimeCount || counts.resolvedLateCount;
+    addCounts(complaint, [month, 'allTime'], counts);
+    addCounts(complaint, [`trend-${month}`], { receivedCount: 1, resolvedCount });
   }
   for (const inspection of inspections) {
-    addCounts(inspection, inspection.capturedAt, { inspectionCount: 1, inspectionScoreSum: inspection.score });
+    addCounts(inspection, [formatMonth(inspection.capturedAt), 'allTime'], {
+      inspectionCount: 1,
+      inspectionScoreSum: inspection.score,
+    });
   }
   const scanByDay = new Map(scans.map((scan) => [`${scan.userId} ${scan.date}`, scan]));
-  for (const scan of scanByDay.values()) addCounts(scan, scan.scannedAt, { presentDayCount: 1 });
+  for (const scan of scanByDay.values())
+    addCounts(scan, [formatMonth(scan.scannedAt), 'allTime'], { presentDayCount: 1 });
   return totals;
+}
+
+function listNonzeroCounts(prefix, fields) {
+  return Object.entries(fields)
+    .filter(([, value]) => typeof value === 'number' && value !== 0)
+    .map(([name, count]) => [`${prefix} ${name}`, count]);
 }
 
 /** Returns a project's stored `areaStats` in the form of `recountProject`. */
 export async function readProjectCounts({ firestore }: ServerContext): Promise<Record<string, number>> {
-  const entries = (await readDocuments(firestore.collection('areaStats'))).flatMap((stats) =>
-    Object.entries(stats)
-      .filter(([, value]) => typeof value === 'number' && value !== 0)
-      .map(([name, count]) => [`${stats.areaId} ${stats.period} ${name}`, count]),
+  const entries = (await readResults(firestore.collection('areaStats'))).flatMap(
+    ({ areaId, period, trendByMonth = {}, ...fields }) => [
+      ...listNonzeroCounts(`${areaId} ${period}`, fields),
+      ...Object.entries(trendByMonth).flatMap(([month, counts]) =>
+        listNonzeroCounts(`${areaId} trend-${month}`, counts),
+      ),
+    ],
   );
   return Object.fromEntries(entries);
 }
