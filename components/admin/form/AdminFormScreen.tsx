@@ -27,12 +27,12 @@ export function AdminFormScreen<Values extends FieldValues, Output>(
 ): ReactElement {
   const { t } = useTranslation();
   const { form, onSubmit, submitLabel = t('common.save'), children, ...appBar } = props;
-  const { isDirty, errors } = useFormState({ control: form.control });
+  const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
   const [isLeaving, setIsLeaving] = useState(false);
   const submit = useAction(() => form.handleSubmit((values) => onSubmit(values))(), describeRequestError);
 
   function handleBack(): void {
-    if (submit.isRunning) return;
+    if (isSubmitting) return;
     if (isDirty) setIsLeaving(true);
     else navigateBack();
   }
@@ -45,7 +45,7 @@ export function AdminFormScreen<Values extends FieldValues, Output>(
       footer={
         <>
           {Object.keys(errors).length > 0 && <FieldError message={t('admin.form.hasErrors')} />}
-          <Button label={submitLabel} isLoading={submit.isRunning} onPress={submit.run} />
+          <Button label={submitLabel} isLoading={submit.isRunning} isDisabled={isSubmitting} onPress={submit.run} />
         </>
       }
     >
