@@ -59,9 +59,8 @@ export async function runImport(
     // The entry comes first, so that an interrupted import is on record too.
     await auditImport(context, request, origin, report);
     await runSteps(plan.steps, request.onProgress);
+    if (request.kind !== 'holidays') await refreshReadiness(context, origin.scope);
   }
-  // Also without steps, because the import that this one repeats may have ended before its refresh.
-  if (report.isApplied && request.kind !== 'holidays') await refreshReadiness(context, origin.scope);
   return report;
 }
 
