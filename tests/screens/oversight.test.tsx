@@ -136,7 +136,7 @@ describe('dashboard', () => {
 
     await pressButton('January 2022');
     await pressButton('Previous year');
-    await pressButton('Mar');
+    await pressButton('March');
 
     expect(await screen.findByLabelText('4.0 out of 5 stars')).toBeOnTheScreen();
   });
