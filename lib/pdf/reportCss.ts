@@ -25,7 +25,7 @@ export const REPORT_CSS = `
   th { background: ${tones.neutral.background}; }
   th:first-child, td:first-child { text-align: left; white-space: normal; overflow-wrap: anywhere; }
   tr, figure { break-inside: avoid; }
-  figure { display: inline-block; width: 31.5%; margin: 0 1% 3mm 0; vertical-align: top; font-size: 9.5pt; }
+  figure { display: inline-block; width: 32.3%; margin: 0 0.5% 3mm; vertical-align: top; font-size: 9.5pt; }
   figure img { width: 100%; height: 43mm; object-fit: contain; border-radius: 2mm; background: ${colors.background}; }
   ${toneRules.join('\n')}
 `;

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { CachedList } from '@/components/data/CachedList';
 import { DraftNotice } from '@/components/inspections/list/DraftNotice';
@@ -27,19 +28,21 @@ export default function InspectionLogScreen(): ReactElement {
   const draftNotices = drafts.map((draft) => (
     <DraftNotice key={draft.subject.site.id} draft={draft} onPress={() => openForm(draft.subject.site)} />
   ));
+  const emptyState = (
+    <EmptyState
+      icon="clipboard-check-outline"
+      title={t('inspectionLog.emptyTitle')}
+      message={t('inspectionLog.emptyMessage')}
+    />
+  );
+
   return (
     <TabScreen title={t('tabs.inspections')}>
       <CachedList
         query={inspections}
         header={drafts.length > 0 ? <>{draftNotices}</> : null}
         renderItem={(inspection) => <InspectionCard inspection={inspection} />}
-        emptyState={
-          <EmptyState
-            icon="clipboard-check-outline"
-            title={t('inspectionLog.emptyTitle')}
-            message={t('inspectionLog.emptyMessage')}
-          />
-        }
+        emptyState={drafts.length > 0 ? <View /> : emptyState}
         hasFloatingButton
       />
       <FloatingButton icon="plus" label={t('inspectionLog.newInspection')} onPress={() => setIsPickerOpen(true)} />
