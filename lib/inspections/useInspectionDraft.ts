@@ -1,3 +1,5 @@
+import { useRef } from 'react';
+
 import { isAnswerComplete, listPhotoUrls } from '@/domain/inspections/answers';
 import type { Answer } from '@/domain/inspections/inspection';
 import { createInspectionContent } from '@/domain/inspections/inspectionContent';
@@ -23,6 +25,8 @@ export function useInspectionDraft(subject: DraftSubject): InspectionDraft {
   });
   const { position } = draft.values;
   const positionSearch = usePhotoPosition(position, (newPosition) => draft.update({ position: newPosition }));
+  // With location switched off, each search shows a system dialog.
+  const hasSearched = useRef(position !== null);
 
   return {
     ...draft,
@@ -33,7 +37,9 @@ export function useInspectionDraft(subject: DraftSubject): InspectionDraft {
       draft.update({ subject, items: [...otherItems, answer] });
       // The officer answers at the site, but may review and submit elsewhere.
       // Waiting for a complete answer keeps this permission prompt from colliding with the camera's.
-      if (!position && isAnswerComplete(answer)) positionSearch.startSearch();
+      if (hasSearched.current || !isAnswerComplete(answer)) return;
+      hasSearched.current = true;
+      positionSearch.startSearch();
     },
 
     submit() {

@@ -102,6 +102,6 @@ defineTour('BDO inspections', async (app, capture) => {
   await capture('bdo-inspections-score');
   await getText(t('inspectionFilters.scoreRange', { min: 0, max: 49 })).click();
   await getControl('checkbox', t('inspectionFilters.gp')).click();
-  await getText('Piplantri').click();
+  await app.page.getByRole('dialog').getByText('Piplantri').click();
   await capture('bdo-inspections-filtered');
 });
