@@ -78,6 +78,15 @@ it('F17: an approximate position asks for precise location and leads to Settings
   expect(phone.device.openSettings).toHaveBeenCalled();
 });
 
+it('closes a result when the app leaves the foreground', async () => {
+  await scanCode();
+  await screen.findByText('You are marked present');
+
+  await phone.emitEvent('foreground', false);
+
+  expect(screen.queryByText('You are marked present')).toBeNull();
+});
+
 describe('offline', () => {
   beforeEach(() => phone.setAirplaneMode(true));
 
@@ -88,6 +97,15 @@ describe('offline', () => {
 
     await phone.setAirplaneMode(false);
     expect(await screen.findByText('Attendance marked')).toBeOnTheScreen();
+  });
+
+  it('lists a scan as pending in History after a restart', async () => {
+    await scanCode();
+    await screen.findByText('Scan saved on your phone');
+
+    await phone.restartApp('/supervisor/history/calendar');
+
+    expect(await screen.findByText('Pending upload')).toBeOnTheScreen();
   });
 
   it('warns of the distance from the stored sites', async () => {
