@@ -7,7 +7,7 @@ import type { MapMarker } from '@/context/device';
 import { useServices } from '@/context/services';
 import { colors, radius } from '@/styles/tokens';
 
-/** Callers list the same places below it, for screen readers and for a build that has no map. */
+/** Callers put a list below it, for screen readers and for a build that has no map. */
 export function AttendanceMap({ markers }: { markers: MapMarker[] }): ReactElement | null {
   const { t } = useTranslation();
   const { MarkerMap } = useServices().device;

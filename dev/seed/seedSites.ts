@@ -4,7 +4,7 @@ import { saveSite } from '@/functions/src/sites/saveSite';
 import { MOHI_COORDINATES, MOHI_GP_ID } from './sampleAreas';
 import { readSeededActor } from './seedAccounts';
 
-export const SAMPLE_SITES = [
+const SAMPLE_SITES = [
   { id: 'site-mohi-bus-stand', gpId: MOHI_GP_ID, name: 'Bus stand toilet', ...MOHI_COORDINATES },
   { id: 'site-mohi-market', gpId: MOHI_GP_ID, name: 'Main market', lat: 25.0531, lng: 73.9436 },
   { id: 'site-mohi-school', gpId: MOHI_GP_ID, name: 'School lane', lat: 25.0544, lng: 73.9372 },

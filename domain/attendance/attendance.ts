@@ -7,7 +7,7 @@ import { idSchema, instantSchema, requiredNoteSchema } from '../schemas';
 /** The most that a QR code holds. */
 const MAX_QR_PAYLOAD_LENGTH = 7089;
 
-export const REJECTION_REASONS = [
+const REJECTION_REASONS = [
   'badCode',
   'tooFar',
   'locationOff',
