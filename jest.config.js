@@ -37,5 +37,6 @@ module.exports = {
     createNodeProject('rules', ['<rootDir>/tests/rules/**/*.test.ts']),
     createNodeProject('functions', ['<rootDir>/tests/functions/**/*.test.ts']),
     createScreenProject('android'),
+    createScreenProject('ios'),
   ],
 };
