@@ -6,12 +6,6 @@ import { findMissingIndexes, parseIndexFile, parseUsageReport } from './firestor
 import { createEmulatorContext } from './functions/emulatorContext';
 import { runScheduledHandlers } from './scheduledHandlers';
 
-/**
- * Queries with only equality filters, which Firestore serves without a composite index.
- * The report cannot tell them from a query that sorts by its last field, so each is listed here.
- */
-const EQUALITY_ONLY_QUERIES = ['areas: isArchived, parentId', 'users: gpId, isActive, role'];
-
 async function fetchUsageReport(): Promise<unknown> {
   const project = `projects/${DEV_PROJECT_ID}`;
   const url = `http://127.0.0.1:${EMULATOR_PORTS.firestore}/emulator/v1/${project}:indexUsage`;
@@ -28,15 +22,11 @@ runCommand(async () => {
   const usedIndexes = parseUsageReport(await fetchUsageReport());
   if (usedIndexes.length === 0) throw new Error('The indexUsage report is empty, so no query was checked.');
 
-  const missingIndexes = findMissingIndexes(usedIndexes, parseIndexFile(indexFile)).filter((index) => {
-    const fieldPaths = index.fields.map((field) => field.fieldPath).join(', ');
-    const isDescending = index.fields.some((field) => field.order === 'DESCENDING');
-    return isDescending || !EQUALITY_ONLY_QUERIES.includes(`${index.collectionGroup}: ${fieldPaths}`);
-  });
+  const missingIndexes = findMissingIndexes(usedIndexes, parseIndexFile(indexFile));
   if (missingIndexes.length > 0) {
     throw new Error(
       `firestore.indexes.json lacks these indexes:\n${JSON.stringify(missingIndexes, null, 2)}\n` +
-        'List a query that has only equality filters in EQUALITY_ONLY_QUERIES of dev/checkIndexes.ts instead.',
+        'For a query that has only equality filters, see UNSORTED_FIELDS in dev/firestoreIndexes.ts.',
     );
   }
   console.log(`firestore.indexes.json serves all ${usedIndexes.length} multi-field queries that ran.`);

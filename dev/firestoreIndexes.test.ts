@@ -1,3 +1,4 @@
+import indexFile from '../firestore.indexes.json';
 import { findMissingIndexes, parseUsageReport } from './firestoreIndexes';
 
 /** A leading "-" marks a descending field. */
@@ -16,6 +17,10 @@ describe('findMissingIndexes', () => {
     expect(findMissingIndexes([usedIndex], [createIndex('status', 'gpId', 'updatedAt')])).toEqual([]);
   });
 
+  it('needs no index for a query that has only equality filters', () => {
+    expect(findMissingIndexes([createIndex('gpId', 'status')], [])).toEqual([]);
+  });
+
   it.each([
     ['sorts in the other direction', createIndex('gpId', 'status', '-updatedAt')],
     ['sorts by another field', createIndex('gpId', 'updatedAt', 'status')],
@@ -32,5 +37,17 @@ describe('parseUsageReport', () => {
     const index = { name, queryScope: 'COLLECTION', fields: createIndex('gpId', '-createdAt', '-__name__').fields };
 
     expect(parseUsageReport({ reports: [{ index }] })).toEqual([createIndex('gpId', '-createdAt')]);
+  });
+});
+
+describe('firestore.indexes.json', () => {
+  it.each(['indexes', 'fieldOverrides'])("stays within Firestore's quota of 200 %s", (key) => {
+    expect(indexFile[key].length).toBeLessThanOrEqual(200);
+  });
+
+  it('declares no index twice', () => {
+    const keys = indexFile.indexes.map((index) => JSON.stringify(index));
+
+    expect(keys).toEqual([...new Set(keys)]);
   });
 });

@@ -1,5 +1,24 @@
 import { z } from 'zod';
 
+/**
+ * Fields that no query sorts by or filters by range. The report puts a sort or range field last, so an entry that ends
+ * in one of these has only equality filters, which Firestore serves by merging its single-field indexes.
+ */
+const UNSORTED_FIELDS = [
+  'districtId',
+  'gpId',
+  'isActive',
+  'isArchived',
+  'parentId',
+  'period',
+  'registrationNo',
+  'role',
+  'searchKeys',
+  'status',
+  'type',
+  'userId',
+];
+
 const fieldModeSchema = z.object({ order: z.string().optional(), arrayConfig: z.string().optional() });
 const fieldSchema = z.object({ fieldPath: z.string(), ...fieldModeSchema.shape });
 const indexSchema = z.object({ collectionGroup: z.string(), queryScope: z.string(), fields: z.array(fieldSchema) });
@@ -58,8 +77,13 @@ function createIndexKey({ collectionGroup, queryScope, fields }: Index, equality
   return [collectionGroup, queryScope, ...equalityKeys, ...fieldKeys.slice(equalityFieldCount)].join();
 }
 
+function needsCompositeIndex({ fields }: Index): boolean {
+  const isDescending = fields.some((field) => field.order === 'DESCENDING');
+  return isDescending || !UNSORTED_FIELDS.includes(fields.at(-1)?.fieldPath ?? '');
+}
+
 export function findMissingIndexes(usedIndexes: Index[], declaredIndexes: Index[]): Index[] {
-  return usedIndexes.filter((usedIndex) => {
+  return usedIndexes.filter(needsCompositeIndex).filter((usedIndex) => {
     const equalityFieldCount = getMaxEqualityFieldCount(usedIndex.fields);
     const usedKey = createIndexKey(usedIndex, equalityFieldCount);
     return !declaredIndexes.some((index) => createIndexKey(index, equalityFieldCount) === usedKey);
