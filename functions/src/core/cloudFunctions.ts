@@ -11,6 +11,9 @@ import type { ServerContext } from './context';
 import type { Handler } from './handler';
 import { createRefusal } from './refusal';
 
+// An instance serves 80 requests at once, and a district report holds thousands of snapshots,
+// which leaves too little of Firebase's default of 256 MiB.
+const DEFAULT_OPTIONS = { region: FUNCTIONS_REGION, memory: '512MiB' } as const;
 const SCHEDULED_TIMEOUT_SECONDS = 540;
 
 export type CloudFunctions = Record<string, HttpsFunction>;
@@ -31,7 +34,7 @@ export function createCallableFunction<TData, TResult>(
   handler: Handler<TData, TResult>,
   options?: RuntimeOptions,
 ): HttpsFunction {
-  return onCall<TData>({ region: FUNCTIONS_REGION, ...options }, async ({ auth, data }) => {
+  return onCall<TData>({ ...DEFAULT_OPTIONS, ...options }, async ({ auth, data }) => {
     const actor = await authenticateToken(context, auth?.token);
     return handler(context, { actor, data, now: new Date() });
   });
@@ -43,7 +46,7 @@ export function createHttpFunction(
   handler: (context: ServerContext, call: HttpCall) => Promise<void>,
   { method, ...options }: RuntimeOptions & { method: 'GET' | 'POST' },
 ): HttpsFunction {
-  return onRequest({ region: FUNCTIONS_REGION, cors: true, ...options }, async (request, response) => {
+  return onRequest({ ...DEFAULT_OPTIONS, cors: true, ...options }, async (request, response) => {
     try {
       const actor = await authenticateToken(context, await verifyBearerToken(context, request));
       if (request.method !== method) {
@@ -61,7 +64,7 @@ export function createScheduledFunction(
   handler: (context: ServerContext, now: Date) => Promise<void>,
   schedule: string,
 ): HttpsFunction {
-  return onSchedule({ region: FUNCTIONS_REGION, schedule, timeoutSeconds: SCHEDULED_TIMEOUT_SECONDS }, () =>
+  return onSchedule({ ...DEFAULT_OPTIONS, schedule, timeoutSeconds: SCHEDULED_TIMEOUT_SECONDS }, () =>
     handler(context, new Date()),
   );
 }
