@@ -4,11 +4,11 @@ import { ADMIN_ROLES } from '@/domain/accounts/roles';
 import { createAuditItem, getAuditLogSchema, type AuditPage } from '@/domain/admin/auditLog';
 
 import { assertWithinArea } from '../areas/assertWithinArea';
+import { filterByArea } from '../areas/filterByArea';
 import { getCollection } from '../core/collections';
 import type { ServerContext } from '../core/context';
 import { defineHandler } from '../core/handler';
 import { readDocuments } from '../core/readDocuments';
-import { filterByArea } from './filterByArea';
 
 const PAGE_SIZE = 20;
 

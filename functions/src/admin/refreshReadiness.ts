@@ -3,10 +3,10 @@ import type { Query } from 'firebase-admin/firestore';
 import { assessGps, sumGpCounts, type GpIdsByRequirement, type Readiness } from '@/domain/admin/readiness';
 import { areaNameSchema, type Area, type AreaPath } from '@/domain/areas/area';
 
+import { filterByArea } from '../areas/filterByArea';
 import { getCollection } from '../core/collections';
 import type { ServerContext } from '../core/context';
 import { streamDocuments } from '../core/streamDocuments';
-import { filterByArea } from './filterByArea';
 
 type Context = Pick<ServerContext, 'firestore'>;
 

@@ -6,6 +6,7 @@ import { saveAreaSchema } from '@/domain/admin/requests';
 import { areaNameSchema, createAreaId, type Area } from '@/domain/areas/area';
 import { deriveAreaLocations } from '@/domain/imports/areaLocations';
 
+import { filterByArea } from '../areas/filterByArea';
 import { readArea } from '../areas/readArea';
 import { getCollection } from '../core/collections';
 import type { ServerContext } from '../core/context';
@@ -13,7 +14,6 @@ import { defineHandler } from '../core/handler';
 import { processInPages } from '../core/paging';
 import { createRefusal } from '../core/refusal';
 import { assertUnreferenced } from './assertUnreferenced';
-import { filterByArea } from './filterByArea';
 import { refreshReadiness } from './refreshReadiness';
 import { saveRecord } from './saveRecord';
 

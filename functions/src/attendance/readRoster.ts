@@ -3,6 +3,7 @@ import { isPostedOn, isWorkingDate } from '@/domain/attendance/calendar';
 import type { AttendanceReport, AttendanceReportRequest } from '@/domain/attendance/report';
 import { createRoster, type RosterEntry } from '@/domain/attendance/roster';
 
+import { filterByArea } from '../areas/filterByArea';
 import { getCollection } from '../core/collections';
 import type { ServerContext } from '../core/context';
 import { readResults } from '../core/readResults';
@@ -13,12 +14,11 @@ export async function readRoster(
   area: Area,
   { districtId, date, today }: AttendanceReportRequest & { today: string },
 ): Promise<{ roster: RosterEntry[]; unmarkedStatus: AttendanceReport['unmarkedStatus'] }> {
-  const areaField = `${area.type}Id`;
-  const areaPostings = getCollection(context, 'postings').where(areaField, '==', area.id);
+  const areaPostings = filterByArea(getCollection(context, 'postings'), area);
   const [openPostings, endedPostings, scans, holidays] = await Promise.all([
     readResults(areaPostings.where('endDate', '==', null)),
     readResults(areaPostings.where('endDate', '>=', date)),
-    readResults(getCollection(context, 'attendance').where(areaField, '==', area.id).where('date', '==', date)),
+    readResults(filterByArea(getCollection(context, 'attendance'), area).where('date', '==', date)),
     readResults(getCollection(context, 'holidays').where('date', '==', date)),
   ]);
   const postings = [...endedPostings, ...openPostings].filter((posting) => isPostedOn(posting, date));

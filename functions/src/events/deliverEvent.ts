@@ -3,9 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { FieldPath, type Query, type QueryDocumentSnapshot, type Transaction } from 'firebase-admin/firestore';
 
 import type { CitizenUser, OfficialUser } from '@/domain/accounts/user';
-import type { AreaPath } from '@/domain/areas/area';
 import type { LocalEvent } from '@/domain/events/event';
 
+import { filterByArea } from '../areas/filterByArea';
 import { getCollection } from '../core/collections';
 import type { ServerContext } from '../core/context';
 import { notifyRecipients } from '../notifications/notify';
@@ -69,13 +69,7 @@ function runIfUnchanged<TResult>(
 }
 
 function createCitizenQuery(context: ServerContext, event: LocalEvent): Query<CitizenUser | OfficialUser> {
-  return getCollection(context, 'users')
+  return filterByArea(getCollection(context, 'users'), event)
     .where('role', '==', 'citizen')
-    .where(getAreaField(event), '==', event.areaId)
     .orderBy(FieldPath.documentId());
-}
-
-function getAreaField({ gpId, blockId }: AreaPath): keyof AreaPath {
-  if (gpId) return 'gpId';
-  return blockId ? 'blockId' : 'districtId';
 }

@@ -1,7 +1,7 @@
 import { getAreaName, type Area, type AreaPath, type GpPath } from '@/domain/areas/area';
 import type { Language, LocalizedText } from '@/domain/language';
-import { Filter } from 'firebase-admin/firestore';
 
+import { filterByArea } from '../areas/filterByArea';
 import { getCollection } from '../core/collections';
 import type { ServerContext } from '../core/context';
 import type { Cell } from './csv';
@@ -16,17 +16,12 @@ export const AREA_HEADINGS: LocalizedText[] = [
   { en: 'LGD code', hi: 'LGD कोड' },
 ];
 
-/** Matches the documents of a block, or of a district when `blockId` is null. */
-export function createScopeFilter({ districtId, blockId }: AreaPath): Filter {
-  return blockId ? Filter.where('blockId', '==', blockId) : Filter.where('districtId', '==', districtId);
-}
-
 /** Returns, by id, every area that a record in `scope` can name, archived ones included. */
 export async function readScopeAreas(context: ServerContext, scope: AreaPath): Promise<Map<string, Area | undefined>> {
   const areas = getCollection(context, 'areas');
   const [district, { docs }] = await Promise.all([
     areas.doc(String(scope.districtId)).get(),
-    areas.where(createScopeFilter(scope)).get(),
+    filterByArea(areas, scope).get(),
   ]);
   return new Map([district, ...docs].map((snapshot) => [snapshot.id, snapshot.data()]));
 }

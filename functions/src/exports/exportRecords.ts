@@ -7,11 +7,12 @@ import type { Language } from '@/domain/language';
 import { MAX_EXPORT_DAY_COUNT, MAX_EXPORT_ROW_COUNT } from '@/domain/limits';
 import { addCalendarDays, getStartOfDate } from '@/domain/time';
 
+import { filterByArea } from '../areas/filterByArea';
 import type { ServerContext } from '../core/context';
 import { defineHandler } from '../core/handler';
 import { createRefusal } from '../core/refusal';
 import { streamDocuments } from '../core/streamDocuments';
-import { AREA_FIELDS, AREA_HEADINGS, createScopeFilter, getAreaCells, readScopeAreas } from './areaColumns';
+import { AREA_FIELDS, AREA_HEADINGS, getAreaCells, readScopeAreas } from './areaColumns';
 import { createCsvZip, type CsvFile } from './createCsvZip';
 import type { Cell } from './csv';
 import { COMPLAINT_TABLE, INSPECTION_TABLE, type ExportTable } from './tables';
@@ -59,9 +60,7 @@ function selectRecords<TRecord>(
   { collection, dateField }: ExportTable<TRecord>,
   { scope, fromDate, toDate }: Selection,
 ): Query {
-  return firestore
-    .collection(collection)
-    .where(createScopeFilter(scope))
+  return filterByArea(firestore.collection(collection), scope)
     .where(dateField, '>=', getStartOfDate(fromDate))
     .where(dateField, '<', getStartOfDate(addCalendarDays(toDate, 1)))
     .orderBy(dateField, 'desc');

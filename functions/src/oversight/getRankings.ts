@@ -2,6 +2,7 @@ import { countGpDays, getAttendanceRatePct } from '@/domain/attendance/dayCounts
 import { rankGps, rankingsRequestSchema, type Rankings } from '@/domain/stats/rankings';
 import { addCalendarMonths, getCalendarDate } from '@/domain/time';
 
+import { filterByArea } from '../areas/filterByArea';
 import { getCollection } from '../core/collections';
 import { defineHandler } from '../core/handler';
 import { readResults } from '../core/readResults';
@@ -13,15 +14,15 @@ import { readPermittedPath } from './readPermittedPath';
 export const getRankings = defineHandler(
   { roles: ['bdo', 'ceo', 'smd'], schema: rankingsRequestSchema },
   async (context, { actor, data: { areaId, month }, now }): Promise<Rankings> => {
-    const { districtId, blockId, gpId } = await readPermittedPath(context, actor, areaId);
+    const path = await readPermittedPath(context, actor, areaId);
+    const { districtId, gpId } = path;
     if (districtId === null || gpId !== null) {
       throw createRefusal('unknownArea', `areaId "${areaId}" is not a district or block`);
     }
 
-    const areaField = blockId === null ? 'districtId' : 'blockId';
     const [areas, postings, holidays] = await Promise.all([
-      readResults(getCollection(context, 'areas').where(areaField, '==', areaId)),
-      readResults(getCollection(context, 'postings').where(areaField, '==', areaId)),
+      readResults(filterByArea(getCollection(context, 'areas'), path)),
+      readResults(filterByArea(getCollection(context, 'postings'), path)),
       readResults(
         getCollection(context, 'holidays')
           .where('date', '>=', `${month}-01`)
