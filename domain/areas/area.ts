@@ -14,6 +14,8 @@ export const areaPathSchema = z.object({
 });
 export type AreaPath = z.infer<typeof areaPathSchema>;
 
+export const STATE_PATH: AreaPath = { districtId: null, blockId: null, gpId: null };
+
 export const gpPathSchema = z.object({ districtId: idSchema, blockId: idSchema, gpId: idSchema });
 export type GpPath = z.infer<typeof gpPathSchema>;
 

@@ -4,7 +4,7 @@ import { officialIdSchema } from '../accounts/officialId';
 import { canManageAccount, getManageableRoles, isStateAdministrator, type RoleAndArea } from '../accounts/permissions';
 import { ADMIN_ROLES, AREA_TYPE_BY_ROLE, OFFICIAL_ROLES, type OfficialRole } from '../accounts/roles';
 import type { OfficialUser } from '../accounts/user';
-import { AREA_TYPES, createAreaId, type AreaPath } from '../areas/area';
+import { AREA_TYPES, createAreaId, STATE_PATH, type AreaPath } from '../areas/area';
 import type { Contractor } from '../contractors/contractor';
 import { normalizeSearchText } from '../search';
 import {
@@ -67,9 +67,7 @@ export function listRowAreaIds(row: AccountRow): string[] {
 
 function resolveAccountArea(row: AccountRow, lookup: AreaLookup): AreaPath {
   const roleType = AREA_TYPE_BY_ROLE[row.role];
-  const area = roleType
-    ? resolveArea(lookup, roleType, row[`${roleType}_code`])
-    : { districtId: null, blockId: null, gpId: null };
+  const area = roleType ? resolveArea(lookup, roleType, row[`${roleType}_code`]) : STATE_PATH;
 
   // The other codes are a cross-check, because a mistyped code is usually that of another area.
   for (const type of AREA_TYPES) {

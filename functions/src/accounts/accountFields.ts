@@ -1,6 +1,6 @@
 import { ADMIN_ROLES, AREA_TYPE_BY_ROLE } from '@/domain/accounts/roles';
 import type { CreateAccountRequest, OfficialUser } from '@/domain/accounts/user';
-import { areaPathSchema, type AreaPath } from '@/domain/areas/area';
+import { areaPathSchema, STATE_PATH, type AreaPath } from '@/domain/areas/area';
 
 import { readArea } from '../areas/readArea';
 import { getCollection } from '../core/collections';
@@ -15,7 +15,7 @@ export async function readAccountArea(
   const areaType = AREA_TYPE_BY_ROLE[role];
   if (areaType === null) {
     if (areaId) throw createRefusal('invalidRequest', `role "${role}" takes no areaId; received "${areaId}"`);
-    return { districtId: null, blockId: null, gpId: null };
+    return STATE_PATH;
   }
   if (!areaId) throw createRefusal('invalidRequest', `role "${role}" requires the areaId of a ${areaType}`);
   return areaPathSchema.parse(await readArea(context, areaType, areaId));

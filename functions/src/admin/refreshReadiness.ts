@@ -1,7 +1,7 @@
 import type { Query } from 'firebase-admin/firestore';
 
 import { assessGps, sumGpCounts, type GpIdsByRequirement, type Readiness } from '@/domain/admin/readiness';
-import { areaNameSchema, type Area, type AreaPath } from '@/domain/areas/area';
+import { areaNameSchema, STATE_PATH, type Area, type AreaPath } from '@/domain/areas/area';
 
 import { filterByArea } from '../areas/filterByArea';
 import { getCollection } from '../core/collections';
@@ -43,7 +43,7 @@ export async function refreshReadinessOfGps(context: Context, records: (AreaPath
 
 /** Repairs the counts of a change whose function ended between its commit and its refresh. */
 export function refreshStateReadiness(context: Context): Promise<void> {
-  return refreshReadiness(context, { districtId: null, blockId: null, gpId: null });
+  return refreshReadiness(context, STATE_PATH);
 }
 
 async function readAreas(context: Context, scope: AreaPath): Promise<{ areas: Area[]; readTime: string }> {

@@ -1,5 +1,5 @@
 import type { RoleAndArea } from '@/domain/accounts/permissions';
-import { areaPathSchema } from '@/domain/areas/area';
+import { areaPathSchema, STATE_PATH } from '@/domain/areas/area';
 import { countOutcomes } from '@/domain/imports/plannedRecords';
 import type { ImportProgress } from '@/domain/imports/progress';
 import {
@@ -21,7 +21,7 @@ import { planHolidayImport } from './planHolidayImport';
 import { planSiteImport } from './planSiteImport';
 
 const MAX_LISTED_COUNT = 100;
-const STATE_SCOPE: RoleAndArea = { role: 'smd', districtId: null, blockId: null, gpId: null };
+const STATE_SCOPE: RoleAndArea = { role: 'smd', ...STATE_PATH };
 
 type Planner = (context: ServerContext, bytes: Buffer, origin: ImportOrigin) => Promise<ImportPlan>;
 

@@ -1,12 +1,10 @@
 import type { OfficialActor } from '@/domain/accounts/roles';
-import { areaPathSchema, type AreaPath } from '@/domain/areas/area';
+import { areaPathSchema, STATE_PATH, type AreaPath } from '@/domain/areas/area';
 
 import { assertWithinArea } from '../areas/assertWithinArea';
 import { getCollection } from '../core/collections';
 import type { ServerContext } from '../core/context';
 import { createRefusal } from '../core/refusal';
-
-const STATE_PATH: AreaPath = { districtId: null, blockId: null, gpId: null };
 
 /**
  * Returns the path of `areaId` (null for the state), or refuses an area outside the actor's own.
