@@ -1,4 +1,5 @@
 import type { Posting } from '../accounts/posting';
+import { getPercentage } from '../stats/rates';
 import { isPostedOn, isWorkingDate, listMonthDates } from './calendar';
 import type { Holiday } from './holiday';
 
@@ -38,5 +39,5 @@ export function countGpDays({ month, today, postings, holidays, presentCountByDa
 
 /** Returns a percentage from 0 to 100, unrounded; null when no day is expected. */
 export function getAttendanceRatePct({ presentDayCount, expectedDayCount }: DayCounts): number | null {
-  return expectedDayCount === 0 ? null : (100 * presentDayCount) / expectedDayCount;
+  return getPercentage(presentDayCount, expectedDayCount);
 }

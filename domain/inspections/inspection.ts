@@ -5,9 +5,10 @@ import { localizedNameSchema, localizedTextSchema } from '../language';
 import { MAX_TEXT_LENGTH } from '../limits';
 import { positionSchema } from '../position';
 import { idSchema, instantSchema, mediaUrlSchema } from '../schemas';
+import { MAX_QUESTIONS_PER_SECTION, MAX_SECTION_COUNT } from './checklist';
 import { SCORE_BANDS } from './score';
 
-const MAX_ITEM_COUNT = 400;
+const MAX_ITEM_COUNT = MAX_SECTION_COUNT * MAX_QUESTIONS_PER_SECTION;
 
 const itemSchema = z.object({
   questionId: idSchema,

@@ -1,9 +1,8 @@
 import { z } from 'zod';
 
 import { areaNameSchema, gpPathSchema } from '../areas/area';
-import { MAX_NAME_LENGTH } from '../limits';
 import { coordinatesSchema } from '../position';
-import { idSchema } from '../schemas';
+import { idSchema, nameSchema } from '../schemas';
 
 export const DEFAULT_SITE_RADIUS_M = 100;
 export const MIN_SITE_RADIUS_M = 10;
@@ -13,7 +12,7 @@ const MAX_SECTION_COUNT = 50;
 export const saveSiteSchema = z.object({
   id: idSchema,
   gpId: idSchema,
-  name: z.string().trim().min(1).max(MAX_NAME_LENGTH),
+  name: nameSchema,
   ...coordinatesSchema.shape,
   radiusM: z.int().min(MIN_SITE_RADIUS_M).max(MAX_SITE_RADIUS_M).default(DEFAULT_SITE_RADIUS_M),
   /** The checklist sections that apply to the site; null for all of them. */

@@ -5,6 +5,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { Posting } from '@/domain/accounts/posting';
 import type { OfficialUser, StoredAccount } from '@/domain/accounts/user';
 import { gpPathSchema } from '@/domain/areas/area';
+import { createAttendanceDayId } from '@/domain/attendance/attendance';
 import { addCalendarDays, getCalendarDate } from '@/domain/time';
 
 import { getCollection } from '../core/collections';
@@ -38,7 +39,8 @@ async function readEffectiveDate(
   now: Date,
 ): Promise<string> {
   const today = getCalendarDate(now);
-  const day = (await transaction.get(getCollection(context, 'attendanceDays').doc(`${uid}_${today}`))).data();
+  const dayRef = getCollection(context, 'attendanceDays').doc(createAttendanceDayId(uid, today));
+  const day = (await transaction.get(dayRef)).data();
   return day?.siteIds.length ? addCalendarDays(today, 1) : today;
 }
 

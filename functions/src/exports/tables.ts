@@ -3,6 +3,7 @@ import { formatComplaintNumber } from '@/domain/complaints/complaintNumber';
 import { COMPLAINT_STATUS_NAMES } from '@/domain/complaints/statusNames';
 import { COMPLAINT_TYPE_NAMES } from '@/domain/complaints/typeNames';
 import type { Inspection } from '@/domain/inspections/inspection';
+import { listFailedItems } from '@/domain/inspections/summary';
 import type { Language, LocalizedText } from '@/domain/language';
 
 import { formatInstant, formatUserText } from './cells';
@@ -73,8 +74,7 @@ export const COMPLAINT_TABLE: ExportTable<Pick<Complaint, (typeof COMPLAINT_FIEL
 const INSPECTION_FIELDS = ['capturedAt', 'siteName', 'officerName', 'score', 'items', 'remarks'] as const;
 
 function listFailedChecks(items: Inspection['items'], language: Language): string {
-  return items
-    .filter((item) => !item.answer)
+  return listFailedItems(items)
     .map((item) => item.question[language])
     .join('; ');
 }

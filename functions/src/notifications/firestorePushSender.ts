@@ -1,9 +1,10 @@
 import { hash } from 'node:crypto';
 
-import { GrpcStatus, type Firestore } from 'firebase-admin/firestore';
+import type { Firestore } from 'firebase-admin/firestore';
 
 import { getCollection } from '../core/collections';
 import type { PushSender } from '../core/context';
+import { ignoreAlreadyExists } from '../core/ignoreAlreadyExists';
 
 /** Delivers without a push vendor: the app listens to `notifications` and raises system notifications itself. */
 export function createFirestorePushSender(firestore: Firestore): PushSender {
@@ -21,8 +22,4 @@ export function createFirestorePushSender(firestore: Firestore): PushSender {
         .catch(ignoreAlreadyExists);
     },
   };
-}
-
-function ignoreAlreadyExists(error: { code?: GrpcStatus }): void {
-  if (error.code !== GrpcStatus.ALREADY_EXISTS) throw error;
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { OfficialActor } from '@/domain/accounts/roles';
+import { ADMIN_ROLES, type OfficialActor } from '@/domain/accounts/roles';
 import { areaNameSchema } from '@/domain/areas/area';
 import { idSchema } from '@/domain/schemas';
 import type { Site, SiteCodes } from '@/domain/sites/site';
@@ -19,7 +19,7 @@ const requestSchema = z.union([z.object({ siteId: idSchema }), z.object({ blockI
 
 /** Returns the current code of one site, or of a block's active sites in order of GP and name, for printing. */
 export const getSiteCodes = defineHandler(
-  { roles: ['ceo', 'smd'], requiresAdmin: true, schema: requestSchema },
+  { roles: ADMIN_ROLES, requiresAdmin: true, schema: requestSchema },
   async (context, { actor, data }): Promise<SiteCodes> => {
     const sites =
       'siteId' in data

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { ADMIN_ROLES } from '@/domain/accounts/roles';
 import { gpPathSchema } from '@/domain/areas/area';
 import { idSchema } from '@/domain/schemas';
 
@@ -11,7 +12,7 @@ import { createQrPayload, createSiteSecret } from './siteSecrets';
 
 /** Replaces a site's secret, which invalidates every copy of its earlier code. */
 export const rotateSiteSecret = defineHandler(
-  { roles: ['ceo', 'smd'], requiresAdmin: true, schema: z.object({ siteId: idSchema }) },
+  { roles: ADMIN_ROLES, requiresAdmin: true, schema: z.object({ siteId: idSchema }) },
   async (context, { actor, data, now }) => {
     const site = await readSite(context, actor, data.siteId);
     const secret = createSiteSecret(site.id);

@@ -1,3 +1,4 @@
+import { ADMIN_ROLES } from '@/domain/accounts/roles';
 import { gpPathSchema } from '@/domain/areas/area';
 import { saveSiteSchema } from '@/domain/sites/site';
 
@@ -12,7 +13,7 @@ import { createQrPayload, createSiteSecret } from './siteSecrets';
 
 /** Creates or replaces a site. An existing site keeps its secret, so its printed poster stays valid. */
 export const saveSite = defineHandler(
-  { roles: ['ceo', 'smd'], requiresAdmin: true, schema: saveSiteSchema },
+  { roles: ADMIN_ROLES, requiresAdmin: true, schema: saveSiteSchema },
   async (context, { actor, data, now }) => {
     const path = gpPathSchema.parse(await readGp(context, data.gpId));
     assertWithinArea(actor, path);
