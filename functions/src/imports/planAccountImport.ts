@@ -18,9 +18,10 @@ import { changeAccount } from '../accounts/changeAccount';
 import { createAccountDocuments } from '../accounts/provisionAccount';
 import { getCollection } from '../core/collections';
 import type { ServerContext } from '../core/context';
+import { readDocuments } from '../core/readDocuments';
 import { createSteps, type ImportOrigin, type ImportPlan } from './importPlan';
 import { readTable } from './readTable';
-import { readDistrictDocuments, readManyDocuments } from './storedRecords';
+import { readDistrictDocuments } from './storedRecords';
 
 const CONCURRENT_CHANGE_COUNT = 25;
 
@@ -36,8 +37,8 @@ export async function planAccountImport(
   const table = removeRepeatedRows(await readTable(bytes, accountRowSchema), (row) => row.official_id);
   const areaIds = table.rows.flatMap(({ values }) => listRowAreaIds(values));
   const uids = table.rows.map(({ values }) => createOfficialUid(values.official_id));
-  const areas = await readManyDocuments(getCollection(context, 'areas'), areaIds);
-  const users = await readManyDocuments(getCollection(context, 'users'), uids);
+  const areas = await readDocuments(getCollection(context, 'areas'), areaIds);
+  const users = await readDocuments(getCollection(context, 'users'), uids);
   const contractors = await readDistrictDocuments(getCollection(context, 'contractors'), areas);
 
   const { rows, problems } = mapRows(table, (row) => {

@@ -13,9 +13,10 @@ import {
 
 import { getCollection } from '../core/collections';
 import type { ServerContext } from '../core/context';
+import { readDocuments } from '../core/readDocuments';
 import { createSteps, type ImportOrigin, type ImportPlan } from './importPlan';
 import { readTable } from './readTable';
-import { createRecordId, readManyDocuments } from './storedRecords';
+import { createRecordId } from './storedRecords';
 
 /** A row names the holiday with its date, district and name, because two festivals can fall on one date. */
 export async function planHolidayImport(
@@ -25,7 +26,7 @@ export async function planHolidayImport(
 ): Promise<ImportPlan> {
   const table = removeRepeatedRows(await readTable(bytes, holidayRowSchema), getRowId);
   const districtIds = table.rows.flatMap(({ values }) => getRowDistrictId(values) ?? []);
-  const areas = await readManyDocuments(getCollection(context, 'areas'), districtIds);
+  const areas = await readDocuments(getCollection(context, 'areas'), districtIds);
 
   const storedByRowId = new Map<string, Holiday>();
   for (const snapshot of (await getCollection(context, 'holidays').get()).docs) {

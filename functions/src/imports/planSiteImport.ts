@@ -6,10 +6,11 @@ import { DEFAULT_SITE_RADIUS_M, type Site } from '@/domain/sites/site';
 
 import { getCollection } from '../core/collections';
 import type { ServerContext } from '../core/context';
+import { readDocuments } from '../core/readDocuments';
 import { createSiteSecret } from '../sites/siteSecrets';
 import { createSteps, type ImportOrigin, type ImportPlan } from './importPlan';
 import { readTable } from './readTable';
-import { createRecordId, readDistrictDocuments, readManyDocuments } from './storedRecords';
+import { createRecordId, readDistrictDocuments } from './storedRecords';
 
 /** A row names the site with its GP and name, whether an import or the app created it. */
 export async function planSiteImport(
@@ -19,10 +20,10 @@ export async function planSiteImport(
 ): Promise<ImportPlan> {
   const table = removeRepeatedRows(await readTable(bytes, siteRowSchema), getRowId);
   const gpIds = table.rows.map(({ values }) => createAreaId('gp', values.gp_code));
-  const areas = await readManyDocuments(getCollection(context, 'areas'), gpIds);
+  const areas = await readDocuments(getCollection(context, 'areas'), gpIds);
   const sitesByRowId = groupByRowId(await readDistrictDocuments(getCollection(context, 'sites'), areas));
   const unmatchedIds = table.rows.map(({ values }) => getRowId(values)).filter((id) => !sitesByRowId.has(id));
-  const renamedSites = await readManyDocuments(getCollection(context, 'sites'), unmatchedIds);
+  const renamedSites = await readDocuments(getCollection(context, 'sites'), unmatchedIds);
 
   const { rows, problems } = mapRows(table, (row) => {
     const gp = resolveArea({ areas, scope }, 'gp', row.gp_code);

@@ -4,23 +4,7 @@ import type { CollectionReference } from 'firebase-admin/firestore';
 
 import type { AreasById } from '@/domain/imports/areaRows';
 
-import { splitIntoBatches } from '../core/batches';
-import { readDocuments } from '../core/readDocuments';
-
-const READ_BATCH_SIZE = 1000;
 const RECORD_ID_LENGTH = 20;
-
-/** Reads in batches, because a snapshot takes many times the memory of its data. */
-export async function readManyDocuments<TDocument>(
-  collection: CollectionReference<TDocument>,
-  ids: string[],
-): Promise<Map<string, TDocument>> {
-  const documents = new Map<string, TDocument>();
-  for (const batch of splitIntoBatches([...new Set(ids)], READ_BATCH_SIZE)) {
-    for (const [id, document] of await readDocuments(collection, batch)) documents.set(id, document);
-  }
-  return documents;
-}
 
 /** Reads the documents of every district that contains one of `areas`. */
 export async function readDistrictDocuments<TDocument>(
