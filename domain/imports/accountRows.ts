@@ -10,7 +10,7 @@ import { normalizeSearchText } from '../search';
 import {
   allowMissingColumn,
   codeCellSchema,
-  failWith,
+  createIssueParams,
   nameCellSchema,
   requiredCellSchema,
   yesNoCellSchema,
@@ -33,11 +33,11 @@ const ROLE_BY_SPELLING = new Map(
 export const accountRowSchema = z.object({
   official_id: requiredCellSchema
     .toLowerCase()
-    .refine((text) => officialIdSchema.safeParse(text).success, failWith('invalidOfficialId')),
+    .refine((text) => officialIdSchema.safeParse(text).success, createIssueParams('invalidOfficialId')),
   name: nameCellSchema,
   role: requiredCellSchema
     .transform((text) => ROLE_BY_SPELLING.get(normalizeSearchText(text)))
-    .pipe(z.enum(OFFICIAL_ROLES, failWith('invalidRole'))),
+    .pipe(z.enum(OFFICIAL_ROLES, createIssueParams('invalidRole'))),
   district_code: allowMissingColumn(codeCellSchema),
   block_code: allowMissingColumn(codeCellSchema),
   gp_code: allowMissingColumn(codeCellSchema),

@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import { parse } from 'date-fns/parse';
 import { z } from 'zod';
 
-import { failWith, requiredCellSchema } from './cells';
+import { createIssueParams, requiredCellSchema } from './cells';
 
 // No pattern has a numeric month before the day, so 02/03/2026 is 2 March and 03/26/2026 is refused.
 const DATE_PATTERNS = ['yyyy M d', 'd M yyyy', 'd M yy', 'd MMMM yyyy', 'd MMMM yy', 'MMMM d yyyy'];
@@ -18,4 +18,4 @@ function parseDate(text: string): string | undefined {
 }
 
 /** Parses to yyyy-MM-dd. */
-export const dateCellSchema = requiredCellSchema.transform(parseDate).pipe(z.string(failWith('invalidDate')));
+export const dateCellSchema = requiredCellSchema.transform(parseDate).pipe(z.string(createIssueParams('invalidDate')));

@@ -4,7 +4,7 @@ import { MAX_SITE_RADIUS_M, MIN_SITE_RADIUS_M, type Site } from '../sites/site';
 import {
   allowMissingColumn,
   codeCellSchema,
-  failWith,
+  createIssueParams,
   latitudeCellSchema,
   longitudeCellSchema,
   nameCellSchema,
@@ -14,7 +14,10 @@ import type { Cells } from './plannedRecords';
 const radiusCellSchema = z
   .string()
   .transform((text) => Number(codeCellSchema.safeParse(text).data))
-  .refine((radiusM) => radiusM >= MIN_SITE_RADIUS_M && radiusM <= MAX_SITE_RADIUS_M, failWith('invalidRadius'));
+  .refine(
+    (radiusM) => radiusM >= MIN_SITE_RADIUS_M && radiusM <= MAX_SITE_RADIUS_M,
+    createIssueParams('invalidRadius'),
+  );
 
 export const siteRowSchema = z.object({
   gp_code: codeCellSchema,

@@ -81,8 +81,8 @@ function planAccount(
 async function createAccounts(context: ServerContext, records: PlannedAccount[], now: Date): Promise<void> {
   const users = getCollection(context, 'users');
   const accounts: OfficialUser[] = [];
-  const creation = context.firestore.batch();
-  const completion = context.firestore.batch();
+  const creationBatch = context.firestore.batch();
+  const completionBatch = context.firestore.batch();
 
   for (const { values } of records) {
     const { account, posting } = createAccountDocuments(
@@ -91,15 +91,15 @@ async function createAccounts(context: ServerContext, records: PlannedAccount[],
       now,
     );
     accounts.push(account);
-    creation.create(users.doc(account.id), account);
-    if (posting) creation.create(getCollection(context, 'postings').doc(posting.id), posting);
-    completion.update(users.doc(account.id), { isChangePending: false });
+    creationBatch.create(users.doc(account.id), account);
+    if (posting) creationBatch.create(getCollection(context, 'postings').doc(posting.id), posting);
+    completionBatch.update(users.doc(account.id), { isChangePending: false });
   }
 
   // `create` fails for an ID that was taken since the plan, before Auth could overwrite that account's password.
-  await creation.commit();
+  await creationBatch.commit();
   await importAuthAccounts(context, accounts);
-  await completion.commit();
+  await completionBatch.commit();
 }
 
 async function changeAccounts(context: ServerContext, records: PlannedAccount[], origin: ImportOrigin): Promise<void> {

@@ -55,10 +55,10 @@ function groupByRowId(sites: Site[]): Map<string, Site[]> {
   return groups;
 }
 
-function selectSite(namesakes: Site[]): Site | undefined {
-  const activeSites = namesakes.filter((site) => !site.isArchived);
+function selectSite(matchingSites: Site[]): Site | undefined {
+  const activeSites = matchingSites.filter((site) => !site.isArchived);
   if (activeSites.length > 1) throw new CellError({ column: 'name', cause: 'ambiguousSite' });
-  return activeSites[0] ?? namesakes[0];
+  return activeSites[0] ?? matchingSites[0];
 }
 
 function mergeSite(row: SiteRow, gp: AreaPath, stored: Site | undefined): Site {

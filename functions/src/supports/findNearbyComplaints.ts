@@ -18,7 +18,7 @@ export const findNearbyComplaints = defineHandler(
       .limit(MAX_CANDIDATE_COUNT)
       .get();
 
-    const nearestFirst = docs
+    const complaintsByDistance = docs
       .map((snapshot) => snapshot.data())
       .map((complaint) => ({ ...complaint, distanceM: measureDistanceM(complaint, coordinates) }))
       .filter(({ citizenId, distanceM }) => citizenId !== actor.uid && distanceM <= NEARBY_RADIUS_M)
@@ -26,7 +26,9 @@ export const findNearbyComplaints = defineHandler(
 
     // Parsing drops every field that a summary does not have.
     return nearbyComplaintsSchema.parse({
-      complaints: COMPLAINT_TYPES.flatMap((type) => nearestFirst.find((complaint) => complaint.type === type) ?? []),
+      complaints: COMPLAINT_TYPES.flatMap(
+        (type) => complaintsByDistance.find((complaint) => complaint.type === type) ?? [],
+      ),
     });
   },
 );
