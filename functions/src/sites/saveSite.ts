@@ -27,14 +27,17 @@ export const saveSite = defineHandler(
 
       transaction.set(siteRef, { ...data, ...path });
       transaction.set(secretRef, secret);
-      writeAuditEntry(context, transaction, {
-        ...path,
-        action: 'saveSite',
-        actorId: actor.uid,
-        documentPath: siteRef.path,
-        changes: getChangedFields(storedSite, data),
-        createdAt: now.toISOString(),
-      });
+      const changes = getChangedFields(storedSite, data);
+      if (Object.keys(changes).length > 0) {
+        writeAuditEntry(context, transaction, {
+          ...path,
+          action: 'saveSite',
+          actorId: actor.uid,
+          documentPath: siteRef.path,
+          changes,
+          createdAt: now.toISOString(),
+        });
+      }
       return { previousSite: storedSite, qrPayload: createQrPayload(secret) };
     });
     await refreshReadinessOfGps(context, [previousSite, path]);

@@ -58,6 +58,12 @@ describe('saveSite', () => {
     ]);
   });
 
+  it('writes no audit entry for a save that changes nothing', async () => {
+    await callHandler(saveSite, site);
+
+    expect(await readAuditEntries()).toEqual([]);
+  });
+
   it("refuses to move another district's site into the administrator's own", async () => {
     const otherSite = await createSite({ context, gp: (await createAreas(context)).gp });
 
