@@ -3,15 +3,15 @@ import { isDeepStrictEqual } from 'node:util';
 import type { z } from 'zod';
 
 import { saveAreaSchema } from '@/domain/admin/requests';
-import { areaNameSchema, createAreaId, type Area } from '@/domain/areas/area';
+import { createAreaId, type Area } from '@/domain/areas/area';
 import { deriveAreaLocations } from '@/domain/imports/areaLocations';
 
+import { copyNameToProjects } from '../areas/copyNameToProjects';
 import { filterByArea } from '../areas/filterByArea';
 import { readArea } from '../areas/readArea';
 import { getCollection } from '../core/collections';
 import type { ServerContext } from '../core/context';
 import { defineHandler } from '../core/handler';
-import { processInPages } from '../core/paging';
 import { createRefusal } from '../core/refusal';
 import { assertUnreferenced } from './assertUnreferenced';
 import { refreshReadiness } from './refreshReadiness';
@@ -68,10 +68,4 @@ function assertCanArchive(context: ServerContext, area: Area): Promise<void> {
     filterByArea(getCollection(context, 'sites'), area).where('isArchived', '==', false),
     filterByArea(getCollection(context, 'projects'), area).where('isArchived', '==', false),
   ]);
-}
-
-function copyNameToProjects(context: ServerContext, area: Area): Promise<void> {
-  return processInPages(getCollection(context, 'projects').where('gpId', '==', area.id), async ({ ref }) => {
-    await ref.update({ gpName: areaNameSchema.parse(area) });
-  });
 }

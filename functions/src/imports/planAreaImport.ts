@@ -1,8 +1,9 @@
 import { AREA_TYPES, type Area } from '@/domain/areas/area';
 import { deriveAreaLocations } from '@/domain/imports/areaLocations';
 import { areaRowSchema, collectAreas, getAreaCells, mergeArea, type AreasById } from '@/domain/imports/areaRows';
-import { compareRecords } from '@/domain/imports/plannedRecords';
+import { compareRecords, type Comparison } from '@/domain/imports/plannedRecords';
 
+import { copyNameToProjects } from '../areas/copyNameToProjects';
 import { getCollection } from '../core/collections';
 import type { ServerContext } from '../core/context';
 import { createSteps, type ImportPlan } from './importPlan';
@@ -13,9 +14,13 @@ async function readStoredAreas(context: ServerContext): Promise<AreasById> {
   return new Map(snapshot.docs.map((document) => [document.id, document.data()]));
 }
 
-async function writeAreas(context: ServerContext, areas: Area[]): Promise<void> {
+async function writeAreas(context: ServerContext, areas: Comparison<Area>[]): Promise<void> {
+  // Projects go first, because the run after an interruption skips each area that is already written.
+  const changedAreas = areas.filter(({ outcome }) => outcome === 'changed');
+  await Promise.all(changedAreas.map(({ after }) => copyNameToProjects(context, after)));
+
   const batch = context.firestore.batch();
-  for (const area of areas) batch.set(getCollection(context, 'areas').doc(area.id), area);
+  for (const { after: area } of areas) batch.set(getCollection(context, 'areas').doc(area.id), area);
   await batch.commit();
 }
 
@@ -35,7 +40,7 @@ export async function planAreaImport(context: ServerContext, bytes: Buffer): Pro
     label: `${area.name} (${area.code})`,
     ...compareRecords(storedAreas.get(area.id), area, getAreaCells),
   }));
-  const modifiedAreas = records.filter(({ outcome }) => outcome !== 'unchanged').map(({ after }) => after);
+  const modifiedAreas = records.filter(({ outcome }) => outcome !== 'unchanged');
 
   return {
     records,

@@ -2,6 +2,7 @@ import { areaSchema } from '@/domain/areas/area';
 import { getCollection } from '@/functions/src/core/collections';
 import { runImport } from '@/functions/src/imports/runImport';
 import { createIsolatedContext } from '@/tests/support/context';
+import { createContractor, createProject } from '@/tests/support/contractors';
 
 import { createAreaCsv, EMRI_ROW, MOHI_ROW } from './areaCsv';
 
@@ -101,6 +102,16 @@ describe('a later area import', () => {
     await importRows([{ ...MOHI_ROW, gp_name: 'Mohee' }]);
 
     expect(await readArea('gp-3')).toMatchObject({ name: 'Mohee' });
+  });
+
+  it("copies a corrected name to the GP's projects", async () => {
+    const contractor = await createContractor(context, { id: 'district-1' });
+    const { id } = await createProject(context, contractor, await readArea('gp-3'));
+
+    await importRows([{ ...MOHI_ROW, gp_name: 'Mohee' }]);
+
+    const project = (await getCollection(context, 'projects').doc(id).get()).data();
+    expect(project.gpName).toEqual({ name: 'Mohee', nameHi: 'मोही' });
   });
 
   it('keeps a stored value whose cell is empty', async () => {
