@@ -6,6 +6,7 @@ import { createRefusal } from '../core/refusal';
 export async function assertUnreferenced(recordId: string, referenceQueries: Query[]): Promise<void> {
   const snapshots = await Promise.all(referenceQueries.map((query) => query.limit(1).get()));
   const [reference] = snapshots.flatMap(({ docs }) => docs);
-  if (reference)
+  if (reference) {
     throw createRefusal('recordInUse', `"${recordId}" is referenced in collection "${reference.ref.parent.id}"`);
+  }
 }
