@@ -7,6 +7,7 @@ import { useTheme } from 'react-native-paper';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useBottomInset } from '@/lib/ui/useBottomInset';
 import { layout } from '@/styles/layout';
 import { colors, MAX_BAR_FONT_SCALE, spacing } from '@/styles/tokens';
 import { fonts } from '@/styles/typography';
@@ -32,9 +33,11 @@ export function BottomTabs({ tabs }: { tabs: BottomTab[] }): ReactElement {
 // The stock bar has a fixed height and equal columns, which cut five Hindi or English labels at 320 dp.
 function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & { tabs: BottomTab[] }): ReactElement {
   const { primary, primaryContainer } = useTheme().colors;
+  // The bar grows behind an open keyboard, so the tab's screen ends above the keyboard.
+  const minHeight = useBottomInset();
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View role="tablist" style={[styles.bar, { minHeight, paddingBottom: insets.bottom }]}>
       {tabs.map(({ name, title, icon, activeIcon }) => {
         const isActive = state.routes[state.index]?.name === name;
         const color = isActive ? primary : colors.secondaryText;

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { navigateBack } from '@/lib/ui/navigateBack';
+import { useBottomInset } from '@/lib/ui/useBottomInset';
 import { layout } from '@/styles/layout';
 import { colors, spacing } from '@/styles/tokens';
 
@@ -16,16 +16,15 @@ export interface ScreenProps extends AppBarProps {
 
 /** A screen that was pushed onto another: an app bar with a back button, the content and an optional footer. */
 export function Screen({ children, footer, onBack = navigateBack, ...appBar }: ScreenProps): ReactElement {
-  const insets = useSafeAreaInsets();
+  const bottomInsetDp = useBottomInset();
 
   return (
-    // The keyboard covers the bottom inset, so that much of it needs no room.
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.screen}>
+    <View style={styles.screen}>
       <AppBar {...appBar} onBack={onBack} />
       <View style={layout.fill}>{children}</View>
       {Boolean(footer) && <Footer>{footer}</Footer>}
-      <View style={{ height: insets.bottom, backgroundColor: footer ? colors.surface : colors.background }} />
-    </KeyboardAvoidingView>
+      <View style={{ height: bottomInsetDp, backgroundColor: footer ? colors.surface : colors.background }} />
+    </View>
   );
 }
 

@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBottomInset } from '@/lib/ui/useBottomInset';
 import { layout } from '@/styles/layout';
 import { colors, radius, spacing } from '@/styles/tokens';
 
@@ -23,6 +24,10 @@ interface SheetProps {
 export function Sheet({ title, onClose, children, footer, isScrollable = true }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const bottomInsetDp = useBottomInset();
+
+  // A keyboard that the screen below left open would cover the sheet.
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Modal
@@ -33,9 +38,9 @@ export function Sheet({ title, onClose, children, footer, isScrollable = true }:
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { paddingTop: insets.top + spacing.xl }]}>
+      <View style={[styles.backdrop, { paddingTop: insets.top + spacing.xl }]}>
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View style={[styles.sheet, !isScrollable && layout.fill, { paddingBottom: insets.bottom }]}>
+        <View style={[styles.sheet, !isScrollable && layout.fill, { paddingBottom: bottomInsetDp }]}>
           <View style={[layout.row, styles.header]}>
             <Text variant="heading" role="heading" style={layout.fill}>
               {title}
@@ -53,7 +58,7 @@ export function Sheet({ title, onClose, children, footer, isScrollable = true }:
         </View>
         {/* A modal is a window of its own, which would hide the root's toast. */}
         <ToastHost />
-      </KeyboardAvoidingView>
+      </View>
     </Modal>
   );
 }

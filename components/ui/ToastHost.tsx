@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useToast } from '@/lib/ui/toast';
+import { useBottomInset } from '@/lib/ui/useBottomInset';
 import { layout } from '@/styles/layout';
 import { colors, radius, spacing } from '@/styles/tokens';
 
@@ -14,12 +14,12 @@ const BOTTOM_OFFSET_DP = 148;
 
 export function ToastHost(): ReactElement | null {
   const toast = useToast();
-  const insets = useSafeAreaInsets();
+  const bottomInsetDp = useBottomInset();
   if (!toast) return null;
 
   const isError = toast.kind === 'error';
   return (
-    <View style={[layout.row, styles.toast, isError && styles.error, { bottom: insets.bottom + BOTTOM_OFFSET_DP }]}>
+    <View style={[layout.row, styles.toast, isError && styles.error, { bottom: bottomInsetDp + BOTTOM_OFFSET_DP }]}>
       <Icon name={isError ? 'alert-circle' : 'check-circle'} color={colors.onPrimary} />
       <Text color={colors.onPrimary} style={layout.fill}>
         {toast.message}
