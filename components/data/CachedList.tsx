@@ -39,6 +39,8 @@ export function CachedList<Item extends { id: string }>(props: CachedListProps<I
         // Each mounted row downloads a thumbnail, so few rows are kept beyond the screen.
         initialNumToRender={6}
         windowSize={5}
+        // Android detaches a clipped row or header, which dismisses its open sheet and stops its map.
+        removeClippedSubviews={false}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[layout.content, hasFloatingButton && styles.clearance]}
