@@ -14,7 +14,8 @@ export function AttendanceScanner(): ReactElement {
   return (
     <CameraPanel
       deniedMessage={t('attendanceScanner.cameraDenied')}
-      onCodeScanned={phase === 'scanning' ? handleCode : undefined}
+      // Set in every phase, because adding or removing it restarts Android's camera.
+      onCodeScanned={handleCode}
     >
       {outcome && <ScanResultSheet outcome={outcome} onClose={resetScanner} />}
       {!outcome && phase !== 'failed' && (
