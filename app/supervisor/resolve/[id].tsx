@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ResolutionForm } from '@/components/complaints/actions/ResolutionForm';
-import { QueryFallback } from '@/components/data/QueryFallback';
-import { Screen, ScrollContent } from '@/components/ui/Screen';
+import { CachedView } from '@/components/data/CachedView';
+import { Screen } from '@/components/ui/Screen';
 import { useComplaint } from '@/lib/complaints/useComplaint';
 
 export default function ResolveScreen(): ReactElement {
@@ -17,9 +17,7 @@ export default function ResolveScreen(): ReactElement {
   if (complaint) return <ResolutionForm complaint={complaint} />;
   return (
     <Screen title={t('resolution.title')}>
-      <ScrollContent>
-        <QueryFallback query={query} />
-      </ScrollContent>
+      <CachedView query={query}>{() => null}</CachedView>
     </Screen>
   );
 }
