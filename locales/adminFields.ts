@@ -81,7 +81,7 @@ const hi: typeof en = {
     gpId: 'ग्राम पंचायत',
     role: 'पद',
     isAdmin: 'एडमिन',
-    reason: 'कारण',
+    reason: 'वजह',
     version: 'संस्करण',
     createdCount: 'नए रिकॉर्ड',
     changedCount: 'बदले रिकॉर्ड',

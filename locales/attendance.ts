@@ -93,7 +93,7 @@ const hi: typeof en = {
     days: {
       present: 'हाज़िर',
       absent: 'गैरहाज़िर',
-      pending: 'भेजना बाकी',
+      pending: 'अपलोड बाकी',
       dayOff: 'छुट्टी',
       notMarked: 'हाज़िरी बाकी',
       notPosted: 'तैनाती नहीं',

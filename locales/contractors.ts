@@ -17,7 +17,8 @@ const en = {
     overdue: 'Overdue',
     overdueWork: 'Overdue work',
     unfinishedCount: '{{count}} open',
-    haltedCount: '{{count}} halted',
+    haltedCount_one: '{{count}} halted',
+    haltedCount_other: '{{count}} halted',
     overdueCount: '{{count}} overdue',
     noUnfinished: 'No open work',
     searchLabel: 'Name or registration number',
@@ -31,10 +32,10 @@ const en = {
 };
 
 const hi: typeof en = {
-  projectStatuses: { notStarted: 'शुरू नहीं हुआ', inProgress: 'काम चालू', halted: 'रुका हुआ', completed: 'पूरा हुआ' },
+  projectStatuses: { notStarted: 'शुरू नहीं हुआ', inProgress: 'काम जारी', halted: 'रुका हुआ', completed: 'पूरा हुआ' },
   contractors: {
     contractor: 'ठेकेदार',
-    registration: 'पंजीयन नं. {{number}}',
+    registration: 'पंजीकरण नं. {{number}}',
     phone: 'फ़ोन {{number}}',
     progress: '{{title}} का कितना काम हुआ',
     start: 'शुरुआत: {{date}}',
@@ -49,10 +50,11 @@ const hi: typeof en = {
     overdue: 'देरी वाले',
     overdueWork: 'देरी वाले काम',
     unfinishedCount: '{{count}} बाकी',
-    haltedCount: '{{count}} बंद',
+    haltedCount_one: '{{count}} रुका',
+    haltedCount_other: '{{count}} रुके',
     overdueCount: '{{count}} में देरी',
     noUnfinished: 'कोई काम बाकी नहीं',
-    searchLabel: 'नाम या पंजीयन नंबर',
+    searchLabel: 'नाम या पंजीकरण नंबर',
     districtEmptyTitle: 'इस ज़िले में कोई ठेकेदार नहीं',
     districtEmptyMessage: 'ठेकेदार और उनके काम एडमिन जोड़ते हैं।',
     noOverdueTitle: 'किसी काम में देरी नहीं',

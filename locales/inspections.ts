@@ -89,10 +89,10 @@ const hi: typeof en = {
     emptyMessage: 'मौके पर जाकर सवालों के जवाब भरें। यह बिना इंटरनेट भी चलता है।',
     emptyBlockMessage: 'आपके ब्लॉक के ग्राम अधिकारियों के निरीक्षण यहाँ दिखेंगे।',
     continueDraft: 'अधूरा निरीक्षण पूरा करें',
-    chooseSite: 'आप किस जगह पर हैं?',
+    chooseSite: 'आप किस साइट पर हैं?',
     questionCount_one: '{{count}} सवाल',
     questionCount_other: '{{count}} सवाल',
-    noSites: { title: 'अभी कोई जगह दर्ज नहीं', message: 'ज़िला कार्यालय से अपनी ग्राम पंचायत की जगहें जुड़वाएँ।' },
+    noSites: { title: 'अभी कोई साइट दर्ज नहीं', message: 'ज़िला कार्यालय से अपनी ग्राम पंचायत की साइट जुड़वाएँ।' },
     noChecklist: { title: 'अभी सवालों की सूची नहीं है', message: 'राज्य कार्यालय से निरीक्षण के सवाल जारी करवाएँ।' },
   },
   inspectionForm: {

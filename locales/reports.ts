@@ -41,13 +41,13 @@ const en = {
 const hi: typeof en = {
   reports: {
     title: 'मासिक स्वच्छता रिपोर्ट',
-    received: 'शिकायतें मिलीं',
-    resolutionRate: '7 दिन में समाधान',
+    received: 'शिकायतें आईं',
+    resolutionRate: '7 दिन में हल',
     inspectionScore: 'निरीक्षण के औसत अंक',
     byStatus: 'शिकायतों की स्थिति',
     statuses: {
-      resolvedOnTime: 'समय पर समाधान',
-      resolvedLate: 'देर से समाधान',
+      resolvedOnTime: 'समय पर हल',
+      resolvedLate: 'देर से हल',
       open: 'बाकी, अभी समय है',
       overdue: 'बाकी, देरी हो चुकी',
       rejected: 'नामंज़ूर',
@@ -64,7 +64,7 @@ const hi: typeof en = {
       status: 'स्थिति',
       type: 'प्रकार',
       count: 'संख्या',
-      site: 'जगह',
+      site: 'साइट',
       date: 'तारीख',
       present: 'हाज़िर दिन',
       absent: 'गैरहाज़िर दिन',

@@ -150,7 +150,7 @@ const hi: typeof en = {
     saved: 'सेव की हुई',
     eligibleForMe: 'मेरे लिए',
     searchTitle: 'योजना खोजें',
-    searchLabel: 'हिन्दी या अंग्रेज़ी में लिखें',
+    searchLabel: 'हिंदी या अंग्रेज़ी में लिखें',
     star: '{{title}} सेव करें',
     unstar: '{{title}} को सेव की हुई योजनाओं से हटाएँ',
     hintTitle: 'अपनी प्रोफ़ाइल पूरी करें',
