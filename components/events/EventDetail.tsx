@@ -17,7 +17,7 @@ import { EventSummary } from './EventSummary';
 export function EventDetail({ event }: { event: LocalEvent }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormat();
-  const { language, formatAreaName, formatDate, formatTime } = formatter;
+  const { language, formatAreaLabel, formatDate, formatTime } = formatter;
   const { sharing } = useServices().device;
   const area = Object.values(useCitizenLocation()).find(({ id }) => id === event.areaId);
   const unavailability = describeUnavailability(event);
@@ -41,11 +41,7 @@ export function EventDetail({ event }: { event: LocalEvent }): ReactElement {
         <ListRow icon="clock-outline" title={formatTime(event.startsAt)} description={t('events.time')} />
         <ListRow icon="map-marker-outline" title={event.venue[language]} description={t('events.venue')} />
         {area && (
-          <ListRow
-            icon="home-group"
-            title={t(`areaLabels.${area.type}`, { name: formatAreaName(area) })}
-            description={t('events.audience')}
-          />
+          <ListRow icon="home-group" title={formatAreaLabel(area.type, area)} description={t('events.audience')} />
         )}
       </Card>
       {unavailability === null && <Button icon="share-variant" label={t('events.share')} onPress={share.run} />}

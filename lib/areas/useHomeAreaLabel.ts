@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { useServices } from '@/context/services';
 import { getAreaId } from '@/domain/areas/area';
 import { useFormat } from '@/lib/i18n/useFormat';
@@ -9,13 +7,12 @@ import { useArea } from './useAreas';
 
 /** "Rajsamand block", or the state's name for a null `areaId`; undefined until the area is known. */
 export function useAreaLabel(areaId: string | null): string | undefined {
-  const { t } = useTranslation();
   const { config } = useServices();
-  const { language, formatAreaName } = useFormat();
+  const { language, formatAreaLabel } = useFormat();
   const area = useArea(areaId).data;
 
   if (areaId === null) return config.stateName[language];
-  return area ? t(`areaLabels.${area.type}`, { name: formatAreaName(area) }) : undefined;
+  return area ? formatAreaLabel(area.type, area) : undefined;
 }
 
 /** Names an official's posting, or a citizen's GP and district. */

@@ -40,3 +40,7 @@ it.each([
 ])('gives %d metres as "%s"', (distanceM, expected) => {
   expect(english.formatDistance(distanceM)).toBe(expected);
 });
+
+it('labels an area with its type and its Hindi name', () => {
+  expect(hindi.formatAreaLabel('gp', { name: 'Mohi', nameHi: 'मोही' })).toBe('ग्राम पंचायत मोही');
+});

@@ -5,7 +5,7 @@ import { hi } from 'date-fns/locale/hi';
 import { parseISO } from 'date-fns/parseISO';
 import { getFixedT } from 'i18next';
 
-import { getAreaName, type AreaName } from '@/domain/areas/area';
+import { getAreaName, type AreaName, type AreaType } from '@/domain/areas/area';
 import type { Language } from '@/domain/language';
 import { countCalendarDays, getLocalDateTime } from '@/domain/time';
 
@@ -35,6 +35,8 @@ export interface Formatter {
   /** "350 m" or "1.2 km" */
   formatDistance(distanceM: number): string;
   formatAreaName(area: AreaName): string;
+  /** "Rajsamand block" */
+  formatAreaLabel(type: AreaType, area: AreaName): string;
 }
 
 export function createFormatter(language: Language): Formatter {
@@ -80,5 +82,6 @@ export function createFormatter(language: Language): Formatter {
         ? t('units.metres', { value: Math.round(distanceM) })
         : t('units.kilometres', { value: numberFormat.format(distanceM / METRES_PER_KM) }),
     formatAreaName: (area) => getAreaName(area, language),
+    formatAreaLabel: (type, area) => t(`areaLabels.${type}`, { name: getAreaName(area, language) }),
   };
 }

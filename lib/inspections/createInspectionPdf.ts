@@ -30,7 +30,7 @@ export function createInspectionPdf(inspection: InspectionView, format: Formatte
     // A site's name can hold characters that a file name cannot.
     fileName: `inspection-${getCalendarDate(capturedAt)}-${id.slice(-FILE_ID_LENGTH)}.pdf`,
     title: t('inspectionReport.title'),
-    subtitle: `${siteName} · ${t('areaLabels.gp', { name: format.formatAreaName(gpName) })}`,
+    subtitle: `${siteName} · ${format.formatAreaLabel('gp', gpName)}`,
     photoUrls: listPhotoUrls(items),
     renderBody: (photos) => [
       renderSummary(inspection, format),

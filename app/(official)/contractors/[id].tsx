@@ -13,7 +13,7 @@ import { useFormat } from '@/lib/i18n/useFormat';
 
 export default function ContractorScreen(): ReactElement {
   const { t } = useTranslation();
-  const { formatAreaName } = useFormat();
+  const { formatAreaLabel } = useFormat();
   const { id } = useLocalSearchParams<{ id: string }>();
   const contractor = useContractor(id).data;
   const projects = useContractorProjects(id);
@@ -31,7 +31,7 @@ export default function ContractorScreen(): ReactElement {
         }
         renderItem={(project) => (
           <Card>
-            <ProjectProgress project={project} caption={t('areaLabels.gp', { name: formatAreaName(project.gpName) })} />
+            <ProjectProgress project={project} caption={formatAreaLabel('gp', project.gpName)} />
           </Card>
         )}
         emptyState={

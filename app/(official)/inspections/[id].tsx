@@ -20,7 +20,7 @@ export default function InspectionScreen(): ReactElement {
   return (
     <Screen
       title={data?.siteName ?? t('inspectionReport.title')}
-      subtitle={data ? t('areaLabels.gp', { name: format.formatAreaName(data.gpName) }) : undefined}
+      subtitle={data ? format.formatAreaLabel('gp', data.gpName) : undefined}
       footer={data && <SharePdfButton report={createInspectionPdf(data, format)} />}
     >
       <CachedView query={query}>{(inspection) => <InspectionReport inspection={inspection} />}</CachedView>

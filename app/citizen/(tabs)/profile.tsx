@@ -9,7 +9,6 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { ScrollContent } from '@/components/ui/Screen';
-import type { Area } from '@/domain/areas/area';
 import { countAnswers, QUESTION_COUNT } from '@/domain/schemes/eligibility';
 import { useProfile } from '@/lib/account/useProfile';
 import { useFormat } from '@/lib/i18n/useFormat';
@@ -17,10 +16,9 @@ import { useCitizenLocation } from '@/lib/session/useIdentity';
 
 export default function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
-  const { formatAreaName } = useFormat();
+  const { formatAreaLabel } = useFormat();
   const { district, block, gp } = useCitizenLocation();
   const { eligibility } = useProfile();
-  const describeArea = (area: Area): string => t(`areaLabels.${area.type}`, { name: formatAreaName(area) });
 
   return (
     <TabScreen title={t('tabs.profile')}>
@@ -28,8 +26,8 @@ export default function ProfileScreen(): ReactElement {
         <Card>
           <ListRow
             icon="map-marker-outline"
-            title={describeArea(gp)}
-            description={`${describeArea(block)}, ${describeArea(district)}`}
+            title={formatAreaLabel('gp', gp)}
+            description={`${formatAreaLabel('block', block)}, ${formatAreaLabel('district', district)}`}
             onPress={() => router.push('/location')}
           />
           <ListRow

@@ -71,7 +71,7 @@ export function UnreadyGpList({ districtId }: { districtId: string }): ReactElem
 
 function UnreadyGpCard({ gp, block }: { gp: UnreadyGp; block: AreaName }): ReactElement {
   const { t } = useTranslation();
-  const { formatAreaName } = useFormat();
+  const { formatAreaLabel, formatAreaName } = useFormat();
 
   return (
     <Card>
@@ -79,7 +79,7 @@ function UnreadyGpCard({ gp, block }: { gp: UnreadyGp; block: AreaName }): React
         icon="map-marker-alert-outline"
         tone="pending"
         title={formatAreaName(gp)}
-        description={`${t('areaLabels.block', { name: formatAreaName(block) })} · ${t('location.code', { code: gp.code })}`}
+        description={`${formatAreaLabel('block', block)} · ${t('location.code', { code: gp.code })}`}
       />
       <View style={layout.wrappingRow}>
         {gp.missingRequirements.map((requirement) => (

@@ -60,13 +60,13 @@ export function ContractorRecordCard({ contractor }: { contractor: Contractor })
 
 export function ProjectRecordCard({ project }: { project: Project }): ReactElement {
   const { t } = useTranslation();
-  const { language, formatAreaName } = useFormat();
+  const { language, formatAreaLabel } = useFormat();
   return (
     <RecordCard
       icon={RECORD_ICONS.project}
       title={project.title[language]}
       details={[t(`projectStatuses.${project.status}`), `${project.progressPct}%`]}
-      areaLabel={t('areaLabels.gp', { name: formatAreaName(project.gpName) })}
+      areaLabel={formatAreaLabel('gp', project.gpName)}
       isArchived={project.isArchived}
       onPress={() => router.push(`/admin/projects/${project.id}`)}
     >

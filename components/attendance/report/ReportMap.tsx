@@ -12,7 +12,7 @@ import { AttendanceMap } from '../AttendanceMap';
 /** Marks each present supervisor's first scan, or each block when the report does not list them all. */
 export function ReportMap({ report }: { report: AttendanceReport }): ReactElement {
   const { t } = useTranslation();
-  const { formatAreaName, formatTime } = useFormat();
+  const { formatAreaLabel, formatTime } = useFormat();
   const color = tones.success.text;
 
   if (report.counts.present === 0) {
@@ -29,7 +29,7 @@ export function ReportMap({ report }: { report: AttendanceReport }): ReactElemen
   const blockMarkers = report.blocks.flatMap<MapMarker>(({ id, name, counts, center }) => {
     if (!center) return [];
     const description = t('attendanceReport.presentOfAll', { present: counts.present, total: counts.all });
-    return { id, ...center, color, title: t('areaLabels.block', { name: formatAreaName(name) }), description };
+    return { id, ...center, color, title: formatAreaLabel('block', name), description };
   });
   return <AttendanceMap markers={blockMarkers} />;
 }

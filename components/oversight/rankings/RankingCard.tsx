@@ -19,11 +19,11 @@ const MAX_HIGHLIGHTED_RANK = 3;
 
 export function RankingCard({ row, onPress }: { row: RankingRow; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { formatAreaName } = useFormat();
+  const { formatAreaLabel, formatAreaName } = useFormat();
   const partValues = useScoreParts().map(({ name, formatValue }) => formatValue(row[name]));
   const { rank, rejectionRate } = row;
   const name = formatAreaName(row);
-  const blockLabel = row.block && t('areaLabels.block', { name: formatAreaName(row.block) });
+  const blockLabel = row.block && formatAreaLabel('block', row.block);
   const score = formatScore(row.score, 1);
   const summary = rank === null ? t('rankings.noData') : t('rankings.summary', { rank, score });
 
