@@ -5,7 +5,7 @@ import { AuditPages } from '@/components/admin/audit/AuditPages';
 import { AreaChips } from '@/components/admin/list/AreaChips';
 import { ChipGroup } from '@/components/ui/Chips';
 import { Screen } from '@/components/ui/Screen';
-import { useHomeAreaLabel } from '@/lib/areas/useHomeAreaLabel';
+import { useHomeAreaLabel } from '@/lib/areas/useAreaLabel';
 import { useIdentity } from '@/lib/session/useIdentity';
 
 export default function AuditLogScreen(): ReactElement {

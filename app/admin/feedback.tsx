@@ -9,7 +9,7 @@ import { ChipGroup } from '@/components/ui/Chips';
 import { EmptyState } from '@/components/ui/MessageState';
 import { Screen } from '@/components/ui/Screen';
 import { createFeedbackSource } from '@/lib/admin/recordSources';
-import { useHomeAreaLabel } from '@/lib/areas/useHomeAreaLabel';
+import { useHomeAreaLabel } from '@/lib/areas/useAreaLabel';
 import { useCachedList } from '@/lib/cache/useCachedList';
 import { useIdentity } from '@/lib/session/useIdentity';
 

@@ -6,7 +6,7 @@ import { HomeReadiness } from '@/components/admin/readiness/HomeReadiness';
 import { SyncBanner } from '@/components/data/SyncBanner';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
 import { useReadiness } from '@/lib/admin/useReadiness';
-import { useHomeAreaLabel } from '@/lib/areas/useHomeAreaLabel';
+import { useHomeAreaLabel } from '@/lib/areas/useAreaLabel';
 import { useIdentity } from '@/lib/session/useIdentity';
 
 const PUBLISH_LINKS: AdminLink[] = [

@@ -5,7 +5,7 @@ import { DistrictReadinessList } from '@/components/admin/readiness/DistrictRead
 import { UnreadyGpList } from '@/components/admin/readiness/UnreadyGpList';
 import { Screen } from '@/components/ui/Screen';
 import { useRouteArea } from '@/lib/admin/useRouteArea';
-import { useAreaLabel } from '@/lib/areas/useHomeAreaLabel';
+import { useAreaLabel } from '@/lib/areas/useAreaLabel';
 
 export default function ReadinessScreen(): ReactElement {
   const { t } = useTranslation();

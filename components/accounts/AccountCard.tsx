@@ -10,7 +10,7 @@ import { StatusChip } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
 import type { OfficialUser } from '@/domain/accounts/user';
 import { getAreaId } from '@/domain/areas/area';
-import { useAreaLabel } from '@/lib/areas/useHomeAreaLabel';
+import { useAreaLabel } from '@/lib/areas/useAreaLabel';
 import { layout } from '@/styles/layout';
 
 export function AccountCard({ account }: { account: OfficialUser }): ReactElement {

@@ -11,7 +11,7 @@ import { OFFICIAL_ROLES } from '@/domain/accounts/roles';
 import { getAreaId } from '@/domain/areas/area';
 import type { AccountFilter } from '@/lib/accounts/accountQuery';
 import { useAccounts } from '@/lib/accounts/useAccounts';
-import { useAreaLabel } from '@/lib/areas/useHomeAreaLabel';
+import { useAreaLabel } from '@/lib/areas/useAreaLabel';
 import { useIdentity } from '@/lib/session/useIdentity';
 
 import { AccountCard } from './AccountCard';

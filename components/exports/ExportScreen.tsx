@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { IconText } from '@/components/ui/IconText';
 import { ListRow } from '@/components/ui/ListRow';
 import { ScrollContent, type ScreenProps } from '@/components/ui/Screen';
-import { useHomeAreaLabel } from '@/lib/areas/useHomeAreaLabel';
+import { useHomeAreaLabel } from '@/lib/areas/useAreaLabel';
 import { useRecordExport } from '@/lib/exports/useRecordExport';
 
 import { DateRangeCard } from './DateRangeCard';

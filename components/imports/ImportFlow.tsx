@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
 import { sumTotals } from '@/domain/imports/report';
 import { getImportableKinds } from '@/domain/imports/request';
-import { useHomeAreaLabel } from '@/lib/areas/useHomeAreaLabel';
+import { useHomeAreaLabel } from '@/lib/areas/useAreaLabel';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { useImport } from '@/lib/imports/useImport';
 import { useOfficial } from '@/lib/session/useIdentity';

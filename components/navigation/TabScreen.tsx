@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { AppBar, AppBarAction } from '@/components/ui/AppBar';
 import { Footer, type ScreenProps } from '@/components/ui/Screen';
-import { useHomeAreaLabel } from '@/lib/areas/useHomeAreaLabel';
+import { useHomeAreaLabel } from '@/lib/areas/useAreaLabel';
 import { useIdentity } from '@/lib/session/useIdentity';
 import { layout } from '@/styles/layout';
 import { colors } from '@/styles/tokens';

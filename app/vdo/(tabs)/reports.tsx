@@ -7,7 +7,7 @@ import { MonthlyReportCards } from '@/components/reports/MonthlyReportCards';
 import { SharePdfButton } from '@/components/reports/SharePdfButton';
 import { MonthSelector } from '@/components/ui/MonthSelector';
 import { getCalendarMonth } from '@/domain/time';
-import { useHomeAreaLabel } from '@/lib/areas/useHomeAreaLabel';
+import { useHomeAreaLabel } from '@/lib/areas/useAreaLabel';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { createMonthlyPdf } from '@/lib/reports/createMonthlyPdf';
 import { useMonthlyReport } from '@/lib/reports/useMonthlyReport';

@@ -8,7 +8,7 @@ import { StatusChip, type StatusAppearance } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
 import type { AuditItem, AuditOperation } from '@/domain/admin/auditLog';
 import { describeChanges } from '@/lib/admin/describeChanges';
-import { useAreaLabel } from '@/lib/areas/useHomeAreaLabel';
+import { useAreaLabel } from '@/lib/areas/useAreaLabel';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { layout } from '@/styles/layout';
 import { colors, spacing } from '@/styles/tokens';

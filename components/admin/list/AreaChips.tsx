@@ -11,7 +11,7 @@ import {
   type AreaPath,
   type AreaType,
 } from '@/domain/areas/area';
-import { useAreaLabel } from '@/lib/areas/useHomeAreaLabel';
+import { useAreaLabel } from '@/lib/areas/useAreaLabel';
 import { useIdentity } from '@/lib/session/useIdentity';
 
 interface AreaChipsProps {

@@ -7,7 +7,7 @@ import { EmptyState, MessageState } from '@/components/ui/MessageState';
 import { RECORD_KINDS, type RecordKind } from '@/domain/admin/recordKind';
 import { areaPathSchema, getAreaId, type AreaType } from '@/domain/areas/area';
 import type { RecordList } from '@/lib/admin/useRecordList';
-import { useAreaLabel } from '@/lib/areas/useHomeAreaLabel';
+import { useAreaLabel } from '@/lib/areas/useAreaLabel';
 
 import { RECORD_ICONS } from '../recordIcons';
 import { AdminListScreen } from './AdminListScreen';

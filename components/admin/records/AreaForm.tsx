@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { saveAreaSchema } from '@/domain/admin/requests';
 import { getChildAreaType, type Area } from '@/domain/areas/area';
 import { useRouteArea } from '@/lib/admin/useRouteArea';
-import { useAreaLabel } from '@/lib/areas/useHomeAreaLabel';
+import { useAreaLabel } from '@/lib/areas/useAreaLabel';
 import { useValidatedForm } from '@/lib/ui/useValidatedForm';
 
 import { FormNumberField } from '../form/FormNumberField';

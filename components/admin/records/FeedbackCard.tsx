@@ -6,7 +6,7 @@ import { ViewablePhoto } from '@/components/media/ViewablePhoto';
 import { Text } from '@/components/ui/Text';
 import { getAreaId } from '@/domain/areas/area';
 import type { Feedback } from '@/domain/feedback/feedback';
-import { useAreaLabel } from '@/lib/areas/useHomeAreaLabel';
+import { useAreaLabel } from '@/lib/areas/useAreaLabel';
 import { useFormat } from '@/lib/i18n/useFormat';
 
 import { RecordCard } from '../list/RecordCard';

@@ -8,7 +8,7 @@ import type { Contractor, Project } from '@/domain/contractors/contractor';
 import type { LocalEvent } from '@/domain/events/event';
 import type { Scheme } from '@/domain/schemes/scheme';
 import type { Site } from '@/domain/sites/site';
-import { useAreaLabel } from '@/lib/areas/useHomeAreaLabel';
+import { useAreaLabel } from '@/lib/areas/useAreaLabel';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { useIdentity } from '@/lib/session/useIdentity';
 

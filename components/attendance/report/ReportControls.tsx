@@ -8,7 +8,7 @@ import { DateField } from '@/components/ui/DateField';
 import { IconButton } from '@/components/ui/IconButton';
 import type { AttendanceReportRequest } from '@/domain/attendance/report';
 import { addCalendarDays, getCalendarDate } from '@/domain/time';
-import { useAreaLabel } from '@/lib/areas/useHomeAreaLabel';
+import { useAreaLabel } from '@/lib/areas/useAreaLabel';
 import { layout } from '@/styles/layout';
 import { spacing } from '@/styles/tokens';
 

@@ -9,7 +9,7 @@ import { SpeakerAction } from '@/components/voice/SpeakerAction';
 import { VoiceNoteField } from '@/components/voice/VoiceNoteField';
 import { COMPLAINT_TYPES } from '@/domain/complaints/complaint';
 import { MAX_NOTE_LENGTH } from '@/domain/limits';
-import { useHomeAreaLabel } from '@/lib/areas/useHomeAreaLabel';
+import { useHomeAreaLabel } from '@/lib/areas/useAreaLabel';
 import type { ComplaintDraft } from '@/lib/complaints/useComplaintDraft';
 import type { PhotoPosition } from '@/lib/location/usePhotoPosition';
 import { useVoiceRecorder } from '@/lib/voice/useVoiceRecorder';

@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/ui/MessageState';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { getAreaId } from '@/domain/areas/area';
-import { useAreaLabel } from '@/lib/areas/useHomeAreaLabel';
+import { useAreaLabel } from '@/lib/areas/useAreaLabel';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { isMonthlyMetric, type ComplaintSelection } from '@/lib/oversight/complaintSelection';
 import { useSelectedComplaints } from '@/lib/oversight/useSelectedComplaints';

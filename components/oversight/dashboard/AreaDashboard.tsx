@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ComplaintSearchAction } from '@/components/complaints/list/ComplaintSearchAction';
 import { CachedView } from '@/components/data/CachedView';
 import { getChildAreaType } from '@/domain/areas/area';
-import { useAreaLabel } from '@/lib/areas/useHomeAreaLabel';
+import { useAreaLabel } from '@/lib/areas/useAreaLabel';
 import { openAreaDashboard, openSelectedComplaints } from '@/lib/oversight/navigation';
 import { useDashboard } from '@/lib/oversight/useDashboard';
 

@@ -8,7 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { EmptyState } from '@/components/ui/MessageState';
 import { NoMatchState } from '@/components/ui/NoMatchState';
 import { SearchField } from '@/components/ui/SearchField';
-import { useAreaLabel } from '@/lib/areas/useHomeAreaLabel';
+import { useAreaLabel } from '@/lib/areas/useAreaLabel';
 import { RANKING_TABS, type RankingRow, type RankingTab } from '@/lib/oversight/rankingRows';
 import { useRankings } from '@/lib/oversight/useRankings';
 import { layout } from '@/styles/layout';

@@ -9,7 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SpeakerAction } from '@/components/voice/SpeakerAction';
 import type { ScorecardFigures } from '@/domain/stats/scorecard';
-import { useHomeAreaLabel } from '@/lib/areas/useHomeAreaLabel';
+import { useHomeAreaLabel } from '@/lib/areas/useAreaLabel';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { formatScore } from '@/lib/oversight/formatFigures';
 import { useScorecard } from '@/lib/oversight/useScorecard';

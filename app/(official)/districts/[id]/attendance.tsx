@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DistrictAttendance } from '@/components/attendance/report/DistrictAttendance';
 import { Screen } from '@/components/ui/Screen';
-import { useAreaLabel } from '@/lib/areas/useHomeAreaLabel';
+import { useAreaLabel } from '@/lib/areas/useAreaLabel';
 
 export default function DistrictAttendanceScreen(): ReactElement {
   const { t } = useTranslation();

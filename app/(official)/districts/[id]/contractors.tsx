@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DistrictContractors } from '@/components/contractors/DistrictContractors';
 import { Screen } from '@/components/ui/Screen';
-import { useAreaLabel } from '@/lib/areas/useHomeAreaLabel';
+import { useAreaLabel } from '@/lib/areas/useAreaLabel';
 
 export default function DistrictContractorsScreen(): ReactElement {
   const { t } = useTranslation();

@@ -13,7 +13,7 @@ import { Screen } from '@/components/ui/Screen';
 import { siteSchema } from '@/domain/sites/site';
 import { useRouteRecord } from '@/lib/admin/useRouteRecord';
 import { useSharePosters } from '@/lib/admin/useSharePosters';
-import { useAreaLabel } from '@/lib/areas/useHomeAreaLabel';
+import { useAreaLabel } from '@/lib/areas/useAreaLabel';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { openMapApp } from '@/lib/ui/externalLinks';
 
