@@ -10,6 +10,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
 import type { Area } from '@/domain/areas/area';
 import { matchesSearch } from '@/domain/search';
+import { compareAreaNames } from '@/lib/areas/compareAreaNames';
 import { useChildAreas } from '@/lib/areas/useAreas';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { spacing } from '@/styles/tokens';
@@ -27,10 +28,9 @@ export function AreaPickerSheet({ title, parentId, onSelect, onClose }: AreaPick
   const [searchText, setSearchText] = useState('');
   const areas = useChildAreas(parentId);
 
-  const collator = new Intl.Collator(language);
   const matches = areas.data
     ?.filter((area) => matchesSearch([area.name, area.nameHi, area.code], searchText))
-    .sort((first, second) => collator.compare(formatAreaName(first), formatAreaName(second)));
+    .sort((first, second) => compareAreaNames(first, second, language));
 
   /** The name in the other script, and the directory code where two areas in the list share a name. */
   function describeArea(area: Area): string {

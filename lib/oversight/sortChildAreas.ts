@@ -1,6 +1,6 @@
-import { getAreaName } from '@/domain/areas/area';
 import type { Language } from '@/domain/language';
 import type { ChildAreaRow } from '@/domain/stats/dashboard';
+import { compareAreaNames } from '@/lib/areas/compareAreaNames';
 
 export type NumericColumn = 'openCount' | 'overdueCount' | 'receivedCount' | 'resolutionRate';
 
@@ -18,7 +18,7 @@ export function sortChildAreas(
   const sign = isDescending ? -1 : 1;
 
   return [...rows].sort((first, second) => {
-    const nameOrder = getAreaName(first, language).localeCompare(getAreaName(second, language), language);
+    const nameOrder = compareAreaNames(first, second, language);
     if (column === 'name') return sign * nameOrder;
 
     const [firstValue, secondValue] = [first[column], second[column]];

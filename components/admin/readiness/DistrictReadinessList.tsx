@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { CachedList } from '@/components/data/CachedList';
 import { Text } from '@/components/ui/Text';
 import { useReadiness } from '@/lib/admin/useReadiness';
+import { compareAreaNames } from '@/lib/areas/compareAreaNames';
 import { useFormat } from '@/lib/i18n/useFormat';
 
 import { NoGpsNotice } from './HomeReadiness';
@@ -18,7 +19,7 @@ export function DistrictReadinessList(): ReactElement {
   const districts = useReadiness('district', null);
   const sortedDistricts = districts.data
     ?.filter(({ gpCounts }) => gpCounts.total > 0)
-    .sort((first, second) => formatAreaName(first).localeCompare(formatAreaName(second), language));
+    .sort((first, second) => compareAreaNames(first, second, language));
 
   return (
     <CachedList
