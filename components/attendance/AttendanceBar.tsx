@@ -5,6 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { formatRate } from '@/lib/i18n/formatFigures';
 import { layout } from '@/styles/layout';
 import { spacing, tones } from '@/styles/tokens';
 
@@ -25,7 +26,7 @@ export function AttendanceBar({ title, caption, ratePct, onPress }: AttendanceBa
           <Text variant="label">{title}</Text>
           <Text variant="caption">{caption}</Text>
         </View>
-        <Text variant="title">{ratePct === null ? '–' : `${Math.round(ratePct)}%`}</Text>
+        <Text variant="title">{formatRate(ratePct)}</Text>
         {onPress && <Icon name="chevron-right" />}
       </View>
       <ProgressBar fraction={(ratePct ?? 0) / 100} label={title} color={tones.success.text} />

@@ -4,12 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { RATINGS } from '@/domain/complaints/requests';
 import type { Totals } from '@/domain/stats/dashboard';
-import { formatScore } from '@/lib/oversight/formatFigures';
+import { formatScore } from '@/lib/i18n/formatFigures';
 import { layout } from '@/styles/layout';
 import { colors } from '@/styles/tokens';
-
-const STAR_VALUES = [1, 2, 3, 4, 5];
 
 function getStarIcon(starValue: number, rating: number): IconName {
   const roundedRating = Math.round(rating * 2) / 2;
@@ -30,7 +29,7 @@ export function RatingSummary({
       <Text variant="display">{rating}</Text>
       <View style={layout.fill}>
         <View accessible role="img" aria-label={t('dashboard.stars', { rating })} style={styles.stars}>
-          {STAR_VALUES.map((starValue) => (
+          {RATINGS.map((starValue) => (
             <Icon key={starValue} name={getStarIcon(starValue, averageRating)} size={26} color={colors.chartAmber} />
           ))}
         </View>

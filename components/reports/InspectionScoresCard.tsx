@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ScoreRing } from '@/components/inspections/ScoreRing';
-import { EmptySection } from '@/components/oversight/dashboard/EmptySection';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { EmptySection } from '@/components/ui/EmptySection';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { STATUS_APPEARANCES } from '@/components/complaints/appearance';
-import { EmptySection } from '@/components/oversight/dashboard/EmptySection';
 import { Card } from '@/components/ui/Card';
+import { EmptySection } from '@/components/ui/EmptySection';
 import { IconTile } from '@/components/ui/IconTile';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import type { StatusAppearance } from '@/components/ui/StatusChip';

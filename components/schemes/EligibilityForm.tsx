@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { DraftScreen } from '@/components/drafts/DraftScreen';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Chip, ChipGroup } from '@/components/ui/Chips';
 import { Field, type FieldProps } from '@/components/ui/Field';
+import { MultiChoiceChips } from '@/components/ui/MultiChoiceChips';
 import { Notice } from '@/components/ui/Notice';
 import { ScrollContent } from '@/components/ui/Screen';
 import { HOUSEHOLD_TYPES, INCOME_BANDS, SOCIAL_CATEGORIES, type EligibilityAnswer } from '@/domain/schemes/eligibility';
@@ -61,14 +61,14 @@ export function EligibilityForm(): ReactElement {
           label={t('eligibility.questions.category')}
           choices={SOCIAL_CATEGORIES}
           selection={category ? [category] : []}
-          onChange={([newestAnswer]) => draft.update({ category: newestAnswer ?? null })}
+          onChange={(selection) => draft.update({ category: selection.at(-1) ?? null })}
         />
         <Question
           label={t('eligibility.questions.incomeBand')}
           hint={t('eligibility.incomeHint')}
           choices={INCOME_BANDS}
           selection={incomeBand ? [incomeBand] : []}
-          onChange={([newestAnswer]) => draft.update({ incomeBand: newestAnswer ?? null })}
+          onChange={(selection) => draft.update({ incomeBand: selection.at(-1) ?? null })}
         />
       </ScrollContent>
     </DraftScreen>
@@ -78,7 +78,7 @@ export function EligibilityForm(): ReactElement {
 interface QuestionProps<Answer> extends FieldProps {
   choices: readonly Answer[];
   selection: Answer[];
-  /** Gets the selection with the pressed answer removed, or added at the front. */
+  /** Gets the selection with the pressed answer removed, or appended. */
   onChange: (selection: Answer[]) => void;
 }
 
@@ -88,21 +88,11 @@ function Question<Answer extends EligibilityAnswer>(props: QuestionProps<Answer>
   return (
     <Card>
       <Field {...field}>
-        <ChipGroup>
-          {choices.map((choice) => {
-            const isSelected = selection.includes(choice);
-            const otherAnswers = selection.filter((answer) => answer !== choice);
-            return (
-              <Chip
-                key={choice}
-                label={describeAnswer(choice)}
-                icon={isSelected ? 'check' : undefined}
-                isSelected={isSelected}
-                onPress={() => onChange(isSelected ? otherAnswers : [choice, ...otherAnswers])}
-              />
-            );
-          })}
-        </ChipGroup>
+        <MultiChoiceChips
+          options={choices.map((value) => ({ value, label: describeAnswer(value) }))}
+          values={selection}
+          onChange={onChange}
+        />
       </Field>
     </Card>
   );

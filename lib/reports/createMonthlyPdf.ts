@@ -2,9 +2,9 @@ import { t } from 'i18next';
 
 import { getAttendanceRatePct } from '@/domain/attendance/dayCounts';
 import { listPhotoUrls } from '@/domain/inspections/answers';
+import { formatRate } from '@/lib/i18n/formatFigures';
 import type { Formatter } from '@/lib/i18n/formatter';
 import { SCORE_BAND_TONES } from '@/lib/inspections/describeInspection';
-import { formatRate } from '@/lib/oversight/formatFigures';
 import { html, type Html } from '@/lib/pdf/html';
 import type { PhotoDataUris } from '@/lib/pdf/readPhotoDataUris';
 import {

@@ -1,8 +1,8 @@
 import { t } from 'i18next';
 
+import { formatRate, formatScore } from '@/lib/i18n/formatFigures';
 import type { Formatter } from '@/lib/i18n/formatter';
 import { getScoreTone } from '@/lib/inspections/describeInspection';
-import { formatRate, formatScore } from '@/lib/oversight/formatFigures';
 import type { Metric } from '@/lib/pdf/reportLayout';
 
 import type { MonthlyReport } from './monthlyReport';

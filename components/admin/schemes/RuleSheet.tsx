@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
+import { MultiChoiceChips } from '@/components/ui/MultiChoiceChips';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { createRule, listRuleAnswers, RULE_QUESTIONS } from '@/domain/admin/schemeForm';
 import type { EligibilityRule } from '@/domain/schemes/eligibility';
-
-import { MultiChoiceChips } from '../form/MultiChoiceChips';
 
 interface RuleSheetProps {
   title: string;

@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
+import { MultiChoiceChips } from '@/components/ui/MultiChoiceChips';
 import { listSiteSections } from '@/domain/inspections/checklist';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { useChecklist } from '@/lib/inspections/useChecklist';
-
-import { MultiChoiceChips } from '../form/MultiChoiceChips';
 
 interface SiteSectionsCardProps {
   /** Null for every section, those of later checklist versions included. */

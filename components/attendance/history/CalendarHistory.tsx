@@ -10,6 +10,7 @@ import { MonthSelector } from '@/components/ui/MonthSelector';
 import { Text } from '@/components/ui/Text';
 import { getCalendarMonth } from '@/domain/time';
 import { useOwnAttendance } from '@/lib/attendance/useOwnAttendance';
+import { NO_VALUE } from '@/lib/i18n/formatFigures';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { spacing } from '@/styles/tokens';
 
@@ -41,7 +42,9 @@ export function CalendarHistory(): ReactElement {
                   key={status}
                   tone={DAY_APPEARANCES[status].tone}
                   label={t(`attendance.days.${status}`)}
-                  value={scans.updatedAt || status === 'pending' ? formatNumber(attendance[`${status}DayCount`]) : '–'}
+                  value={
+                    scans.updatedAt || status === 'pending' ? formatNumber(attendance[`${status}DayCount`]) : NO_VALUE
+                  }
                 />
               ))}
             </MetricRow>

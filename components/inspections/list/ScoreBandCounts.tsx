@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { MetricCard, MetricRow } from '@/components/ui/MetricCard';
 import { SCORE_BANDS, type ScoreBand } from '@/domain/inspections/score';
+import { NO_VALUE } from '@/lib/i18n/formatFigures';
 import { useFormat } from '@/lib/i18n/useFormat';
+import { SCORE_BAND_TONES } from '@/lib/inspections/describeInspection';
 import type { InspectionFilter } from '@/lib/inspections/inspectionQuery';
 import { useScoreBandCounts } from '@/lib/inspections/useScoreBandCounts';
-import { SCORE_BAND_TONES } from '@/lib/inspections/describeInspection';
 
 interface ScoreBandCountsProps {
   filter: InspectionFilter;
@@ -24,7 +25,7 @@ export function ScoreBandCounts({ filter, onSelect }: ScoreBandCountsProps): Rea
       {SCORE_BANDS.map((band) => (
         <MetricCard
           key={band}
-          value={counts ? formatNumber(counts[band]) : '–'}
+          value={counts ? formatNumber(counts[band]) : NO_VALUE}
           label={t(`inspections.bands.${band}`)}
           tone={SCORE_BAND_TONES[band]}
           onPress={() => onSelect(band)}

@@ -5,20 +5,20 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Chip, ChipGroup } from '@/components/ui/Chips';
+import { EmptySection } from '@/components/ui/EmptySection';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { AreaType } from '@/domain/areas/area';
 import type { ChildAreaRow } from '@/domain/stats/dashboard';
+import { formatRate } from '@/lib/i18n/formatFigures';
 import { useFormat } from '@/lib/i18n/useFormat';
-import { formatRate } from '@/lib/oversight/formatFigures';
 import { sortChildAreas, type NumericColumn, type SortOrder } from '@/lib/oversight/sortChildAreas';
 import { layout } from '@/styles/layout';
 import { colors, spacing, tones } from '@/styles/tokens';
 
 import { getRateTone } from '../getRateTone';
 import { ChildAreaHeader } from './ChildAreaHeader';
-import { EmptySection } from './EmptySection';
 import { TableCell, TableRow } from './Table';
 
 const COLLAPSED_ROW_COUNT = 8;

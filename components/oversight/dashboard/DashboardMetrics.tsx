@@ -5,9 +5,9 @@ import { MetricCard, MetricRow } from '@/components/ui/MetricCard';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import type { Totals } from '@/domain/stats/dashboard';
+import { formatRate } from '@/lib/i18n/formatFigures';
 import { useFormat } from '@/lib/i18n/useFormat';
 import type { Metric } from '@/lib/oversight/complaintSelection';
-import { formatRate } from '@/lib/oversight/formatFigures';
 import { useIdentity } from '@/lib/session/useIdentity';
 import type { Tone } from '@/styles/tokens';
 

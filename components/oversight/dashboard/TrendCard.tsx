@@ -6,6 +6,7 @@ import { useTheme } from 'react-native-paper';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { EmptySection } from '@/components/ui/EmptySection';
 import { Text } from '@/components/ui/Text';
 import type { TrendPoint } from '@/domain/stats/dashboard';
 import { useFormat } from '@/lib/i18n/useFormat';
@@ -14,7 +15,6 @@ import { colors, spacing } from '@/styles/tokens';
 
 import { Legend } from '../Legend';
 import { CHART_THEME } from './chartTheme';
-import { EmptySection } from './EmptySection';
 import { TrendTable, type TrendProps } from './TrendTable';
 
 const CHART_HEIGHT_DP = 170;

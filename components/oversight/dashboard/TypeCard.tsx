@@ -5,20 +5,20 @@ import { DonutChart } from 'react-native-chart-kit/v2';
 import { useTheme } from 'react-native-paper';
 
 import { Card } from '@/components/ui/Card';
+import { EmptySection } from '@/components/ui/EmptySection';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { ComplaintType } from '@/domain/complaints/complaint';
 import type { Totals } from '@/domain/stats/dashboard';
 import { getPercentage } from '@/domain/stats/rates';
+import { formatRate } from '@/lib/i18n/formatFigures';
 import { useFormat } from '@/lib/i18n/useFormat';
-import { formatRate } from '@/lib/oversight/formatFigures';
 import { layout } from '@/styles/layout';
 import { colors, MAX_BAR_FONT_SCALE, spacing, TOUCH_TARGET_DP } from '@/styles/tokens';
 
 import { ColorSwatch } from '../Legend';
 import { CHART_THEME } from './chartTheme';
-import { EmptySection } from './EmptySection';
 
 const CHART_SIZE_DP = 184;
 

@@ -7,8 +7,8 @@ import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { getPartPoints, type GpRanking } from '@/domain/stats/rankings';
+import { formatRate, formatScore } from '@/lib/i18n/formatFigures';
 import { useFormat } from '@/lib/i18n/useFormat';
-import { formatRate, formatScore } from '@/lib/oversight/formatFigures';
 import { openAreaDashboard } from '@/lib/oversight/navigation';
 
 import { ScoreBar } from './ScoreBar';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useTheme } from 'react-native-paper';
 
 import { SCORE_PARTS, type ScorePart } from '@/domain/stats/rankings';
-import { formatRate, formatScore } from '@/lib/oversight/formatFigures';
+import { formatRate, formatScore } from '@/lib/i18n/formatFigures';
 import { colors } from '@/styles/tokens';
 
 type DisplayedScorePart = ScorePart & {

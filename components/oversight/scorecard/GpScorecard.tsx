@@ -10,8 +10,8 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SpeakerAction } from '@/components/voice/SpeakerAction';
 import type { ScorecardFigures } from '@/domain/stats/scorecard';
 import { useHomeAreaLabel } from '@/lib/areas/useAreaLabel';
+import { formatScore } from '@/lib/i18n/formatFigures';
 import { useFormat } from '@/lib/i18n/useFormat';
-import { formatScore } from '@/lib/oversight/formatFigures';
 import { useScorecard } from '@/lib/oversight/useScorecard';
 
 import { getRateTone } from '../getRateTone';

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { IconName } from '@/components/ui/Icon';
-import { IconTile } from '@/components/ui/IconTile';
-import { Text } from '@/components/ui/Text';
 import { layout } from '@/styles/layout';
 import { colors } from '@/styles/tokens';
+
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
 
 /** Replaces a chart or table that has no data. */
 export function EmptySection({ icon, message }: { icon: IconName; message: string }): ReactElement {

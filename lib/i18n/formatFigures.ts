@@ -1,4 +1,4 @@
-const NO_VALUE = '–';
+export const NO_VALUE = '–';
 
 export function formatRate(rate: number | null): string {
   return rate === null ? NO_VALUE : `${Math.round(rate)}%`;

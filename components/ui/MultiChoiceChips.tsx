@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Chip, ChipGroup } from '@/components/ui/Chips';
+import { Chip, ChipGroup } from './Chips';
 
 interface MultiChoiceChipsProps<Value> {
   options: { value: Value; label: string }[];
