@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { ExpandableList } from '@/components/ui/ExpandableList';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { getAttendanceRatePct } from '@/domain/attendance/dayCounts';
@@ -24,9 +24,7 @@ export function SupervisorMonthCard({ month, supervisor }: SupervisorMonthCardPr
   const { t } = useTranslation();
   const { formatMonth } = useFormat();
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
-  const [isExpanded, setIsExpanded] = useState(false);
   const { name, lateScans, presentDayCount, absentDayCount } = supervisor;
-  const visibleScans = isExpanded ? lateScans : lateScans.slice(0, COLLAPSED_SCAN_COUNT);
   const caption = t('attendanceGp.dayCounts', { present: presentDayCount, absent: absentDayCount });
 
   return (
@@ -37,16 +35,12 @@ export function SupervisorMonthCard({ month, supervisor }: SupervisorMonthCardPr
         ratePct={getAttendanceRatePct(supervisor)}
         onPress={() => setIsCalendarOpen(true)}
       />
-      {visibleScans.map((scan) => (
-        <LateScanRow key={scan.id} scan={scan} userName={name} />
-      ))}
-      {visibleScans.length < lateScans.length && (
-        <Button
-          variant="text"
-          label={t('attendanceGp.showAllLate', { total: lateScans.length })}
-          onPress={() => setIsExpanded(true)}
-        />
-      )}
+      <ExpandableList
+        items={lateScans}
+        collapsedItemCount={COLLAPSED_SCAN_COUNT}
+        expandLabel={t('attendanceGp.showAllLate', { total: lateScans.length })}
+        renderItem={(scan) => <LateScanRow key={scan.id} scan={scan} userName={name} />}
+      />
       {isCalendarOpen && (
         <Sheet title={name} onClose={() => setIsCalendarOpen(false)}>
           <Text variant="caption">{`${formatMonth(month)} · ${caption}`}</Text>

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ScoreRing } from '@/components/inspections/ScoreRing';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptySection } from '@/components/ui/EmptySection';
+import { ExpandableList } from '@/components/ui/ExpandableList';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -19,29 +19,24 @@ const COLLAPSED_ROW_COUNT = 5;
 export function InspectionScoresCard({ inspections }: { inspections: Inspection[] }): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
-  const [isExpanded, setIsExpanded] = useState(false);
-  const visibleInspections = isExpanded ? inspections : inspections.slice(0, COLLAPSED_ROW_COUNT);
 
   return (
     <Card title={t('reports.inspectionScores')}>
       {inspections.length === 0 && <EmptySection icon="clipboard-check-outline" message={t('reports.noInspections')} />}
-      {visibleInspections.map(({ id, score, scoreBand, siteName, capturedAt }) => (
-        <Touchable key={id} onPress={() => router.push(`/inspections/${id}`)} style={layout.row}>
-          <ScoreRing score={score} size="small" />
-          <View style={layout.fill}>
-            <Text variant="label">{siteName}</Text>
-            <Text variant="caption">{`${formatDate(capturedAt)} · ${t(`inspections.bands.${scoreBand}`)}`}</Text>
-          </View>
-          <Icon name="chevron-right" />
-        </Touchable>
-      ))}
-      {visibleInspections.length < inspections.length && (
-        <Button
-          variant="tonal"
-          label={t('reports.showAll', { total: inspections.length })}
-          onPress={() => setIsExpanded(true)}
-        />
-      )}
+      <ExpandableList
+        items={inspections}
+        collapsedItemCount={COLLAPSED_ROW_COUNT}
+        renderItem={({ id, score, scoreBand, siteName, capturedAt }) => (
+          <Touchable key={id} onPress={() => router.push(`/inspections/${id}`)} style={layout.row}>
+            <ScoreRing score={score} size="small" />
+            <View style={layout.fill}>
+              <Text variant="label">{siteName}</Text>
+              <Text variant="caption">{`${formatDate(capturedAt)} · ${t(`inspections.bands.${scoreBand}`)}`}</Text>
+            </View>
+            <Icon name="chevron-right" />
+          </Touchable>
+        )}
+      />
     </Card>
   );
 }

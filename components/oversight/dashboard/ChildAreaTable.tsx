@@ -2,10 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Chip, ChipGroup } from '@/components/ui/Chips';
 import { EmptySection } from '@/components/ui/EmptySection';
+import { ExpandableList } from '@/components/ui/ExpandableList';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -52,9 +52,7 @@ export function ChildAreaTable({ areaType, rows, onSelect }: ChildAreaTableProps
   const { language } = useFormat();
   const [columnSet, setColumnSet] = useState(BACKLOG_COLUMNS);
   const [order, setOrder] = useState(columnSet.initialOrder);
-  const [isExpanded, setIsExpanded] = useState(false);
   const title = t(`dashboard.childAreas.${areaType}`);
-  const shownRows = sortChildAreas(rows, order, language).slice(0, isExpanded ? undefined : COLLAPSED_ROW_COUNT);
 
   function selectColumnSet(selectedSet: ColumnSet): void {
     setColumnSet(selectedSet);
@@ -86,17 +84,13 @@ export function ChildAreaTable({ areaType, rows, onSelect }: ChildAreaTableProps
         </ChipGroup>
       </View>
       <ChildAreaHeader columns={columnSet.columns} order={order} onChange={setOrder} />
-      {shownRows.map((row) => (
-        <AreaRow key={row.areaId} row={row} columns={columnSet.columns} onPress={() => onSelect(row.areaId)} />
-      ))}
-      {shownRows.length < rows.length && (
-        <Button
-          variant="text"
-          icon="chevron-down"
-          label={t('dashboard.showAll', { rowCount: rows.length })}
-          onPress={() => setIsExpanded(true)}
-        />
-      )}
+      <ExpandableList
+        items={sortChildAreas(rows, order, language)}
+        collapsedItemCount={COLLAPSED_ROW_COUNT}
+        renderItem={(row) => (
+          <AreaRow key={row.areaId} row={row} columns={columnSet.columns} onPress={() => onSelect(row.areaId)} />
+        )}
+      />
     </Card>
   );
 }
