@@ -2,17 +2,16 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { useServices } from '@/context/services';
 import type { CitizenLocation } from '@/context/session';
 import { useLocationSuggestion, type LocationSuggestion } from '@/lib/areas/useLocationSuggestion';
 import { useAction } from '@/lib/ui/useAction';
 
+import { PositionNotice } from './PositionNotice';
+
 /** Suggests the nearest GP, and says why when it cannot. */
 export function MyLocationButton({ onFound }: { onFound: (location: CitizenLocation) => void }): ReactElement {
   const { t } = useTranslation();
-  const { openSettings } = useServices().device;
   const suggestLocation = useLocationSuggestion();
   const [status, setStatus] = useState<LocationSuggestion['status'] | null>(null);
 
@@ -32,12 +31,11 @@ export function MyLocationButton({ onFound }: { onFound: (location: CitizenLocat
         onPress={suggest.run}
       />
       {status ? (
-        <Notice
-          tone={status === 'found' ? 'success' : 'pending'}
-          icon={status === 'found' ? 'map-marker-check-outline' : 'map-marker-alert-outline'}
+        <PositionNotice
           title={t(`location.results.${status}.title`)}
           message={t(`location.results.${status}.message`)}
-          onPress={status === 'denied' ? openSettings : undefined}
+          isFound={status === 'found'}
+          opensSettings={status === 'denied'}
         />
       ) : (
         <Text variant="caption" align="center">

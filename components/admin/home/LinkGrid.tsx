@@ -1,12 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { IconTile } from '@/components/ui/IconTile';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { LinkTile } from '@/components/ui/LinkTile';
 import { useIdentity } from '@/lib/session/useIdentity';
 import { spacing } from '@/styles/tokens';
 
@@ -33,12 +30,13 @@ export function LinkGrid({ title, links }: { title: string; links: AdminLink[] }
         {links
           .filter(({ isStateOnly }) => !isStateOnly || role === 'smd')
           .map(({ name, path }) => (
-            <Touchable key={name} onPress={() => router.push(path)} style={[styles.cell, { width: cellWidth }]}>
-              <IconTile icon={RECORD_ICONS[name]} />
-              <Text variant="tab" align="center">
-                {t(`admin.links.${name}`)}
-              </Text>
-            </Touchable>
+            <LinkTile
+              key={name}
+              icon={RECORD_ICONS[name]}
+              label={t(`admin.links.${name}`)}
+              path={path}
+              style={{ width: cellWidth }}
+            />
           ))}
       </View>
     </Card>
@@ -47,5 +45,4 @@ export function LinkGrid({ title, links }: { title: string; links: AdminLink[] }
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md, marginHorizontal: -spacing.sm },
-  cell: { alignItems: 'center', gap: spacing.xs },
 });

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PositionNotice } from '@/components/areas/PositionNotice';
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/context/services';
 import { PRECISE_ACCURACY_M, type Coordinates } from '@/domain/position';
@@ -12,7 +12,7 @@ import { useAction } from '@/lib/ui/useAction';
 /** Reports the phone's position unless it is imprecise, which would make every later scan at the site too far. */
 export function SitePositionButton({ onFound }: { onFound: (coordinates: Coordinates) => void }): ReactElement {
   const { t } = useTranslation();
-  const { location, openSettings } = useServices().device;
+  const { location } = useServices().device;
   const [status, setStatus] = useState<PositionResult['status'] | 'imprecise' | null>(null);
 
   const locate = useAction(async () => {
@@ -33,12 +33,11 @@ export function SitePositionButton({ onFound }: { onFound: (coordinates: Coordin
         onPress={locate.run}
       />
       {status ? (
-        <Notice
-          tone={status === 'found' ? 'success' : 'pending'}
-          icon={status === 'found' ? 'map-marker-check-outline' : 'map-marker-alert-outline'}
+        <PositionNotice
           title={t(`adminSites.position.${status}.title`)}
           message={t(`adminSites.position.${status}.message`)}
-          onPress={status === 'denied' || status === 'imprecise' ? openSettings : undefined}
+          isFound={status === 'found'}
+          opensSettings={status === 'denied' || status === 'imprecise'}
         />
       ) : (
         <Text variant="caption">{t('adminSites.positionHint')}</Text>

@@ -5,13 +5,10 @@ import { StyleSheet } from 'react-native';
 
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import type { IconName } from '@/components/ui/Icon';
-import { IconTile } from '@/components/ui/IconTile';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { LinkTile } from '@/components/ui/LinkTile';
 import { getAreaId, type AreaPath } from '@/domain/areas/area';
 import { useOfficial } from '@/lib/session/useIdentity';
-import { colors, spacing } from '@/styles/tokens';
+import { spacing } from '@/styles/tokens';
 
 /** Leads to the screens for which the user's role has no tab. */
 export function DashboardLinks({ area, month }: { area: AreaPath; month: string }): ReactElement | null {
@@ -53,18 +50,6 @@ export function DashboardLinks({ area, month }: { area: AreaPath; month: string 
   );
 }
 
-function LinkTile({ icon, label, path }: { icon: IconName; label: string; path: string }): ReactElement {
-  return (
-    <Touchable onPress={() => router.push(path)} style={styles.link}>
-      <IconTile icon={icon} size={44} />
-      <Text variant="caption" color={colors.text} align="center">
-        {label}
-      </Text>
-    </Touchable>
-  );
-}
-
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', paddingBottom: spacing.sm },
-  link: { flexGrow: 1, alignItems: 'center', gap: spacing.xs },
+  card: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around', paddingBottom: spacing.sm },
 });
