@@ -3,8 +3,8 @@ import type { Role } from '@/domain/accounts/roles';
 import type { Complaint } from '@/domain/complaints/complaint';
 import { applyTransition, createComplaint, type TransitionContext } from '@/domain/complaints/lifecycle';
 import { submissionResultSchema } from '@/domain/complaints/requests';
-import { hasOperation, type QueueItem } from '@/domain/queue/queueItem';
-import { selectUnconfirmedItems } from '@/lib/queue/useQueue';
+import type { QueueItem } from '@/domain/queue/queueItem';
+import { selectFailedItems, selectUnconfirmedItems } from '@/lib/queue/useQueue';
 
 /** A complaint as the user expects to see it: the server's record with their queued changes applied. */
 export interface ComplaintView extends Complaint {
@@ -40,9 +40,7 @@ export function getDuplicatedComplaintId({ delivery }: QueueItem): string | null
 
 /** Returns the complaints in the queue that a list confirmed at `updatedAt` may lack, failed ones included. */
 export function listQueuedComplaints(items: QueueItem[], updatedAt: string | null): ComplaintView[] {
-  const failedItems = items
-    .filter((item) => hasOperation(item, 'submitComplaint'))
-    .filter((item) => item.delivery.status === 'failed');
+  const failedItems = selectFailedItems(items, 'submitComplaint');
 
   return [...selectUnconfirmedItems(items, 'submitComplaint', updatedAt), ...failedItems]
     .filter((item) => getDuplicatedComplaintId(item) === null)

@@ -51,3 +51,7 @@ export function selectUnconfirmedItems<Name extends OperationName>(
       return delivery.sentAt >= (updatedAt ?? '') && delivery.sentAt <= now;
     });
 }
+
+export function selectFailedItems<Name extends OperationName>(items: QueueItem[], name: Name): QueueItem<Name>[] {
+  return items.filter((item) => hasOperation(item, name)).filter((item) => item.delivery.status === 'failed');
+}
