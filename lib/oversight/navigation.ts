@@ -7,7 +7,5 @@ export function openAreaDashboard(areaId: string, month: string): void {
 }
 
 export function openSelectedComplaints(selection: ComplaintSelection): void {
-  // A URL has no null, so the levels below the area are omitted.
-  const params = Object.fromEntries(Object.entries(selection).filter(([, value]) => value !== null));
-  router.push({ pathname: '/area-complaints', params });
+  router.push({ pathname: '/area-complaints', params: selection });
 }

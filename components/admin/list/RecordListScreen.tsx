@@ -30,7 +30,7 @@ export function RecordListScreen<Item extends { id: string }>(props: RecordListS
 
   /** The form reads the area with `useRouteArea`. */
   function openNewRecord(): void {
-    const params = Object.fromEntries(Object.entries(areaPathSchema.parse(area)).filter(([, id]) => id !== null));
+    const params = areaPathSchema.parse(area);
     router.push({ pathname: `/admin/${RECORD_KINDS[kind].collectionName}/new`, params });
   }
 
