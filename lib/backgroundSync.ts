@@ -5,7 +5,7 @@ import type { Identity } from '@/context/session';
 import { notificationSchema, type UserNotification } from '@/domain/notification';
 
 import { applyTimeout } from './api/timeout';
-import { claimUnannounced, getAnnouncedUntil } from './notifications/announcements';
+import { claimUnannouncedNotifications, getAnnouncedUntil } from './notifications/announcements';
 import { createNotificationsQuery, NOTIFICATION_PAGE_SIZE } from './notifications/notificationsQuery';
 import { getIdentity } from './session/identity';
 
@@ -27,7 +27,7 @@ async function showNewNotifications(services: Services): Promise<void> {
     connection.restart();
     return fetchLatestNotifications(services, identity);
   });
-  for (const notification of await claimUnannounced(preferences, identity.ownerId, notifications)) {
+  for (const notification of await claimUnannouncedNotifications(preferences, identity.ownerId, notifications)) {
     await device.notifier.show(notification);
   }
 }

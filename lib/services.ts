@@ -15,7 +15,7 @@ import { createTransport } from './queue/transport';
 import { createUploadQueue } from './queue/uploadQueue';
 import { createSession } from './session/session';
 import { createRecordStore } from './storage/recordStore';
-import { removeLeftovers } from './storage/removeLeftovers';
+import { removeOrphanedData } from './storage/removeOrphanedData';
 
 export interface Platform {
   config: AppConfig;
@@ -60,7 +60,7 @@ export function createServices({ config, device, backends }: Platform): Services
     // The server can supply the cache again, so an unreadable one must not keep the app from starting.
     const cacheLoad = cacheRecords.load().catch(logError);
     await Promise.all([session.load(), queue.load(), drafts.load(), preferences.load(), cacheLoad]);
-    await removeLeftovers(services, { queueRecords, cacheRecords }).catch(logError);
+    await removeOrphanedData(services, { queueRecords, cacheRecords }).catch(logError);
     trimMediaCache(device.cacheFiles).catch(logError);
     subscriptions = [
       followSessionLanguage(session),

@@ -35,11 +35,11 @@ export function AreaPickerSheet({ title, parentId, onSelect, onClose }: AreaPick
   /** The name in the other script, and the directory code where two areas in the list share a name. */
   function describeArea(area: Area): string {
     const name = formatAreaName(area);
-    const hasNamesake = areas.data?.some(
+    const hasDuplicateName = areas.data?.some(
       (other) => other.id !== area.id && (other.name === area.name || formatAreaName(other) === name),
     );
     const otherName = name === area.name ? area.nameHi : area.name;
-    return [otherName, hasNamesake && t('location.code', { code: area.code })].filter(Boolean).join(' · ');
+    return [otherName, hasDuplicateName && t('location.code', { code: area.code })].filter(Boolean).join(' · ');
   }
 
   function selectArea(area: Area): void {

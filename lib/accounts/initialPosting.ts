@@ -11,9 +11,9 @@ export function getInitialPosting(
   suggestion: PostingSuggestion,
 ): { role: OfficialRole; areaId: string | null } {
   const areaId = idSchema.safeParse(suggestion.areaId).data ?? null;
-  const suitsArea = (role: OfficialRole): boolean => areaId?.startsWith(`${AREA_TYPE_BY_ROLE[role]}-`) ?? false;
+  const matchesAreaType = (role: OfficialRole): boolean => areaId?.startsWith(`${AREA_TYPE_BY_ROLE[role]}-`) ?? false;
 
   const roles = getManageableRoles(administrator);
-  const role = roles.find((candidate) => candidate === suggestion.role) ?? roles.find(suitsArea) ?? 'supervisor';
-  return { role, areaId: suitsArea(role) ? areaId : null };
+  const role = roles.find((candidate) => candidate === suggestion.role) ?? roles.find(matchesAreaType) ?? 'supervisor';
+  return { role, areaId: matchesAreaType(role) ? areaId : null };
 }

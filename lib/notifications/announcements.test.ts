@@ -2,7 +2,7 @@ import type { RecordStore } from '@/context/offline';
 import { createRecordStore } from '@/lib/storage/recordStore';
 import { createMemoryStorage } from '@/tests/support/phone/memoryStorage';
 
-import { claimUnannounced } from './announcements';
+import { claimUnannouncedNotifications } from './announcements';
 
 const OLDER = { id: 'older', createdAt: '2027-01-01T00:00:00.000Z', readAt: null };
 const NEWER = { id: 'newer', createdAt: '2027-01-02T00:00:00.000Z', readAt: null };
@@ -14,15 +14,17 @@ beforeEach(() => {
 });
 
 it('returns new notifications oldest first', async () => {
-  expect(await claimUnannounced(preferences, 'citizen', [NEWER, OLDER])).toEqual([OLDER, NEWER]);
+  expect(await claimUnannouncedNotifications(preferences, 'citizen', [NEWER, OLDER])).toEqual([OLDER, NEWER]);
 });
 
 it('gives a notification to only one of two concurrent callers', async () => {
-  const claims = [1, 2].map(() => claimUnannounced(preferences, 'citizen', [NEWER]));
+  const claims = [1, 2].map(() => claimUnannouncedNotifications(preferences, 'citizen', [NEWER]));
 
   expect(await Promise.all(claims)).toEqual([[NEWER], []]);
 });
 
 it('leaves out a notification that was read on another phone', async () => {
-  expect(await claimUnannounced(preferences, 'vdo-1', [{ ...OLDER, readAt: NEWER.createdAt }])).toEqual([]);
+  expect(await claimUnannouncedNotifications(preferences, 'vdo-1', [{ ...OLDER, readAt: NEWER.createdAt }])).toEqual(
+    [],
+  );
 });

@@ -24,7 +24,7 @@ export function getAnnouncedUntil(preferences: RecordStore, ownerId: string): st
 }
 
 /** Resolves to the unread `notifications` that no earlier call returned, oldest first. */
-export function claimUnannounced(
+export function claimUnannouncedNotifications(
   preferences: RecordStore,
   ownerId: string,
   notifications: UserNotification[],

@@ -5,7 +5,7 @@ import type { UserNotification } from '@/domain/notification';
 import { logError } from '@/lib/logError';
 import { useIdentity } from '@/lib/session/useIdentity';
 
-import { claimUnannounced } from './announcements';
+import { claimUnannouncedNotifications } from './announcements';
 import { useStoredNotifications } from './useNotifications';
 
 const BANNER_DURATION_MS = 6000;
@@ -30,7 +30,7 @@ export function useNotificationAnnouncer(): NotificationAnnouncer {
     hasLoadedBacklog.current = true;
 
     async function announceNotifications(notifications: UserNotification[]): Promise<void> {
-      for (const notification of await claimUnannounced(preferences, ownerId, notifications)) {
+      for (const notification of await claimUnannouncedNotifications(preferences, ownerId, notifications)) {
         if (!connection.store.getState().isForeground) await device.notifier.show(notification);
         else if (!isBacklog) setBanner(notification);
       }

@@ -8,7 +8,7 @@ import { CITIZEN_OWNER_ID } from '@/lib/session/identity';
 const draftIdSchema = z.object({ requestId: z.string() });
 
 /** Finishes the deletions that a kill or a late response left undone. Must run before any screen opens. */
-export async function removeLeftovers(
+export async function removeOrphanedData(
   services: Services,
   { queueRecords, cacheRecords }: { queueRecords: RecordStore; cacheRecords: RecordStore },
 ): Promise<void> {
