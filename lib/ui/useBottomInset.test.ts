@@ -9,6 +9,9 @@ jest.mock('react-native', () => ({
 }));
 jest.mock('react-native-safe-area-context', () => ({ useSafeAreaInsets: () => ({ bottom: 24 }) }));
 
+// React Native's Jest preset sets this flag; without it the renderer logs a deprecation error.
+globalThis.IS_REACT_NATIVE_TEST_ENVIRONMENT = true;
+
 function renderInset(platform) {
   Platform.OS = platform;
   return renderHook(useBottomInset).result;
