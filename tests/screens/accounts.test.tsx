@@ -158,6 +158,18 @@ describe('the import screen', () => {
     expect(await readUser(context, createOfficialUid(officialId))).toMatchObject({ name: 'आशा राठौड़' });
   });
 
+  it('shows the progress that the server reports', async () => {
+    await chooseFile(`official_id,name,role\n${createUniqueId()},Asha,SMD`);
+    await screen.findByText('Ready to import');
+    const callFunction = jest.spyOn(phone.getServices().api, 'callFunction').mockReturnValue(new Promise(() => {}));
+    await pressButton('Import 1 record');
+    const [id, , { importId }] = callFunction.mock.lastCall;
+
+    await context.firestore.doc(`importProgress/${id}`).set({ id, importId, writtenCount: 250, totalCount: 1200 });
+
+    expect(await screen.findByText('250 of 1,200 saved')).toBeOnTheScreen();
+  });
+
   it('shows the row, column and cause of an error', async () => {
     await chooseFile('official_id,name,role\nasha.state,Asha,Sarpanch');
 
