@@ -17,16 +17,19 @@ function createScreenProject(platform) {
     displayName: `screens-${platform}`,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/tests/screens/**/*.test.{ts,tsx}'],
-    // Only Auth's React Native build can keep a user in the phone's storage.
     moduleNameMapper: {
       ...moduleNameMapper,
+      // Only Auth's React Native build can keep a user in the phone's storage.
       '^firebase/auth$': '<rootDir>/node_modules/@firebase/auth/dist/rn/index.js',
+      // This build listens over WebChannel, as a phone does. The Node build's gRPC listeners stall at random against
+      // the emulator (firebase/firebase-tools#8654).
+      '^firebase/firestore$': '<rootDir>/node_modules/@firebase/firestore/dist/index.cjs.js',
     },
-    // Screens talk to the real emulators, which takes Node's network stack and Firebase's Node build.
+    // Screens talk to the real emulators, which takes Node's network stack.
     testEnvironment: 'node',
     testEnvironmentOptions: { customExportConditions: ['node', 'require', 'react-native'] },
     transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES})`],
-    setupFilesAfterEnv: ['<rootDir>/tests/screens/support/setup.ts'],
+    setupFilesAfterEnv: ['<rootDir>/tests/screens/support/installXhr.ts', '<rootDir>/tests/screens/support/setup.ts'],
   };
 }
 

@@ -4,6 +4,7 @@ import { subDays } from 'date-fns/subDays';
 
 import type { Actor } from '@/domain/accounts/roles';
 import { addCalendarDays, getCalendarDate, getCalendarMonth } from '@/domain/time';
+import { registerCitizen } from '@/functions/src/accounts/registerCitizen';
 import { readScans, uploadScanLate } from '@/tests/support/attendance';
 import { createSubmission, fileComplaint } from '@/tests/support/complaints';
 import { createContractor } from '@/tests/support/contractors';
@@ -31,6 +32,7 @@ export async function createValidCalls(context): Promise<Record<string, ValidCal
   const fixture = { context, gp, vdo, supervisor, site };
   const other = await createStaffedGp(context);
   const citizen = createCitizen();
+  await registerCitizen(context, { actor: citizen, data: { gpId: gp.id, language: 'en' }, now });
   const ceo = await createOfficial(context, 'ceo', district, { isAdmin: true });
   const otherCeo = await createOfficial(context, 'ceo', other.district, { isAdmin: true });
   const smd = await createOfficial(context, 'smd', null, { isAdmin: true });
