@@ -67,7 +67,7 @@ const en = {
   },
   support: {
     nearbyTitle: 'A neighbour already reported this',
-    nearbyCaption: 'Within {{distance}} of you · {{age}}',
+    nearbyCaption: 'Close to you · {{age}}',
     join: 'I have this problem too',
     joinHint: 'You will get its updates, and your photo is not sent. Or submit your own complaint below.',
     joined: 'You will get updates on this complaint',
@@ -168,7 +168,7 @@ const hi: typeof en = {
   },
   support: {
     nearbyTitle: 'पड़ोसी यह शिकायत कर चुके हैं',
-    nearbyCaption: 'आपसे {{distance}} के भीतर · {{age}}',
+    nearbyCaption: 'आपके पास ही · {{age}}',
     join: 'मुझे भी यही समस्या है',
     joinHint: 'इसकी हर खबर आपको मिलेगी, आपकी फ़ोटो नहीं जाएगी। या नीचे से अपनी शिकायत भेजें।',
     joined: 'इस शिकायत की खबर आपको मिलती रहेगी',

@@ -5,7 +5,6 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { NEARBY_RADIUS_M } from '@/domain/complaints/nearby';
 import type { ComplaintSummary } from '@/domain/complaints/support';
 import { useNearbyComplaints } from '@/lib/complaints/sharedComplaints';
 import type { ComplaintDraft } from '@/lib/complaints/useComplaintDraft';
@@ -18,7 +17,7 @@ import { useAction } from '@/lib/ui/useAction';
 /** Offers to join a neighbour's open complaint of the draft's type. Without one, or without signal, it shows nothing. */
 export function NearbyComplaintCard({ draft }: { draft: ComplaintDraft }): ReactElement | null {
   const { t } = useTranslation();
-  const { formatAge, formatDistance } = useFormat();
+  const { formatAge } = useFormat();
   const enqueue = useEnqueue();
   const summary = useNearbyComplaints(draft.values.position).find(({ type }) => type === draft.values.type);
 
@@ -31,7 +30,6 @@ export function NearbyComplaintCard({ draft }: { draft: ComplaintDraft }): React
 
   if (!summary) return null;
   const description = t('support.nearbyCaption', {
-    distance: formatDistance(NEARBY_RADIUS_M),
     age: formatAge(summary.createdAt),
   });
   return (

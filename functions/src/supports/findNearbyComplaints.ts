@@ -1,8 +1,8 @@
 import { COMPLAINT_TYPES, type Complaint } from '@/domain/complaints/complaint';
 import { getPreciseCoordinates } from '@/domain/complaints/duplicates';
-import { listSurroundingCells, NEARBY_RADIUS_M } from '@/domain/complaints/nearby';
+import { getCoarseDistanceM, listSurroundingCells, NEARBY_RADIUS_M } from '@/domain/complaints/nearby';
 import { nearbyComplaintsSchema } from '@/domain/complaints/support';
-import { coordinatesSchema, getDistanceM, type Coordinates } from '@/domain/position';
+import { coordinatesSchema, type Coordinates } from '@/domain/position';
 
 import { getCollection } from '../core/collections';
 import { defineHandler } from '../core/handler';
@@ -35,5 +35,5 @@ export const findNearbyComplaints = defineHandler(
 
 function measureDistanceM(complaint: Complaint, origin: Coordinates): number {
   const coordinates = getPreciseCoordinates(complaint);
-  return coordinates ? getDistanceM(origin, coordinates) : Infinity;
+  return coordinates ? getCoarseDistanceM(origin, coordinates) : Infinity;
 }
