@@ -48,7 +48,7 @@ const en = {
     unread: 'New',
     markAllRead: 'Mark all as read',
     emptyTitle: 'No notifications yet',
-    emptyMessage: 'News about complaints will appear here.',
+    emptyMessage: 'News about complaints and events will appear here.',
   },
 };
 
@@ -102,7 +102,7 @@ const hi: typeof en = {
     unread: 'नई',
     markAllRead: 'सब पढ़ लिया',
     emptyTitle: 'अभी कोई सूचना नहीं',
-    emptyMessage: 'शिकायतों की खबर यहाँ दिखेगी।',
+    emptyMessage: 'शिकायतों और कार्यक्रमों की खबर यहाँ दिखेगी।',
   },
 };
 

@@ -1,13 +1,14 @@
 import { z } from 'zod';
 
-import { localizedNameSchema, localizedTextSchema } from '../language';
-import { idSchema, instantSchema } from '../schemas';
+import { localizedNameSchema } from '../language';
+import { idSchema, instantSchema, requiredNoteSchema } from '../schemas';
 import type { Site } from '../sites/site';
 
 export const MAX_SECTION_COUNT = 20;
 export const MAX_QUESTIONS_PER_SECTION = 20;
 
-const questionSchema = z.object({ id: idSchema, text: localizedTextSchema });
+// With these limits a checklist, and an inspection that repeats its wording, fit Firestore's 1 MiB.
+const questionSchema = z.object({ id: idSchema, text: z.object({ hi: requiredNoteSchema, en: requiredNoteSchema }) });
 
 const sectionSchema = z.object({
   id: idSchema,

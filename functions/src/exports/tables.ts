@@ -53,7 +53,7 @@ export const COMPLAINT_TABLE: ExportTable<Pick<Complaint, (typeof COMPLAINT_FIEL
     { en: 'Resolved at', hi: 'समाधान का समय', getCell: ({ resolvedAt }) => formatInstant(resolvedAt) },
     {
       en: 'Resolved in 7 days',
-      hi: '7 दिन में समाधान',
+      hi: '7 दिन में हल',
       getCell: ({ resolvedAt, dueAt }, language) => resolvedAt && (resolvedAt <= dueAt ? YES : NO)[language],
     },
     { en: 'Supervisor', hi: 'सुपरवाइज़र', getCell: ({ assigneeName }) => formatUserText(assigneeName) },
