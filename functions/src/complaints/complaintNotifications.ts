@@ -1,14 +1,15 @@
+import type { OfficialUser } from '@/domain/accounts/user';
 import type { Complaint, ComplaintStatus } from '@/domain/complaints/complaint';
 
 import type { ServerContext } from '../core/context';
-import { notifyOfficers, notifyUser } from '../notifications/notify';
+import { notifyOfficers, notifyRecipients, notifyUser } from '../notifications/notify';
 import { notifySupporters } from '../supports/notifySupporters';
 import { createComplaintMessage, type ComplaintMessageKind } from './complaintMessages';
 
 type KindByRecipient = Partial<Record<'citizen' | 'assignee' | 'vdo', ComplaintMessageKind>>;
 
 const MESSAGE_KINDS_BY_STATUS: Record<ComplaintStatus, KindByRecipient> = {
-  submitted: { vdo: 'complaintSubmitted' },
+  submitted: {},
   verified: { citizen: 'complaintVerified' },
   rejected: { citizen: 'complaintRejected' },
   assigned: { citizen: 'complaintAssigned', assignee: 'workAssigned' },
@@ -19,7 +20,17 @@ const MESSAGE_KINDS_BY_STATUS: Record<ComplaintStatus, KindByRecipient> = {
   withdrawn: {},
 };
 
-/** Sends the notifications for the status that `complaint` has just reached. */
+/** Notifies `vdos` of a new complaint, or the BDO when the GP has none. */
+export async function notifySubmission(
+  context: ServerContext,
+  complaint: Complaint,
+  vdos: OfficialUser[],
+): Promise<void> {
+  if (vdos.length > 0) await notifyRecipients(context, vdos, createComplaintMessage('complaintSubmitted', complaint));
+  else await notifyOfficers(context, 'bdo', complaint, createComplaintMessage('complaintWithoutVdo', complaint));
+}
+
+/** Sends the notifications for the status that a transition has just given `complaint`. */
 export async function notifyStatusChange(context: ServerContext, complaint: Complaint): Promise<void> {
   const { citizenId, assigneeId, status } = complaint;
   const kinds = MESSAGE_KINDS_BY_STATUS[status];
@@ -32,9 +43,6 @@ export async function notifyStatusChange(context: ServerContext, complaint: Comp
   }
   if (kinds.vdo) {
     await notifyOfficers(context, 'vdo', complaint, createComplaintMessage(kinds.vdo, complaint));
-  }
-  if (status === 'submitted' && complaint.isFlagged) {
-    await notifyOfficers(context, 'bdo', complaint, createComplaintMessage('complaintWithoutVdo', complaint));
   }
   if (status === 'resolved' && complaint.proofFlag) {
     await notifyOfficers(context, 'vdo', complaint, createComplaintMessage('proofFlagged', complaint));

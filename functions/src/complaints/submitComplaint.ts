@@ -3,14 +3,14 @@ import { complaintSubmissionSchema, type SubmissionResult } from '@/domain/compl
 import { queuedRequestSchema } from '@/domain/schemas';
 import { correctCaptureTime } from '@/domain/time';
 
+import { readActiveOfficers } from '../accounts/readActiveOfficers';
 import { readGp } from '../areas/readArea';
 import { prepareDailyUsage } from '../core/dailyLimit';
 import { defineHandler } from '../core/handler';
 import { runIdempotentTransaction } from '../core/idempotency';
 import { prepareMediaAttachment } from '../media/mediaRecords';
-import { notifyStatusChange } from './complaintNotifications';
+import { notifySubmission } from './complaintNotifications';
 import { prepareComplaintNumber } from './complaintNumbers';
-import { hasActiveVdo } from './hasActiveVdo';
 import { prepareDuplicateCheck } from './recentComplaints';
 import { writeComplaint } from './writeComplaint';
 
@@ -19,7 +19,7 @@ export const submitComplaint = defineHandler(
   (context, call) =>
     runIdempotentTransaction<SubmissionResult>(context, 'submitComplaint', call, async (transaction) => {
       const { actor, data, now } = call;
-      const [gp, hasVdo] = await Promise.all([readGp(context, data.gpId), hasActiveVdo(context, data.gpId)]);
+      const [gp, vdos] = await Promise.all([readGp(context, data.gpId), readActiveOfficers(context, 'vdo', data.gpId)]);
       const { number, reserveNumber } = await prepareComplaintNumber(context, transaction, data.requestId);
       const newComplaint = createComplaint(data, {
         id: data.requestId,
@@ -32,7 +32,7 @@ export const submitComplaint = defineHandler(
         createdAt: now.toISOString(),
       });
       // The flag hands the complaint to the BDO.
-      const complaint = { ...newComplaint, isFlagged: !hasVdo };
+      const complaint = { ...newComplaint, isFlagged: vdos.length === 0 };
 
       const { existingId, addToRecent } = await prepareDuplicateCheck(context, transaction, complaint);
       if (existingId) return { result: { outcome: 'duplicate', complaintId: existingId } };
@@ -58,7 +58,7 @@ export const submitComplaint = defineHandler(
 
       return {
         result: { outcome: 'created', complaintId: complaint.id },
-        afterCommit: () => notifyStatusChange(context, complaint),
+        afterCommit: () => notifySubmission(context, complaint, vdos),
       };
     }),
 );

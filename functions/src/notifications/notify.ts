@@ -5,12 +5,11 @@ import type { GpPath } from '@/domain/areas/area';
 import { DEFAULT_LANGUAGE, type LocalizedText } from '@/domain/language';
 import type { NotificationData } from '@/domain/notification';
 
+import { AREA_FIELD_BY_ROLE, readActiveOfficers } from '../accounts/readActiveOfficers';
 import { getCollection } from '../core/collections';
 import type { ServerContext } from '../core/context';
 
 // These functions run after a commit and never throw: the change stands when a delivery fails.
-
-const AREA_FIELD_BY_ROLE = { vdo: 'gpId', bdo: 'blockId', ceo: 'districtId' } as const;
 
 export interface Message {
   title: LocalizedText;
@@ -40,12 +39,7 @@ export async function notifyOfficers(
   const areaField = AREA_FIELD_BY_ROLE[role];
 
   try {
-    const { docs } = await getCollection(context, 'users')
-      .where('role', '==', role)
-      .where(areaField, '==', path[areaField])
-      .where('isActive', '==', true)
-      .get();
-    const officers = docs.map((snapshot) => snapshot.data());
+    const officers = await readActiveOfficers(context, role, path[areaField]);
     await notifyRecipients(context, officers, message);
   } catch (error) {
     logFailure(`role "${role}" of "${path[areaField]}"`, message, error);
