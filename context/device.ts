@@ -77,6 +77,7 @@ export interface UploadResponse {
 }
 
 export interface SystemNotifier {
+  hasPermission(): Promise<boolean>;
   /** `channelName` labels the app's notifications in Android's settings. */
   requestPermission(channelName: string): Promise<void>;
   show(notification: UserNotification): Promise<void>;

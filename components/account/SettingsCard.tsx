@@ -9,6 +9,7 @@ import { useProfile, useUpdateProfile } from '@/lib/account/useProfile';
 import { useUnsentItems } from '@/lib/queue/useQueue';
 import { useAction } from '@/lib/ui/useAction';
 
+import { BlockedNotificationsNotice } from './BlockedNotificationsNotice';
 import { LanguageField } from './LanguageField';
 
 export function SettingsCard(): ReactElement {
@@ -27,6 +28,7 @@ export function SettingsCard(): ReactElement {
         value={pushEnabled}
         onChange={(value) => updateProfile.run({ pushEnabled: value })}
       />
+      {pushEnabled && <BlockedNotificationsNotice />}
       <ListRow
         icon="cloud-upload-outline"
         title={t('uploads.title')}

@@ -7,6 +7,8 @@ const CHANNEL_ID = 'updates';
 
 // Only entry points import this module: importing expo-notifications throws in Expo Go on Android.
 export const systemNotifier: SystemNotifier = {
+  hasPermission: async () => (await Notifications.getPermissionsAsync()).granted,
+
   async requestPermission(channelName) {
     // Android 13 shows the permission prompt only once a channel exists.
     await Notifications.setNotificationChannelAsync(CHANNEL_ID, {

@@ -229,3 +229,13 @@ describe('Profile and account', () => {
     expect(await screen.findByText('Records cannot be deleted')).toBeOnTheScreen();
   });
 });
+
+it('leads from Profile to Settings when the phone blocks notifications', async () => {
+  const phone = await createCitizenPhone(areas);
+  phone.device.notifier.hasPermission.mockResolvedValue(false);
+  await phone.launchApp('/citizen/profile');
+
+  await pressButton('This phone does not show them yet');
+
+  expect(phone.device.openSettings).toHaveBeenCalledTimes(1);
+});

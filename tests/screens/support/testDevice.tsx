@@ -45,6 +45,7 @@ export function createTestDevice() {
     camera: { hasPermission: jest.fn(async () => true), requestPermission: jest.fn(async () => true), Viewfinder },
     location: { requestPermission: jest.fn(async () => true), getPosition: jest.fn(async () => createPosition()) },
     notifier: {
+      hasPermission: jest.fn(async () => true),
       requestPermission: jest.fn(async () => {}),
       show: jest.fn(async () => {}),
       dismissAll: jest.fn(async () => {}),
