@@ -44,6 +44,9 @@ export async function notifyStatusChange(context: ServerContext, complaint: Comp
   if (kinds.vdo) {
     await notifyOfficers(context, 'vdo', complaint, createComplaintMessage(kinds.vdo, complaint));
   }
+  if (status === 'reopened' && complaint.isFlagged) {
+    await notifyOfficers(context, 'bdo', complaint, createComplaintMessage('complaintReopened', complaint));
+  }
   if (status === 'resolved' && complaint.proofFlag) {
     await notifyOfficers(context, 'vdo', complaint, createComplaintMessage('proofFlagged', complaint));
   }

@@ -26,3 +26,18 @@ it('notifies the BDO at once', async () => {
 it('lets the BDO verify it', async () => {
   expect(await changeStatus({ context }, complaint, 'verified', { actor: bdo })).toMatchObject({ status: 'verified' });
 });
+
+it('notifies the BDO when it is reopened', async () => {
+  const fixture = {
+    context,
+    vdo: bdo,
+    supervisor: await createOfficial(context, 'supervisor', { id: complaint.gpId }),
+  };
+
+  for (const toStatus of ['verified', 'assigned', 'inProgress', 'resolved', 'reopened']) {
+    complaint = await changeStatus(fixture, complaint, toStatus);
+  }
+
+  const [latestNotification] = await readNotifications(context, bdo.uid);
+  expect(latestNotification.data.kind).toBe('complaintReopened');
+});
