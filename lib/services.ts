@@ -17,7 +17,7 @@ import { createSession } from './session/session';
 import { createRecordStore } from './storage/recordStore';
 import { removeOrphanedData } from './storage/removeOrphanedData';
 
-export interface Platform {
+interface Platform {
   config: AppConfig;
   device: Device;
   backends: Backends;

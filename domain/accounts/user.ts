@@ -52,7 +52,6 @@ export const storedAccountSchema = officialUserSchema.extend({
 export type StoredAccount = z.infer<typeof storedAccountSchema>;
 
 export const registerCitizenSchema = z.object({ gpId: idSchema, language: languageSchema });
-export type RegisterCitizenRequest = z.infer<typeof registerCitizenSchema>;
 
 export const createAccountSchema = z.object({
   officialId: officialIdSchema,

@@ -10,7 +10,7 @@ export interface DateRange {
 }
 
 export const RANGE_PRESETS = ['lastMonth', 'thisMonth', 'lastThreeMonths', 'financialYear'] as const;
-export type RangePreset = (typeof RANGE_PRESETS)[number];
+type RangePreset = (typeof RANGE_PRESETS)[number];
 
 export function getPresetRange(preset: RangePreset, now: Date): DateRange {
   const today = getCalendarDate(now);

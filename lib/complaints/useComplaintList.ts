@@ -12,7 +12,7 @@ import { applyQueuedTransitions, listQueuedComplaints, type ComplaintView } from
 
 const SORT_DIRECTIONS = { createdAt: 'desc', updatedAt: 'desc', dueAt: 'asc', number: 'asc' } as const;
 
-export interface ComplaintListSource {
+interface ComplaintListSource {
   /** Identifies `filters`. */
   key: string;
   filters: QueryFieldFilterConstraint[];

@@ -24,7 +24,7 @@ export interface ImportRun {
   error?: unknown;
 }
 
-export interface Importer {
+interface Importer {
   /** Null until a file is picked. */
   run: ImportRun | null;
   /** Opens the file picker and previews the file. Rejects when the phone cannot read it. */

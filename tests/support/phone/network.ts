@@ -4,7 +4,7 @@ import { connect, createServer, type AddressInfo, type Server, type Socket } fro
 import { EMULATOR_PORTS } from '@/dev/emulators';
 
 /** `offline` resets connections; `hanging` never answers them; `rateLimited` answers with Auth's quota error. */
-export type NetworkMode = 'online' | 'offline' | 'hanging' | 'rateLimited';
+type NetworkMode = 'online' | 'offline' | 'hanging' | 'rateLimited';
 type ServiceName = keyof typeof EMULATOR_PORTS;
 
 const SERVICE_NAMES = Object.keys(EMULATOR_PORTS) as ServiceName[];
