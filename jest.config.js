@@ -21,20 +21,19 @@ function createScreenProject(platform) {
       ...moduleNameMapper,
       // Only Auth's React Native build can keep a user in the phone's storage.
       '^firebase/auth$': '<rootDir>/node_modules/@firebase/auth/dist/rn/index.js',
-      // This build listens over WebChannel, as a phone does. The Node build's gRPC listeners stall at random against
-      // the emulator (firebase/firebase-tools#8654).
-      '^firebase/firestore$': '<rootDir>/node_modules/@firebase/firestore/dist/index.cjs.js',
     },
-    // Screens talk to the real emulators, which takes Node's network stack.
+    // Screens talk to the real emulators, which takes Node's network stack and Firestore's Node build.
     testEnvironment: 'node',
     testEnvironmentOptions: { customExportConditions: ['node', 'require', 'react-native'] },
     transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES})`],
-    setupFilesAfterEnv: ['<rootDir>/tests/screens/support/installXhr.ts', '<rootDir>/tests/screens/support/setup.ts'],
+    setupFilesAfterEnv: ['<rootDir>/tests/screens/support/setup.ts'],
   };
 }
 
 module.exports = {
   testTimeout: 60_000,
+  // Workers mostly wait for the emulators, so this suits two cores as well.
+  maxWorkers: 3,
   projects: [
     createNodeProject('unit', ['<rootDir>/{domain,lib,locales,functions/src,scripts,dev}/**/*.test.ts']),
     createNodeProject('rules', ['<rootDir>/tests/rules/**/*.test.ts']),

@@ -5,6 +5,10 @@ import { setLogLevel } from 'firebase/firestore';
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// The Firestore emulator at times stalls a gRPC stream that has several listeners (firebase/firebase-tools#8654), and
+// fails a write that meets a listener as it closes. For the second reason these tests also run apart from the others.
+jest.retryTimes(3);
+
 // The SDK logs every failed connection, and these tests cut connections on purpose.
 setLogLevel('silent');
 

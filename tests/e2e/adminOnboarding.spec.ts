@@ -69,6 +69,7 @@ async function createSite({ t, pressButton, fillField, getControl, getText }: Ap
   return sharp(screenshot).resize(640, 480, { fit: 'contain', background: 'white' }).jpeg().toBuffer();
 }
 
+// This file sorts first. The emulator keeps the listeners of closed pages, which would make clearing take minutes.
 // The fixture of the next test seeds a project only when it is empty.
 test.afterAll(clearEmulators);
 
