@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from 'react-native-paper';
@@ -11,9 +11,15 @@ import { fonts } from '@/styles/typography';
 
 const MAX_BADGE_COUNT = 9;
 
+// The count is recomputed on every change of the upload queue, and rarely differs.
+const MemoizedBellButton = memo(BellButton);
+
 export function NotificationBell(): ReactElement {
+  return <MemoizedBellButton count={useNotifications().unread.length} />;
+}
+
+function BellButton({ count }: { count: number }): ReactElement {
   const { t } = useTranslation();
-  const count = useNotifications().unread.length;
 
   return (
     <View>

@@ -22,7 +22,8 @@ export function useSpeaker(): Speaker {
   const { language } = useSessionState();
   const [isSpeaking, setIsSpeaking] = useState(false);
 
-  useFocusEffect(useCallback(() => speech.stop, [speech]));
+  // Stopping while silent would start Android's speech engine each time that the screen is left.
+  useFocusEffect(useCallback(() => (isSpeaking ? speech.stop : undefined), [speech, isSpeaking]));
 
   async function speak(text: string): Promise<void> {
     setIsSpeaking(true);
