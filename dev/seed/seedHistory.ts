@@ -66,17 +66,19 @@ async function seedGpRecords(
 export async function seedHistory(context: ServerContext, now: Date): Promise<void> {
   const actor = await readSeededActor(context, 'smd');
   const postingStart = new Date(getStartOfDate(`${addCalendarMonths(getCalendarMonth(now), -1)}-01`));
-  const [pictures, holidays, historyGps] = await Promise.all([
-    renderPictures(),
-    readResults(getCollection(context, 'holidays')),
-    Promise.all(GP_PROFILES.map((profile) => setUpGp(context, profile, { actor, now: postingStart }))),
-  ]);
+  const inputs = {
+    pictures: await renderPictures(),
+    holidays: await readResults(getCollection(context, 'holidays')),
+    now,
+  };
 
-  const complaints = await Promise.all(
-    historyGps.map((historyGp) => seedGpRecords(context, historyGp, { pictures, holidays, now })),
-  );
+  const complaints: Complaint[] = [];
+  for (const profile of GP_PROFILES) {
+    const historyGp = await setUpGp(context, profile, { actor, now: postingStart });
+    complaints.push(...(await seedGpRecords(context, historyGp, inputs)));
+  }
   // writeComplaint adds what an open complaint needs besides: its summary and its supervisor's count.
-  const openComplaints = complaints.flat().filter(({ status }) => OPEN_STATUSES.includes(status));
+  const openComplaints = complaints.filter(({ status }) => OPEN_STATUSES.includes(status));
   await context.firestore.runTransaction(async (transaction) => {
     for (const after of openComplaints) writeComplaint(context, transaction, { before: null, after });
   });
