@@ -14,7 +14,8 @@ import { createIsolatedContext } from '@/tests/support/context';
 import { readProjectCounts, recountProject } from './support/recount';
 
 const context = createIsolatedContext();
-const now = new Date();
+// The sample data is drawn at random up to this instant, so another one gives other records.
+const now = new Date('2026-03-18T06:00:00Z');
 const month = getCalendarMonth(now);
 
 let complaints;

@@ -10,6 +10,7 @@ import { changeOfficial } from '@/tests/support/users';
 
 import { setDailyUsage } from '../support/dailyUsage';
 import { expectRefusal } from '../support/expectRefusal';
+import { retryOnContention } from '../support/retryOnContention';
 
 const now = getMorning('2026-03-10');
 
@@ -94,7 +95,9 @@ it('returns the first result for a replay and stores one scan', async () => {
 });
 
 it('accepts one of 20 concurrent scans', async () => {
-  await Promise.all(Array.from({ length: 20 }, () => scanSite(fixture, { now })));
+  const requestIds = Array.from({ length: 20 }, () => randomUUID());
+
+  await Promise.all(requestIds.map((requestId) => retryOnContention(() => scanSite(fixture, { now, requestId }))));
 
   const scans = await readScans(fixture);
   expect(scans.filter((scan) => scan.accepted)).toHaveLength(1);

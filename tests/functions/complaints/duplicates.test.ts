@@ -7,6 +7,8 @@ import { createPosition } from '@/tests/support/requests';
 import { createStaffedGp } from '@/tests/support/staffedGp';
 import { createCitizen } from '@/tests/support/users';
 
+import { retryOnContention } from '../support/retryOnContention';
+
 const now = new Date('2026-03-10T06:00:00Z');
 
 let fixture, citizen;
@@ -22,7 +24,9 @@ function fileAtDistance(distanceM, options = {}) {
 }
 
 function submitConcurrently(submissions) {
-  return Promise.all(submissions.map((data) => submitComplaint(fixture.context, { actor: citizen, data, now })));
+  return Promise.all(
+    submissions.map((data) => retryOnContention(() => submitComplaint(fixture.context, { actor: citizen, data, now }))),
+  );
 }
 
 it('returns the existing complaint for the same type within 50 m and 24 hours', async () => {

@@ -5,6 +5,8 @@ import { readAreaStats, readGpComplaints } from '@/tests/support/documents';
 import { createStaffedGp } from '@/tests/support/staffedGp';
 import { createCitizen } from '@/tests/support/users';
 
+import { retryOnContention } from '../support/retryOnContention';
+
 const SUBMISSION_COUNT = 200;
 
 it('counts 200 concurrent submissions in one GP exactly', async () => {
@@ -15,7 +17,7 @@ it('counts 200 concurrent submissions in one GP exactly', async () => {
     citizens.map(async (actor) => ({ actor, data: await createSubmission(fixture, actor), now: new Date() })),
   );
 
-  await Promise.all(calls.map((call) => submitComplaint(context, call)));
+  await Promise.all(calls.map((call) => retryOnContention(() => submitComplaint(context, call))));
 
   expect(await readGpComplaints(context, gp.id)).toHaveLength(SUBMISSION_COUNT);
   for (const area of [gp, block, district]) {

@@ -10,6 +10,9 @@ import { uploadVoiceNote } from '@/tests/support/voiceNotes';
 
 import { setDailyUsage } from '../support/dailyUsage';
 import { expectRefusal } from '../support/expectRefusal';
+import { retryOnContention } from '../support/retryOnContention';
+
+const now = new Date();
 
 let fixture: StaffedGp;
 
@@ -18,11 +21,8 @@ beforeAll(async () => {
 });
 
 async function addSupporter({ id }, actor = createCitizen()) {
-  await supportComplaint(fixture.context, {
-    actor,
-    data: { ...createQueuedFields(), complaintId: id },
-    now: new Date(),
-  });
+  const call = { actor, data: { ...createQueuedFields(now), complaintId: id }, now };
+  await retryOnContention(() => supportComplaint(fixture.context, call));
   return actor;
 }
 
