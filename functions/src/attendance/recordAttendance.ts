@@ -1,3 +1,5 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
 import type { Posting } from '@/domain/accounts/posting';
 import { OFFICIAL_ROLES } from '@/domain/accounts/roles';
 import { recordAttendanceOperationSchema, type Attendance, type ScanResult } from '@/domain/attendance/attendance';
@@ -25,14 +27,10 @@ export const recordAttendance = defineHandler(
     const { actor, data, now } = call;
     const capturedAt = correctCaptureTime(data, now);
     const date = getCalendarDate(capturedAt ?? now);
-    const [postings, site] = await Promise.all([
-      readPostings(context, actor.uid),
-      readScannedSite(context, data.qrPayload),
-    ]);
+    const site = await readScannedSite(context, data.qrPayload);
 
     return runIdempotentTransaction<ScanResult>(context, 'recordAttendance', call, async (transaction) => {
-      const posting = postings.find((candidate) => isPostedOn(candidate, date));
-      if (!posting) throw createRefusal('notPosted', `uid "${actor.uid}" has no posting on date "${date}"`);
+      const posting = await readPosting(context, transaction, actor.uid, date);
       const countUsage = await prepareDailyUsage(context, transaction, call, 'scans');
       const day = await prepareAttendanceDay(context, transaction, { ...posting, date });
       const { requestId, position } = data;
@@ -46,10 +44,20 @@ export const recordAttendance = defineHandler(
   },
 );
 
-async function readPostings(context: ServerContext, userId: string): Promise<Posting[]> {
+async function readPosting(
+  context: ServerContext,
+  transaction: Transaction,
+  userId: string,
+  date: string,
+): Promise<Posting> {
+  // Every change of postings also writes the user document, so reading it first excludes a concurrent transfer.
+  await transaction.get(getCollection(context, 'users').doc(userId));
   const postings = await readResults(getCollection(context, 'postings').where('userId', '==', userId));
   if (postings.length === 0) throw createRefusal('notAllowed', `uid "${userId}" has never been a supervisor`);
-  return postings;
+
+  const posting = postings.find((candidate) => isPostedOn(candidate, date));
+  if (!posting) throw createRefusal('notPosted', `uid "${userId}" has no posting on date "${date}"`);
+  return posting;
 }
 
 /** Returns null unless `qrPayload` is the current code of an active site. */

@@ -8,6 +8,8 @@ import { createIsolatedContext, createUniqueId, sharedContext } from '@/tests/su
 import { createSite, STATE_ADMINISTRATOR } from '@/tests/support/sites';
 import { createStaffedGp } from '@/tests/support/staffedGp';
 
+import { runBeforeNextTransaction } from '../support/runBeforeNextTransaction';
+
 async function readGpCounts(area, context = sharedContext) {
   return (await getCollection(context, 'readiness').doc(area.id).get()).get('gpCounts');
 }
@@ -67,11 +69,7 @@ describe('after a single change', () => {
   });
 
   it('keeps the later count when an earlier one commits after it', async () => {
-    const spy = jest.spyOn(context.firestore, 'runTransaction').mockImplementationOnce(async (writeEarlierCount) => {
-      spy.mockRestore();
-      await createSite(fixture, { id: site.id, isArchived: true });
-      return context.firestore.runTransaction(writeEarlierCount);
-    });
+    runBeforeNextTransaction(context, () => createSite(fixture, { id: site.id, isArchived: true }));
 
     await refreshReadiness(context, fixture.block);
 

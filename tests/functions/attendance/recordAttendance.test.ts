@@ -11,6 +11,7 @@ import { changeOfficial } from '@/tests/support/users';
 import { setDailyUsage } from '../support/dailyUsage';
 import { expectRefusal } from '../support/expectRefusal';
 import { retryOnContention } from '../support/retryOnContention';
+import { runBeforeNextTransaction } from '../support/runBeforeNextTransaction';
 
 const now = getMorning('2026-03-10');
 
@@ -110,6 +111,14 @@ it('accepts a scan that was queued before a promotion', async () => {
 
   const actor = { ...fixture.supervisor, role: 'vdo' };
   expect(await uploadScanLate(fixture, '2026-03-09', '2026-03-11', { actor })).toMatchObject({ accepted: true });
+});
+
+it('does not credit the earlier GP when a transfer commits during the request', async () => {
+  const { context, block, supervisor } = fixture;
+  const nextGp = await createArea(context, 'gp', block);
+  runBeforeNextTransaction(context, () => changeOfficial(context, supervisor, { areaId: nextGp.id, now }));
+
+  expect(await scanSite(fixture, { now })).toMatchObject({ accepted: false, reason: 'wrongArea' });
 });
 
 it('refuses a scan from before the posting', () =>
