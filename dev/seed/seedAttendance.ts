@@ -11,7 +11,7 @@ import { addCalendarDays, countCalendarDays, getCalendarDate, getStartOfDate } f
 import { getCollection } from '@/functions/src/core/collections';
 import type { ServerContext } from '@/functions/src/core/context';
 import { readResults } from '@/functions/src/core/readResults';
-import { updatePresentCounts } from '@/functions/src/stats/updatePresentCounts';
+import { updatePresentCount } from '@/functions/src/stats/updatePresentCount';
 
 import { TEST_LOGINS } from '../testLogins';
 import { pickPositionNear } from './history/planComplaint';
@@ -84,9 +84,9 @@ async function storeScans(context: ServerContext, posting: Posting, scans: Atten
   });
 
   await writeDocuments(context, [...createWrites('attendance', scans), ...createWrites('attendanceDays', days)]);
-  await context.firestore.runTransaction(async (transaction) =>
-    updatePresentCounts(context, transaction, { path: posting, dates, difference: 1 }),
-  );
+  await context.firestore.runTransaction(async (transaction) => {
+    for (const date of dates) updatePresentCount(context, transaction, { path: posting, date, difference: 1 });
+  });
 }
 
 /** Adds the holidays, and the scans of Mohi's supervisors since the start of their postings. */

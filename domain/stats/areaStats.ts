@@ -23,7 +23,6 @@ export const COUNTER_NAMES = [
   'ratingSum',
   'inspectionCount',
   'inspectionScoreSum',
-  'presentDayCount',
 ] as const;
 export type Counts = Record<(typeof COUNTER_NAMES)[number], number>;
 
@@ -55,16 +54,28 @@ export function createAreaStatsId(areaId: string, period: string): string {
   return `${areaId}_${period}`;
 }
 
+/** Returns the documents of a GP, its block and its district for one period. */
+export function getPeriodStatsKeys(
+  { districtId, blockId, gpId }: GpPath,
+  period: string,
+): Record<AreaType, AreaStatsKey> {
+  const identifyArea = (areaId: string): Pick<AreaStatsKey, 'id' | 'areaId' | 'period' | 'districtId'> => ({
+    id: createAreaStatsId(areaId, period),
+    areaId,
+    period,
+    districtId,
+  });
+
+  return {
+    gp: { ...identifyArea(gpId), areaType: 'gp', parentId: blockId, blockId, gpId },
+    block: { ...identifyArea(blockId), areaType: 'block', parentId: districtId, blockId, gpId: null },
+    district: { ...identifyArea(districtId), areaType: 'district', parentId: null, blockId: null, gpId: null },
+  };
+}
+
 /** Returns the six documents in which a record counts: its GP, block and district, for `month` and for all time. */
-export function getAreaStatsKeys({ districtId, blockId, gpId }: GpPath, month: string): AreaStatsKey[] {
-  const areas = [
-    { areaId: gpId, areaType: 'gp', parentId: blockId, districtId, blockId, gpId },
-    { areaId: blockId, areaType: 'block', parentId: districtId, districtId, blockId, gpId: null },
-    { areaId: districtId, areaType: 'district', parentId: null, districtId, blockId: null, gpId: null },
-  ] as const;
-  return areas.flatMap((area) =>
-    [month, ALL_TIME_PERIOD].map((period) => ({ ...area, period, id: createAreaStatsId(area.areaId, period) })),
-  );
+export function getAreaStatsKeys(path: GpPath, month: string): AreaStatsKey[] {
+  return [month, ALL_TIME_PERIOD].flatMap((period) => Object.values(getPeriodStatsKeys(path, period)));
 }
 
 /** Returns `after` minus `before` for every counter. An omitted counter is 0. */

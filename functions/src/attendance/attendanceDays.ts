@@ -4,7 +4,7 @@ import { createAttendanceDayId, type AttendanceDay } from '@/domain/attendance/a
 
 import { getCollection } from '../core/collections';
 import type { ServerContext } from '../core/context';
-import { updatePresentCounts } from '../stats/updatePresentCounts';
+import { updatePresentCount } from '../stats/updatePresentCount';
 
 interface PreparedDay {
   siteIds: string[];
@@ -29,7 +29,7 @@ export async function prepareAttendanceDay(
       transaction.set(dayRef, { id: dayRef.id, userId, date, ...path, siteIds });
       const isPresent = siteIds.length > 0;
       if (isPresent !== wasPresent) {
-        updatePresentCounts(context, transaction, { path, dates: [date], difference: isPresent ? 1 : -1 });
+        updatePresentCount(context, transaction, { path, date, difference: isPresent ? 1 : -1 });
       }
     },
   };

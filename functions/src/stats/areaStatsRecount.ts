@@ -6,8 +6,8 @@ import { getInspectionCounts } from '@/domain/inspections/inspectionCounts';
 import {
   ALL_TIME_PERIOD,
   COUNTER_NAMES,
-  createAreaStatsId,
   getAreaStatsKeys,
+  getPeriodStatsKeys,
   ZERO_COUNTS,
   type AreaStats,
   type Counts,
@@ -53,12 +53,11 @@ function addInspection(recount: Recount, inspection: Inspection): void {
 
 function addAttendanceDay(recount: Recount, day: AttendanceDay): void {
   if (day.siteIds.length === 0) return;
-  const month = getCalendarMonth(day.date);
-  addCounts(recount, day, month, { presentDayCount: 1 });
-
-  const gpStats = recount.get(createAreaStatsId(day.gpId, month)) as AreaStats;
+  const key = getPeriodStatsKeys(day, getCalendarMonth(day.date)).gp;
+  const gpStats = recount.get(key.id) ?? { ...key, ...ZERO_COUNTS };
   gpStats.presentCountByDate ??= {};
   gpStats.presentCountByDate[day.date] = (gpStats.presentCountByDate[day.date] ?? 0) + 1;
+  recount.set(key.id, gpStats);
 }
 
 /** Reads every complaint, inspection and attendance day once. */

@@ -24,9 +24,7 @@ export function updateAreaStats(
   const differences = subtractCounts(after, before);
   if (Object.values(differences).every((difference) => difference === 0)) return;
 
-  const increments = Object.fromEntries(
-    Object.entries(differences).map(([name, difference]) => [name, FieldValue.increment(difference)]),
-  );
+  const increments = createIncrements(differences);
   const trendIncrements = {
     receivedCount: FieldValue.increment(differences.receivedCount),
     resolvedCount: FieldValue.increment(countResolved(differences)),
@@ -39,4 +37,10 @@ export function updateAreaStats(
       { merge: true },
     );
   }
+}
+
+export function createIncrements(differences: Counts): Record<string, FieldValue> {
+  return Object.fromEntries(
+    Object.entries(differences).map(([name, difference]) => [name, FieldValue.increment(difference)]),
+  );
 }

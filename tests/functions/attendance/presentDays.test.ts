@@ -1,3 +1,4 @@
+import { ZERO_COUNTS } from '@/domain/stats/areaStats';
 import { voidAttendance } from '@/functions/src/attendance/voidAttendance';
 import { createArea } from '@/tests/support/areas';
 import { createGpWithSite, getMorning, readScans, scanSite, uploadScanLate } from '@/tests/support/attendance';
@@ -24,17 +25,26 @@ it('counts three sites in a day as one present day', async () => {
     expect(await scanSite(fixture, { now, qrPayload })).toMatchObject({ accepted: true });
   }
 
-  expect(await readMarchStats()).toMatchObject({ presentDayCount: 1, presentCountByDate: { '2026-03-10': 1 } });
+  expect(await readMarchStats()).toMatchObject({ presentCountByDate: { '2026-03-10': 1 } });
 });
 
-it("keeps counts per date only in the GP's monthly statistics", async () => {
+it('keeps a count for each date', async () => {
   await scanSite(fixture, { now });
   await scanSite(fixture, { now: getMorning('2026-03-11') });
 
-  const districtStats = await readMarchStats(fixture.district);
   expect((await readMarchStats()).presentCountByDate).toEqual({ '2026-03-10': 1, '2026-03-11': 1 });
-  expect(districtStats.presentDayCount).toBe(2);
-  expect(districtStats).not.toHaveProperty('presentCountByDate');
+});
+
+it('gives every counter to the statistics that a scan creates', async () => {
+  await scanSite(fixture, { now });
+
+  expect(await readMarchStats()).toMatchObject(ZERO_COUNTS);
+});
+
+it("does not write the district's statistics, for which every morning's scans would contend", async () => {
+  await scanSite(fixture, { now });
+
+  expect(await readMarchStats(fixture.district)).toBeUndefined();
 });
 
 it('counts a late upload on its capture date, in the earlier month', async () => {
@@ -87,7 +97,7 @@ describe('voidAttendance', () => {
       await voidLatestScan();
 
       expect(await readScans(fixture)).toMatchObject([{ voidReason: 'Was on leave' }]);
-      expect(await readMarchStats()).toMatchObject({ presentDayCount: 0, presentCountByDate: { '2026-03-09': 0 } });
+      expect(await readMarchStats()).toMatchObject({ presentCountByDate: { '2026-03-09': 0 } });
     });
 
     it('keeps a day on which another site was marked', async () => {
@@ -96,7 +106,7 @@ describe('voidAttendance', () => {
 
       await voidLatestScan();
 
-      expect(await readMarchStats()).toMatchObject({ presentDayCount: 1 });
+      expect(await readMarchStats()).toMatchObject({ presentCountByDate: { '2026-03-09': 1 } });
     });
 
     it('tells the supervisor the reason', async () => {

@@ -25,7 +25,7 @@ async function expectStoredRejection(options, reason) {
   expect(await readScans(fixture)).toMatchObject([
     { accepted: false, reason, gpId: fixture.gp.id, date: '2026-03-10' },
   ]);
-  expect(await readAreaStats(fixture.context, fixture.gp.id)).toBeUndefined();
+  expect(await readAreaStats(fixture.context, fixture.gp.id, '2026-03')).toBeUndefined();
 }
 
 it('accepts and stores a scan exactly at the radius', async () => {
@@ -103,7 +103,9 @@ it('accepts one of 20 concurrent scans', async () => {
   const scans = await readScans(fixture);
   expect(scans.filter((scan) => scan.accepted)).toHaveLength(1);
   expect(scans.filter((scan) => scan.reason === 'alreadyMarked')).toHaveLength(19);
-  expect(await readAreaStats(fixture.context, fixture.gp.id)).toMatchObject({ presentDayCount: 1 });
+  expect(await readAreaStats(fixture.context, fixture.gp.id, '2026-03')).toMatchObject({
+    presentCountByDate: { '2026-03-10': 1 },
+  });
 });
 
 it('accepts a scan that was queued before a promotion', async () => {

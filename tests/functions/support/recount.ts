@@ -67,8 +67,9 @@ export async function recountProject({ firestore }: ServerContext): Promise<Reco
     });
   }
   const scanByDay = new Map(scans.map((scan) => [`${scan.userId} ${scan.date}`, scan]));
-  for (const scan of scanByDay.values())
-    addCounts(scan, [formatMonth(scan.scannedAt), 'allTime'], { presentDayCount: 1 });
+  for (const { gpId, date } of scanByDay.values()) {
+    totals[`${gpId} present ${date}`] = (totals[`${gpId} present ${date}`] ?? 0) + 1;
+  }
   return totals;
 }
 
@@ -81,7 +82,8 @@ function listNonzeroCounts(prefix, fields) {
 /** Returns a project's stored `areaStats` in the form of `recountProject`. */
 export async function readProjectCounts({ firestore }: ServerContext): Promise<Record<string, number>> {
   const entries = (await readResults(firestore.collection('areaStats'))).flatMap(
-    ({ areaId, period, trendByMonth = {}, ...fields }) => [
+    ({ areaId, period, trendByMonth = {}, presentCountByDate = {}, ...fields }) => [
+      ...listNonzeroCounts(`${areaId} present`, presentCountByDate),
       ...listNonzeroCounts(`${areaId} ${period}`, fields),
       ...Object.entries(trendByMonth).flatMap(([month, counts]) =>
         listNonzeroCounts(`${areaId} trend-${month}`, counts),
