@@ -7,6 +7,7 @@ import { filterByArea } from '../areas/filterByArea';
 import { getCollection } from '../core/collections';
 import type { ServerContext } from '../core/context';
 import { readResults } from '../core/readResults';
+import { readAreaPostings } from './readAreaPostings';
 
 /** Reads only the postings, scans and holidays of `date`, so the cost does not grow with history. */
 export async function readRoster(
@@ -14,14 +15,12 @@ export async function readRoster(
   area: Area,
   { districtId, date, today }: AttendanceReportRequest & { today: string },
 ): Promise<{ roster: RosterEntry[]; unmarkedStatus: AttendanceReport['unmarkedStatus'] }> {
-  const areaPostings = filterByArea(getCollection(context, 'postings'), area);
-  const [openPostings, endedPostings, scans, holidays] = await Promise.all([
-    readResults(areaPostings.where('endDate', '==', null)),
-    readResults(areaPostings.where('endDate', '>=', date)),
+  const [areaPostings, scans, holidays] = await Promise.all([
+    readAreaPostings(context, area, date),
     readResults(filterByArea(getCollection(context, 'attendance'), area).where('date', '==', date)),
     readResults(getCollection(context, 'holidays').where('date', '==', date)),
   ]);
-  const postings = [...endedPostings, ...openPostings].filter((posting) => isPostedOn(posting, date));
+  const postings = areaPostings.filter((posting) => isPostedOn(posting, date));
 
   const workingStatus = date < today ? 'absent' : 'notMarked';
   const unmarkedStatus = isWorkingDate(holidays, districtId, date) ? workingStatus : 'dayOff';

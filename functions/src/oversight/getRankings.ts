@@ -3,6 +3,7 @@ import { rankGps, rankingsRequestSchema, type Rankings } from '@/domain/stats/ra
 import { addCalendarMonths, getCalendarDate } from '@/domain/time';
 
 import { filterByArea } from '../areas/filterByArea';
+import { readAreaPostings } from '../attendance/readAreaPostings';
 import { getCollection } from '../core/collections';
 import { defineHandler } from '../core/handler';
 import { readResults } from '../core/readResults';
@@ -22,7 +23,7 @@ export const getRankings = defineHandler(
 
     const [areas, postings, holidays] = await Promise.all([
       readResults(filterByArea(getCollection(context, 'areas'), path)),
-      readResults(filterByArea(getCollection(context, 'postings'), path)),
+      readAreaPostings(context, path, `${month}-01`),
       readResults(
         getCollection(context, 'holidays')
           .where('date', '>=', `${month}-01`)

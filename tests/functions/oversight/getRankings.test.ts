@@ -1,3 +1,4 @@
+import { countServerReads } from '@/bench/support/countReads';
 import { gpPathSchema } from '@/domain/areas/area';
 import { createAreaStatsId } from '@/domain/stats/areaStats';
 import { rankingsSchema } from '@/domain/stats/rankings';
@@ -79,6 +80,15 @@ it('lists a GP whose activity is in another month as unranked', async () => {
   await addCounts(context, otherGp, '2022-07', { resolvedOnTimeCount: 1 });
 
   expect(await requestRankings(district.id)).toMatchObject([{ gpId: gp.id }, { gpId: otherGp.id, rank: null }]);
+});
+
+it('reads no posting that ended before the month', async () => {
+  const countReads = () => countServerReads(context, () => requestRankings(district.id));
+  const expectedCount = await countReads();
+
+  await addDocument('postings', { ...gpPathSchema.parse(gp), startDate: '2022-01-01', endDate: '2022-07-31' });
+
+  expect(await countReads()).toBe(expectedCount);
 });
 
 it('omits an archived GP', async () => {
