@@ -22,5 +22,5 @@ export async function sendEventNotifications(
   for (const snapshot of docs) {
     await deliverEvent(context, snapshot, { now, pageSize }).catch((error) => errors.push(error));
   }
-  if (errors.length > 0) throw new AggregateError(errors, `Failed to deliver ${errors.length} event(s)`);
+  if (errors.length > 0) throw new AggregateError(errors, `Failed to deliver ${errors.length} event(s): ${errors[0]}`);
 }

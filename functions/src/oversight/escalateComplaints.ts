@@ -27,7 +27,8 @@ export async function escalateComplaints(context: ServerContext, now: Date): Pro
     );
   }
 
-  if (errors.length > 0) throw new AggregateError(errors, `Failed to complete ${errors.length} escalation step(s)`);
+  if (errors.length > 0)
+    throw new AggregateError(errors, `Failed to complete ${errors.length} escalation step(s): ${errors[0]}`);
 }
 
 async function escalateComplaint(context: ServerContext, ref: DocumentReference<Complaint>, now: Date): Promise<void> {

@@ -1,4 +1,6 @@
-import { processInPages } from '@/functions/src/core/paging';
+import { setImmediate } from 'node:timers/promises';
+
+import { processInPages, WORKER_COUNT } from '@/functions/src/core/paging';
 import { createIsolatedContext, createUniqueId } from '@/tests/support/context';
 
 const DOCUMENT_COUNT = 205;
@@ -28,10 +30,50 @@ it('skips no document when processing removes documents from the query', async (
   expect((await query.get()).size).toBe(0);
 });
 
-it('processes the remaining documents before it reports a failure', async () => {
-  const error = new Error('Invalid document');
-  const processDocument = jest.fn().mockResolvedValue(undefined).mockRejectedValueOnce(error);
+it('processes at most WORKER_COUNT documents at a time', async () => {
+  let activeCount = 0;
+  let maxActiveCount = 0;
 
-  await expect(processInPages(query, processDocument)).rejects.toMatchObject({ errors: [error] });
+  await processInPages(query, async () => {
+    activeCount += 1;
+    maxActiveCount = Math.max(maxActiveCount, activeCount);
+    await setImmediate();
+    activeCount -= 1;
+  });
+
+  expect(maxActiveCount).toBe(WORKER_COUNT);
+});
+
+it('reaches the last page while the first document is still being processed', async () => {
+  const lastId = (await query.get()).docs.at(-1).id;
+  let finishFirstDocument;
+  const processDocument = jest
+    .fn(async ({ id }) => id === lastId && finishFirstDocument())
+    .mockReturnValueOnce(new Promise((resolve) => (finishFirstDocument = resolve)));
+
+  await processInPages(query, processDocument);
+
   expect(processDocument).toHaveBeenCalledTimes(DOCUMENT_COUNT);
+});
+
+describe('when the first document throws', () => {
+  let processDocument;
+
+  beforeEach(() => {
+    processDocument = jest.fn().mockImplementationOnce(() => {
+      throw new Error('Invalid document');
+    });
+  });
+
+  it('processes the remaining documents', async () => {
+    await expect(processInPages(query, processDocument)).rejects.toThrow();
+
+    expect(processDocument).toHaveBeenCalledTimes(DOCUMENT_COUNT);
+  });
+
+  it('names the document and the cause', async () => {
+    const [{ ref }] = (await query.limit(1).get()).docs;
+
+    await expect(processInPages(query, processDocument)).rejects.toThrow(`"${ref.path}": Error: Invalid document`);
+  });
 });
