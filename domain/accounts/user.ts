@@ -48,6 +48,8 @@ export const storedAccountSchema = officialUserSchema.extend({
   searchKeys: z.array(z.string()),
   /** The open posting of an active supervisor. */
   postingId: idSchema.nullable(),
+  /** When the official last stopped being the VDO of each GP. It authorises inspections that were queued by then. */
+  vdoEndedAtByGpId: z.record(idSchema, instantSchema).default({}),
 });
 export type StoredAccount = z.infer<typeof storedAccountSchema>;
 

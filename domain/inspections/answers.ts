@@ -30,15 +30,17 @@ export function getAnswerProgress(sections: ChecklistSection[], answers: Answer[
   return { answeredCount: answers.filter(isAnswerComplete).length, totalCount: listQuestions(sections).length };
 }
 
+export function isSectionBegun(section: ChecklistSection, answers: Answer[]): boolean {
+  return section.questions.some(({ id }) => findAnswer(answers, id));
+}
+
 /**
  * Returns the sections of `site` and any other that `answers` has begun, because an administrator can remove
- * a section from the site while an inspection that covers it is a draft or queued.
+ * a section from the site while an inspection that covers it is a draft.
  */
 export function listRequiredSections(checklist: Checklist, site: Site, answers: Answer[]): ChecklistSection[] {
   const siteSections = listSiteSections(checklist, site);
-  return checklist.sections.filter(
-    (section) => siteSections.includes(section) || section.questions.some(({ id }) => findAnswer(answers, id)),
-  );
+  return checklist.sections.filter((section) => siteSections.includes(section) || isSectionBegun(section, answers));
 }
 
 export function listPhotoUrls(answers: Pick<Answer, 'photoUrl'>[]): string[] {

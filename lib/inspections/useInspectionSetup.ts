@@ -30,7 +30,7 @@ export function useInspectionSetup(): CachedQuery<InspectionSetup> {
   return combineQueries([gp, sites, checklist], data);
 }
 
-/** A draft keeps the checklist version under which it began, but follows changes to its site, as the server does. */
+/** A draft keeps the checklist version under which it began, but follows changes to its site. */
 export function useDraftSubject(siteId: string): CachedQuery<DraftSubject | null> {
   const services = useServices();
   const { ownerId } = useIdentity();

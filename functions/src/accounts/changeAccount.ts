@@ -4,6 +4,7 @@ import { applyAccountChange, listChangedFields } from '@/domain/accounts/account
 import { isStateAdministrator } from '@/domain/accounts/permissions';
 import { createSearchKeys } from '@/domain/accounts/searchKeys';
 import type { OfficialUser, StoredAccount, UpdateAccountRequest } from '@/domain/accounts/user';
+import { updateVdoHistory } from '@/domain/accounts/vdoHistory';
 import { areaPathSchema, getAreaId, type AreaPath } from '@/domain/areas/area';
 
 import { writeAuditEntry } from '../core/auditLog';
@@ -38,7 +39,12 @@ export async function changeAccount(
     }
     const { postingId, writePostings } = await preparePostingChange(context, transaction, { before, after, now });
 
-    const storedAccount: StoredAccount = { ...after, postingId, searchKeys: createSearchKeys(after) };
+    const storedAccount: StoredAccount = {
+      ...after,
+      postingId,
+      searchKeys: createSearchKeys(after),
+      vdoEndedAtByGpId: updateVdoHistory(before, after, now),
+    };
     transaction.set(userRef, storedAccount);
     writePostings();
     writeAuditEntry(context, transaction, {

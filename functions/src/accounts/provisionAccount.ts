@@ -39,7 +39,10 @@ export function createAccountDocuments(
     createdAt: now.toISOString(),
   };
   const posting = createPosting(user, getCalendarDate(now));
-  return { account: { ...user, searchKeys: createSearchKeys(user), postingId: posting?.id ?? null }, posting };
+  return {
+    account: { ...user, searchKeys: createSearchKeys(user), postingId: posting?.id ?? null, vdoEndedAtByGpId: {} },
+    posting,
+  };
 }
 
 /**

@@ -1,12 +1,16 @@
-import { listIncompleteQuestions, listPhotoUrls, listRequiredSections } from '@/domain/inspections/answers';
+import { isSectionBegun, listIncompleteQuestions, listPhotoUrls } from '@/domain/inspections/answers';
 import { listQuestions, type Checklist } from '@/domain/inspections/checklist';
 import type { Answer } from '@/domain/inspections/inspection';
-import type { Site } from '@/domain/sites/site';
 
 import { createRefusal } from '../core/refusal';
 
-/** Refuses `answers` unless they complete each section of `site` and each other section that they begin. */
-export function assertValidAnswers(checklist: Checklist, site: Site, answers: Answer[]): void {
+/**
+ * Refuses `answers` unless they complete each section that they begin. The site's own sections are not required,
+ * because an offline phone cannot know that an administrator has changed them.
+ */
+export function assertValidAnswers(checklist: Checklist, answers: Answer[]): void {
+  if (answers.length === 0) throw createRefusal('incompleteInspection', 'items is empty');
+
   const knownIds = new Set(listQuestions(checklist.sections).map((question) => question.id));
   const answeredIds = new Set(answers.map((answer) => answer.questionId).filter((id) => knownIds.has(id)));
   if (answeredIds.size !== answers.length) {
@@ -18,7 +22,7 @@ export function assertValidAnswers(checklist: Checklist, site: Site, answers: An
     throw createRefusal('invalidRequest', 'A photoUrl occurs in more than one of items');
   }
 
-  const questions = listQuestions(listRequiredSections(checklist, site, answers));
+  const questions = listQuestions(checklist.sections.filter((section) => isSectionBegun(section, answers)));
   const incompleteIds = listIncompleteQuestions(questions, answers).map((question) => question.id);
   if (incompleteIds.length > 0) {
     throw createRefusal('incompleteInspection', `items lacks an answer or photoUrl for ${incompleteIds.join(', ')}`);

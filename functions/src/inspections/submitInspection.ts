@@ -1,4 +1,6 @@
-import { officialUserSchema } from '@/domain/accounts/user';
+import { OFFICIAL_ROLES } from '@/domain/accounts/roles';
+import { canInspectGp } from '@/domain/accounts/vdoHistory';
+import { areaNameSchema } from '@/domain/areas/area';
 import { listPhotoUrls } from '@/domain/inspections/answers';
 import {
   inspectionSubmissionSchema,
@@ -10,19 +12,19 @@ import { getInspectionCounts } from '@/domain/inspections/inspectionCounts';
 import { queuedRequestSchema, type QueuedRequest } from '@/domain/schemas';
 import { correctCaptureTime, getCalendarMonth } from '@/domain/time';
 
-import { readGp } from '../areas/readArea';
+import { parseAccount } from '../accounts/accountAccess';
 import { getCollection } from '../core/collections';
 import type { ServerContext } from '../core/context';
 import { defineHandler, type Call } from '../core/handler';
 import { runIdempotentTransaction } from '../core/idempotency';
 import { createRefusal } from '../core/refusal';
 import { prepareMediaAttachment } from '../media/mediaRecords';
-import { readSite } from '../sites/readSite';
 import { updateAreaStats } from '../stats/updateAreaStats';
 import { assertValidAnswers } from './assertValidAnswers';
 
+/** Open to every official role, so that an inspection that was queued before a transfer or promotion counts. */
 export const submitInspection = defineHandler(
-  { roles: ['vdo'], schema: inspectionSubmissionSchema.and(queuedRequestSchema) },
+  { roles: OFFICIAL_ROLES, schema: inspectionSubmissionSchema.and(queuedRequestSchema) },
   (context, call) =>
     runIdempotentTransaction(context, 'submitInspection', call, async (transaction) => {
       const inspection = await buildInspection(context, call);
@@ -47,24 +49,32 @@ export const submitInspection = defineHandler(
 /** Reads outside the transaction, which would otherwise lock the one checklist that the whole state uses. */
 async function buildInspection(
   context: ServerContext,
-  { actor, data, now }: Call<InspectionSubmission & QueuedRequest, 'vdo'>,
+  { actor, data, now }: Call<InspectionSubmission & QueuedRequest>,
 ): Promise<Inspection> {
-  const [site, checklistSnapshot, officerSnapshot] = await Promise.all([
-    readSite(context, actor, data.siteId),
+  const [siteSnapshot, checklistSnapshot, officerSnapshot] = await Promise.all([
+    getCollection(context, 'sites').doc(data.siteId).get(),
     getCollection(context, 'checklists').doc(String(data.checklistVersion)).get(),
     getCollection(context, 'users').doc(actor.uid).get(),
   ]);
+  const site = siteSnapshot.data();
+  if (!site) throw createRefusal('notFound', `siteId "${data.siteId}" does not exist`);
+
+  const officer = parseAccount(officerSnapshot);
+  const capturedAt = correctCaptureTime(data, now);
+  if (!canInspectGp(officer, site.gpId, capturedAt)) {
+    const reason = officer.role === 'vdo' ? 'outsideArea' : 'notAllowed';
+    throw createRefusal(reason, `uid "${officer.id}" was not the VDO of "${site.gpId}" at capturedAt`);
+  }
 
   const checklist = checklistSnapshot.data();
   if (!checklist) throw createRefusal('notFound', `checklistVersion ${data.checklistVersion} does not exist`);
-  assertValidAnswers(checklist, site, data.items);
+  assertValidAnswers(checklist, data.items);
 
-  const officer = officialUserSchema.parse(officerSnapshot.data());
-  const gp = await readGp(context, site.gpId);
+  const gp = areaNameSchema.parse((await getCollection(context, 'areas').doc(site.gpId).get()).data());
   return {
     id: data.requestId,
     ...createInspectionContent(data, { officer, site, gp, checklist }),
-    capturedAt: (correctCaptureTime(data, now) ?? now).toISOString(),
+    capturedAt: (capturedAt ?? now).toISOString(),
     createdAt: now.toISOString(),
   };
 }

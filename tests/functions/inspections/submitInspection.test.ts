@@ -3,13 +3,14 @@ import { getCollection } from '@/functions/src/core/collections';
 import { installDefaultChecklist } from '@/functions/src/inspections/installDefaultChecklist';
 import { submitInspection } from '@/functions/src/inspections/submitInspection';
 import { getMedia } from '@/functions/src/media/getMedia';
-import { createArea } from '@/tests/support/areas';
+import { createArea, createAreas } from '@/tests/support/areas';
 import { createIsolatedContext } from '@/tests/support/context';
+import { readUser } from '@/tests/support/documents';
 import { createInspectionRequest, inspectSite } from '@/tests/support/inspections';
 import { uploadPhoto } from '@/tests/support/photos';
 import { createSite } from '@/tests/support/sites';
 import { createStaffedGp } from '@/tests/support/staffedGp';
-import { createOfficial } from '@/tests/support/users';
+import { changeOfficial, createCitizen, createOfficial } from '@/tests/support/users';
 
 import { expectRefusal } from '../support/expectRefusal';
 
@@ -71,6 +72,12 @@ describe('submitInspection', () => {
     const changedSite = await createSite(fixture, changes);
 
     expect(await submitRequest(await createRequest({ siteId: changedSite.id, failedCount: 1 }))).toEqual({ score: 94 });
+  });
+
+  it('accepts an inspection queued before its site gained a section', async () => {
+    const request = await createInspectionRequest(fixture, { ...site, sectionIds: ['toilets'] }, { failedCount: 1 });
+
+    expect(await submitRequest(request)).toEqual({ score: 67 });
   });
 
   it('F19: takes the server time when capturedAt is 1970', async () => {
@@ -138,8 +145,49 @@ describe('submitInspection refuses', () => {
     await expectRefusal(submitRequest(await createRequest(reference)), 'notFound');
   });
 
-  it.each(['citizen', 'supervisor', 'bdo', 'ceo', 'smd'])('the role %s', async (role) => {
-    await expectRefusal(submitRequest(await createRequest(), { ...fixture.vdo, role }), 'notAllowed');
+  it('a citizen', async () => {
+    await expectRefusal(submitRequest(await createRequest(), createCitizen()), 'notAllowed');
+  });
+
+  it.each([
+    ['supervisor', 'gp'],
+    ['bdo', 'block'],
+    ['ceo', 'district'],
+    ['smd', null],
+  ])('the role %s', async (role, areaType) => {
+    const actor = await createOfficial(context, role, fixture[areaType]);
+
+    await expectRefusal(submitRequest(await createRequest(), actor), 'notAllowed');
+  });
+});
+
+describe.each([
+  ['transferred', 'vdo', 'gp', 'outsideArea'],
+  ['promoted', 'bdo', 'block', 'notAllowed'],
+])('from a VDO who was %s at 10:00', (_title, role, areaType, reason) => {
+  let actor;
+
+  beforeAll(async () => {
+    const vdo = await createOfficial(context, 'vdo', fixture.gp);
+    const areaId = (await createAreas(context))[areaType].id;
+    await changeOfficial(context, vdo, { role, areaId, now: new Date('2027-01-19T10:00:00+05:30') });
+    actor = { ...vdo, ...(await readUser(context, vdo.uid)) };
+  });
+
+  it('an inspection captured at 09:59 counts in the earlier GP', async () => {
+    const inspection = await inspectSite({ context, vdo: actor }, site, {
+      now,
+      capturedAt: '2027-01-19T09:59:00+05:30',
+    });
+
+    expect(inspection).toMatchObject({ officerId: actor.uid, gpId: fixture.gp.id });
+  });
+
+  it.each([
+    ['at 10:00', '2027-01-19T10:00:00+05:30'],
+    ['over 60 days ago', '2026-11-01T10:00:00+05:30'],
+  ])('an inspection captured %s is refused', async (_time, capturedAt) => {
+    await expectRefusal(submitRequest(await createRequest({ capturedAt }), actor), reason);
   });
 });
 
