@@ -7,6 +7,7 @@ export const REFUSAL_REASONS = [
   'outsideArea',
   'accountInactive',
   'requestIdConflict',
+  'alreadySent',
   'dailyLimitReached',
   'notFound',
   'unknownArea',

@@ -4,6 +4,7 @@ import type { Api, DocumentWrite } from '@/context/backend';
 import type { Session } from '@/context/session';
 import type { Operation } from '@/domain/queue/operation';
 import type { QueuedRequest } from '@/domain/schemas';
+import { getRefusal } from '@/lib/api/errors';
 import { CITIZEN_OWNER_ID } from '@/lib/session/identity';
 
 /** How the upload queue reaches the server. */
@@ -22,7 +23,10 @@ export function createTransport(session: Session, api: Api): Transport {
     async sendOperation(ownerId, operation, request) {
       const write = getDocumentWrite(operation, request.capturedAt);
       if (!write) return api.callFunction(ownerId, operation.name, { ...operation.payload, ...request });
-      await api.writeDocuments(ownerId, write);
+      await api.writeDocuments(ownerId, write).catch((error: unknown) => {
+        // A stored notification can have expired on the server, and a lost read mark is nothing to report.
+        if (operation.name !== 'markNotificationsRead' || !getRefusal(error)) throw error;
+      });
       return null;
     },
   };

@@ -1,10 +1,11 @@
-import { FieldValue, type DocumentReference, type Transaction } from 'firebase-admin/firestore';
+import { FieldValue, type DocumentReference, type Timestamp, type Transaction } from 'firebase-admin/firestore';
 
 import type { Complaint } from '@/domain/complaints/complaint';
 import { canHaveLaterDuplicate, isDuplicate, type DuplicateKey } from '@/domain/complaints/duplicates';
 
 import { getCollection } from '../core/collections';
 import type { ServerContext } from '../core/context';
+import { getExpiryTime } from '../core/expiry';
 import type { DeferredWrite } from '../core/transaction';
 
 type RecentEntry = DuplicateKey & { id: string };
@@ -13,6 +14,7 @@ type RecentEntry = DuplicateKey & { id: string };
 export interface RecentComplaints {
   id: string;
   entries: RecentEntry[];
+  expiresAt: Timestamp;
 }
 
 /** Looks for an earlier complaint that `complaint` duplicates. `addToRecent` makes `complaint` block later ones. */
@@ -23,11 +25,14 @@ export async function prepareDuplicateCheck(
 ): Promise<{ existingId: string | undefined; addToRecent: DeferredWrite }> {
   const recentRef = getRecentRef(context, complaint);
   const storedEntries = (await transaction.get(recentRef)).data()?.entries ?? [];
-  const entries = storedEntries.filter((entry) => canHaveLaterDuplicate(entry, new Date(complaint.createdAt)));
+  const now = new Date(complaint.createdAt);
+  const entries = storedEntries.filter((entry) => canHaveLaterDuplicate(entry, now));
+  const expiresAt = getExpiryTime('recentComplaints', now);
 
   return {
     existingId: entries.find((entry) => isDuplicate(entry, complaint))?.id,
-    addToRecent: () => transaction.set(recentRef, { id: recentRef.id, entries: [...entries, createEntry(complaint)] }),
+    addToRecent: () =>
+      transaction.set(recentRef, { id: recentRef.id, entries: [...entries, createEntry(complaint)], expiresAt }),
   };
 }
 

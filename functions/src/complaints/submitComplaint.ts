@@ -35,7 +35,7 @@ export const submitComplaint = defineHandler(
       const complaint = { ...newComplaint, isFlagged: vdos.length === 0 };
 
       const { existingId, addToRecent } = await prepareDuplicateCheck(context, transaction, complaint);
-      if (existingId) return { result: { outcome: 'duplicate', complaintId: existingId } };
+      if (existingId) return { result: { outcome: 'duplicate', complaintId: existingId }, isPermanent: true };
 
       const countUsage = await prepareDailyUsage(context, transaction, call, 'complaints');
       const attachment = { ownerId: actor.uid, parent: { collection: 'complaints', id: complaint.id } } as const;

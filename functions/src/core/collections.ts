@@ -1,4 +1,4 @@
-import type { CollectionReference } from 'firebase-admin/firestore';
+import type { CollectionReference, Timestamp } from 'firebase-admin/firestore';
 
 import type { Posting } from '@/domain/accounts/posting';
 import type { CitizenUser, OfficialUser } from '@/domain/accounts/user';
@@ -47,7 +47,7 @@ interface DocumentByCollection {
   media: MediaRecord;
   mediaDigests: { id: string; parent: MediaParent };
   mediaFiles: { id: string; content: Buffer };
-  notifications: UserNotification;
+  notifications: UserNotification & { expiresAt: Timestamp };
   postings: Posting;
   processedRequests: ProcessedRequest;
   projects: Project;

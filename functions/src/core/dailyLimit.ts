@@ -1,19 +1,21 @@
-import type { Transaction } from 'firebase-admin/firestore';
+import type { Timestamp, Transaction } from 'firebase-admin/firestore';
 
 import { DAILY_LIMITS, type DailyLimitName } from '@/domain/limits';
 import { getCalendarDate } from '@/domain/time';
 
 import { getCollection } from './collections';
 import type { ServerContext } from './context';
+import { getExpiryTime } from './expiry';
 import type { Call } from './handler';
 import { createRefusal } from './refusal';
 import type { DeferredWrite } from './transaction';
 
-/** Document `dailyUsage/{uid}_{limitName}`. A new date overwrites it, so the collection needs no cleanup. */
+/** Document `dailyUsage/{uid}_{limitName}`. A new date overwrites it. */
 export interface DailyUsage {
   id: string;
   date: string;
   requestCount: number;
+  expiresAt: Timestamp;
 }
 
 /** Refuses the call when its actor has reached the limit for today. The returned write counts the call. */
@@ -32,5 +34,6 @@ export async function prepareDailyUsage(
   if (requestCount >= limit) {
     throw createRefusal('dailyLimitReached', `Daily limit "${limitName}" of ${limit} is reached`, { limit });
   }
-  return () => transaction.set(usageRef, { id: usageRef.id, date, requestCount: requestCount + 1 });
+  const expiresAt = getExpiryTime('dailyUsage', now);
+  return () => transaction.set(usageRef, { id: usageRef.id, date, requestCount: requestCount + 1, expiresAt });
 }

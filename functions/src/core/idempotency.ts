@@ -1,7 +1,8 @@
-import type { Transaction } from 'firebase-admin/firestore';
+import { GrpcStatus, type Timestamp, type Transaction } from 'firebase-admin/firestore';
 
 import { getCollection } from './collections';
 import type { ServerContext } from './context';
+import { getExpiryTime } from './expiry';
 import type { Call } from './handler';
 import { createRefusal } from './refusal';
 
@@ -12,15 +13,22 @@ export interface ProcessedRequest {
   functionName: string;
   result: unknown;
   createdAt: string;
+  expiresAt: Timestamp | null;
 }
 
 interface Outcome<TResult> {
   result: TResult;
   /** Side effects such as notifications. Runs once, after the commit, and never for a replay. */
   afterCommit?: () => Promise<void>;
+  /** Keeps the result for good. Set it when the request creates no document, yet a late replay could. */
+  isPermanent?: boolean;
 }
 
-/** Runs `applyRequest` in a transaction once per `requestId`. A replay returns the first result and changes nothing. */
+/**
+ * Runs `applyRequest` in a transaction once per `requestId`. A replay returns the first result and changes nothing.
+ * That result expires, so `applyRequest` must store a new record with `create()` under an id that the request
+ * determines: a later replay is then refused as `alreadySent`.
+ */
 export async function runIdempotentTransaction<TResult>(
   context: ServerContext,
   functionName: string,
@@ -29,7 +37,7 @@ export async function runIdempotentTransaction<TResult>(
 ): Promise<TResult> {
   const requestRef = getCollection(context, 'processedRequests').doc(requestId);
 
-  const { result, afterCommit } = await context.firestore.runTransaction<Outcome<TResult>>(async (transaction) => {
+  async function applyOnce(transaction: Transaction): Promise<Outcome<TResult>> {
     const processed = (await transaction.get(requestRef)).data();
     if (processed) {
       if (processed.callerId !== actor.uid || processed.functionName !== functionName) {
@@ -45,10 +53,15 @@ export async function runIdempotentTransaction<TResult>(
       functionName,
       result: outcome.result,
       createdAt: now.toISOString(),
+      expiresAt: outcome.isPermanent ? null : getExpiryTime('processedRequests', now),
     });
     return outcome;
-  });
+  }
 
+  const { result, afterCommit } = await context.firestore.runTransaction(applyOnce).catch((error) => {
+    if (error.code !== GrpcStatus.ALREADY_EXISTS) throw error;
+    throw createRefusal('alreadySent', `requestId "${requestId}" has a record, and its first result has expired`);
+  });
   await afterCommit?.();
   return result;
 }

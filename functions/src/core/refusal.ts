@@ -11,6 +11,7 @@ const ERROR_CODE_BY_REASON: Record<ServerReason, FunctionsErrorCode> = {
   outsideArea: 'permission-denied',
   accountInactive: 'permission-denied',
   requestIdConflict: 'permission-denied',
+  alreadySent: 'already-exists',
   dailyLimitReached: 'resource-exhausted',
   notFound: 'not-found',
   unknownArea: 'invalid-argument',

@@ -4,6 +4,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 
 import { getCollection } from '../core/collections';
 import type { PushSender } from '../core/context';
+import { getExpiryTime } from '../core/expiry';
 import { ignoreAlreadyExists } from '../core/ignoreAlreadyExists';
 
 /** Delivers without a push vendor: the app listens to `notifications` and raises system notifications itself. */
@@ -16,9 +17,10 @@ export function createFirestorePushSender(firestore: Firestore): PushSender {
       const notificationRef = data.deduplicationKey
         ? notifications.doc(hash('sha256', `${data.deduplicationKey}/${userId}`))
         : notifications.doc();
-      const createdAt = new Date().toISOString();
+      const now = new Date();
+      const times = { createdAt: now.toISOString(), readAt: null, expiresAt: getExpiryTime('notifications', now) };
       await notificationRef
-        .create({ id: notificationRef.id, userId, title, body, data, createdAt, readAt: null })
+        .create({ id: notificationRef.id, userId, title, body, data, ...times })
         .catch(ignoreAlreadyExists);
     },
   };

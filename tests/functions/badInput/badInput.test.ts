@@ -7,6 +7,7 @@ import { createIsolatedContext } from '@/tests/support/context';
 import * as handlers from '@/tests/support/handlers';
 
 import { expectRefusal } from '../support/expectRefusal';
+import { readUpdateTimes } from '../support/readUpdateTimes';
 import { createValidCalls } from './validCalls';
 
 const FUNCTION_NAMES = Object.keys(handlers);
@@ -20,13 +21,6 @@ let initialUpdateTimes;
 function callHandler(name: string, overrides = {}) {
   const { actor, data } = validCalls[name];
   return handlers[name](context, { actor, data, now: new Date(), ...overrides });
-}
-
-async function readUpdateTimes() {
-  const snapshots = await Promise.all(
-    (await context.firestore.listCollections()).map((collection) => collection.get()),
-  );
-  return snapshots.flatMap(({ docs }) => docs.map(({ ref, updateTime }) => [ref.path, updateTime.valueOf()]));
 }
 
 function getJsonType(value: unknown): string {
@@ -47,7 +41,7 @@ function assertFieldsRefused(name: string, fieldNames: string[], createValues) {
 
 beforeAll(async () => {
   validCalls = await createValidCalls(context);
-  initialUpdateTimes = await readUpdateTimes();
+  initialUpdateTimes = await readUpdateTimes(context);
 });
 
 it('covers every function that a client can call', () => {
@@ -97,7 +91,7 @@ it.each(FUNCTION_NAMES.filter((name) => !UNSCOPED_FUNCTION_NAMES.includes(name))
 
 describe('after all the refusals above', () => {
   it('nothing has been written', async () => {
-    expect(await readUpdateTimes()).toEqual(initialUpdateTimes);
+    expect(await readUpdateTimes(context)).toEqual(initialUpdateTimes);
   });
 
   it.each(FUNCTION_NAMES)('%s accepts the unchanged request', async (name) => {
