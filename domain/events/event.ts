@@ -17,19 +17,11 @@ export const localEventSchema = z.object({
   title: localizedNameSchema,
   venue: localizedNameSchema,
   startsAt: instantSchema,
-  /** Null until every citizen of the area has been notified. */
+  /** Null until the citizens have been notified of the event, or of its latest change or cancellation. */
   notifiedAt: instantSchema.nullable(),
   isArchived: z.boolean(),
 });
 export type LocalEvent = z.infer<typeof localEventSchema>;
-
-/** Document `eventDeliveries/{eventId}`. Deleting it and clearing `notifiedAt` notifies every citizen again. */
-export interface EventDelivery {
-  id: string;
-  deduplicationKey: string;
-  /** Every citizen up to this id has been notified. */
-  lastUserId: string | null;
-}
 
 /** An event has no end time, so it lasts until the end of its calendar date. */
 export function isEventOver({ startsAt }: Pick<LocalEvent, 'startsAt'>, now: Date): boolean {

@@ -7,10 +7,11 @@ import { areaPathSchema } from '@/domain/areas/area';
 import { getCollection } from '../core/collections';
 import { defineHandler } from '../core/handler';
 import { createRefusal } from '../core/refusal';
+import { resetDelivery } from '../events/eventDeliveries';
 import { saveRecord } from './saveRecord';
 
 /** Citizens who planned around one of these are notified again when it changes. */
-const ANNOUNCED_FIELDS = ['startsAt', 'venue', 'areaId'] as const;
+const ANNOUNCED_FIELDS = ['startsAt', 'venue', 'areaId', 'isArchived'] as const;
 
 export const saveEvent = defineHandler(
   { roles: ADMIN_ROLES, requiresAdmin: true, schema: saveEventSchema },
@@ -25,14 +26,17 @@ export const saveEvent = defineHandler(
     await saveRecord(context, call, {
       action: 'saveEvent',
       recordRef: getCollection(context, 'events').doc(event.id),
-      buildRecord(storedEvent, transaction) {
-        if (event.startsAt !== storedEvent?.startsAt && event.startsAt < now.toISOString()) {
+      async buildRecord(storedEvent, transaction) {
+        const hasStarted = event.startsAt < now.toISOString();
+        if (hasStarted && event.startsAt !== storedEvent?.startsAt) {
           throw createRefusal('invalidRequest', `startsAt "${event.startsAt}" is in the past`);
         }
-        if (storedEvent && ANNOUNCED_FIELDS.every((name) => isDeepStrictEqual(storedEvent[name], event[name]))) {
+        if (!storedEvent) return { ...event, notifiedAt: null };
+        if (hasStarted || ANNOUNCED_FIELDS.every((name) => isDeepStrictEqual(storedEvent[name], event[name]))) {
           return { ...event, notifiedAt: storedEvent.notifiedAt };
         }
-        transaction.delete(getCollection(context, 'eventDeliveries').doc(event.id));
+
+        await resetDelivery(context, transaction, storedEvent);
         return { ...event, notifiedAt: null };
       },
     });

@@ -18,7 +18,7 @@ interface RecordChange<TRecord extends AdminRecord> {
   /** Replaces the record's own area in the scope check and the audit entry. */
   area?: AreaPath;
   /** Returns the record to store. `storedRecord` is undefined for a new one. */
-  buildRecord(storedRecord: TRecord | undefined, transaction: Transaction): TRecord;
+  buildRecord(storedRecord: TRecord | undefined, transaction: Transaction): TRecord | Promise<TRecord>;
 }
 
 function getAreaPath({ districtId = null, blockId = null, gpId = null }: Partial<AreaPath>): AreaPath {
@@ -38,7 +38,7 @@ export function saveRecord<TRecord extends AdminRecord>(
     const storedRecord = (await transaction.get(recordRef)).data();
     if (storedRecord) assertWithinArea(actor, getAreaPath(area ?? storedRecord));
 
-    const record = buildRecord(storedRecord, transaction);
+    const record = await buildRecord(storedRecord, transaction);
     const areaPath = getAreaPath(area ?? record);
     assertWithinArea(actor, areaPath);
 

@@ -1,13 +1,15 @@
 import type { Query } from 'firebase-admin/firestore';
 
-import type { AreaPath } from '@/domain/areas/area';
+import { getAreaId, type AreaPath } from '@/domain/areas/area';
+
+/** Returns the field that holds the id of a district, block or GP in the documents in and under it. */
+export function getAreaField({ blockId, gpId }: AreaPath): keyof AreaPath {
+  if (gpId) return 'gpId';
+  return blockId ? 'blockId' : 'districtId';
+}
 
 /** Limits `query` to the documents in and under an area. */
-export function filterByArea<TDocument>(
-  query: Query<TDocument>,
-  { districtId, blockId, gpId }: AreaPath,
-): Query<TDocument> {
-  if (gpId) return query.where('gpId', '==', gpId);
-  if (blockId) return query.where('blockId', '==', blockId);
-  return districtId ? query.where('districtId', '==', districtId) : query;
+export function filterByArea<TDocument>(query: Query<TDocument>, area: AreaPath): Query<TDocument> {
+  const areaId = getAreaId(area);
+  return areaId ? query.where(getAreaField(area), '==', areaId) : query;
 }

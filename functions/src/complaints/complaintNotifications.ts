@@ -26,8 +26,11 @@ export async function notifySubmission(
   complaint: Complaint,
   vdos: OfficialUser[],
 ): Promise<void> {
-  if (vdos.length > 0) await notifyRecipients(context, vdos, createComplaintMessage('complaintSubmitted', complaint));
-  else await notifyOfficers(context, 'bdo', complaint, createComplaintMessage('complaintWithoutVdo', complaint));
+  if (vdos.length > 0) {
+    await notifyRecipients(context, vdos, () => createComplaintMessage('complaintSubmitted', complaint));
+  } else {
+    await notifyOfficers(context, 'bdo', complaint, createComplaintMessage('complaintWithoutVdo', complaint));
+  }
 }
 
 /** Sends the notifications for the status that a transition has just given `complaint`. */

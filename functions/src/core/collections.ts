@@ -10,7 +10,7 @@ import type { Holiday } from '@/domain/attendance/holiday';
 import type { Complaint } from '@/domain/complaints/complaint';
 import type { ComplaintSummary, Support } from '@/domain/complaints/support';
 import type { Contractor, Project } from '@/domain/contractors/contractor';
-import type { EventDelivery, LocalEvent } from '@/domain/events/event';
+import type { LocalEvent } from '@/domain/events/event';
 import type { Feedback } from '@/domain/feedback/feedback';
 import type { ImportProgress } from '@/domain/imports/progress';
 import type { Checklist } from '@/domain/inspections/checklist';
@@ -21,6 +21,7 @@ import type { Site } from '@/domain/sites/site';
 import type { AreaStats } from '@/domain/stats/areaStats';
 
 import type { RecentComplaints } from '../complaints/recentComplaints';
+import type { EventDelivery } from '../events/eventDeliveries';
 import type { MediaParent, MediaRecord } from '../media/mediaRecords';
 import type { ServerContext } from './context';
 import type { DailyUsage } from './dailyLimit';

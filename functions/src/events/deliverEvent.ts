@@ -1,65 +1,91 @@
 import { randomUUID } from 'node:crypto';
 
-import { FieldPath, type Query, type QueryDocumentSnapshot, type Transaction } from 'firebase-admin/firestore';
+import { FieldPath, Filter, type Query, type QueryDocumentSnapshot, type Transaction } from 'firebase-admin/firestore';
 
 import type { CitizenUser, OfficialUser } from '@/domain/accounts/user';
+import { getAreaId, type AreaPath } from '@/domain/areas/area';
 import type { LocalEvent } from '@/domain/events/event';
 
-import { filterByArea } from '../areas/filterByArea';
+import { getAreaField } from '../areas/filterByArea';
 import { getCollection } from '../core/collections';
 import type { ServerContext } from '../core/context';
+import { readResults } from '../core/readResults';
 import { notifyRecipients } from '../notifications/notify';
+import { readDelivery, type EventDelivery } from './eventDeliveries';
 import { createEventMessage } from './eventMessage';
+
+/** Without a limit, one citizen who can never be reached would have the whole area processed again on every run. */
+const MAX_ATTEMPT_COUNT = 3;
+
+type EventSnapshot = QueryDocumentSnapshot<LocalEvent>;
+
+/** Makes or resumes one attempt to notify every citizen whom the event concerns. */
+export async function deliverEvent(
+  context: ServerContext,
+  snapshot: EventSnapshot,
+  { now, pageSize }: { now: Date; pageSize: number },
+): Promise<void> {
+  const deliveryRef = getCollection(context, 'eventDeliveries').doc(snapshot.id);
+  const delivery = await runIfUnchanged(snapshot, async (transaction) => {
+    const storedDelivery = await readDelivery(context, transaction, snapshot.id);
+    if (storedDelivery.deduplicationKey) return storedDelivery;
+
+    const startedDelivery = { ...storedDelivery, deduplicationKey: randomUUID() };
+    transaction.set(deliveryRef, startedDelivery);
+    return startedDelivery;
+  });
+  if (!delivery) return;
+
+  const failureCount = await sendPages(context, snapshot, delivery, pageSize);
+  const attemptCount = delivery.attemptCount + 1;
+
+  await runIfUnchanged(snapshot, async (transaction) => {
+    if (failureCount > 0 && attemptCount < MAX_ATTEMPT_COUNT) {
+      transaction.update(deliveryRef, { attemptCount, lastUserId: null, failureCount: 0 });
+    } else {
+      transaction.update(snapshot.ref, { notifiedAt: now.toISOString() });
+    }
+  });
+  if (failureCount > 0) throw new Error(`${failureCount} notification(s) of event "${snapshot.id}" failed`);
+}
 
 /**
  * Sends each page before it stores the cursor, so a crash misses no citizen. The next run sends that page again,
  * as does an overlapping run, and the PushSender drops the repeats by their `deduplicationKey`.
+ * Stops when the event changes, and resolves to the number of failures in this attempt.
  */
-export async function deliverEvent(
+async function sendPages(
   context: ServerContext,
-  snapshot: QueryDocumentSnapshot<LocalEvent>,
-  { now, pageSize }: { now: Date; pageSize: number },
-): Promise<void> {
+  snapshot: EventSnapshot,
+  delivery: EventDelivery,
+  pageSize: number,
+): Promise<number> {
   const event = snapshot.data();
-  const deliveryRef = getCollection(context, 'eventDeliveries').doc(event.id);
-  const delivery = await runIfUnchanged(snapshot, async (transaction) => {
-    const storedDelivery = (await transaction.get(deliveryRef)).data();
-    if (storedDelivery) return storedDelivery;
-    const newDelivery = { id: event.id, deduplicationKey: randomUUID(), lastUserId: null };
-    transaction.create(deliveryRef, newDelivery);
-    return newDelivery;
-  });
-  if (!delivery) return;
+  const areas = event.isArchived ? delivery.earlierAreas : [...delivery.earlierAreas, event];
+  if (areas.length === 0) return 0;
 
-  const message = createEventMessage(event, delivery.deduplicationKey);
-  let pageQuery = createCitizenQuery(context, event).limit(pageSize);
-  if (delivery.lastUserId) pageQuery = pageQuery.startAfter(delivery.lastUserId);
-  let failureCount = 0;
+  const pageQuery = createCitizenQuery(context, areas).limit(pageSize);
+  let { lastUserId, failureCount } = delivery;
 
   while (true) {
-    const citizens = (await pageQuery.get()).docs.map((citizen) => citizen.data());
-    failureCount += await notifyRecipients(context, citizens, message);
-    if (citizens.length < pageSize) break;
+    const citizens = await readResults(lastUserId ? pageQuery.startAfter(lastUserId) : pageQuery);
+    failureCount += await notifyRecipients(context, citizens, (citizen) =>
+      createEventMessage(event, delivery, citizen),
+    );
+    if (citizens.length < pageSize) return failureCount;
 
-    const lastUserId = citizens.at(-1)?.id;
-    const canContinue = await runIfUnchanged(snapshot, async (transaction) => {
-      // After a failure the later pages are still sent, but the cursor stays before it for the next run.
-      if (failureCount === 0) transaction.update(deliveryRef, { lastUserId });
+    lastUserId = citizens.at(-1)?.id ?? null;
+    const isUnchanged = await runIfUnchanged(snapshot, async (transaction) => {
+      transaction.update(getCollection(context, 'eventDeliveries').doc(event.id), { lastUserId, failureCount });
       return true;
     });
-    if (!canContinue) return;
-    pageQuery = pageQuery.startAfter(lastUserId);
+    if (!isUnchanged) return failureCount;
   }
-
-  if (failureCount > 0) throw new Error(`${failureCount} notification(s) of event "${event.id}" failed`);
-  await runIfUnchanged(snapshot, async (transaction) => {
-    transaction.update(snapshot.ref, { notifiedAt: now.toISOString() });
-  });
 }
 
 /** Resolves to null when the event has been edited, archived or finished by another run since `snapshot` was read. */
 function runIfUnchanged<TResult>(
-  snapshot: QueryDocumentSnapshot<LocalEvent>,
+  snapshot: EventSnapshot,
   applyChanges: (transaction: Transaction) => Promise<TResult>,
 ): Promise<TResult | null> {
   return snapshot.ref.firestore.runTransaction(async (transaction) => {
@@ -68,8 +94,9 @@ function runIfUnchanged<TResult>(
   });
 }
 
-function createCitizenQuery(context: ServerContext, event: LocalEvent): Query<CitizenUser | OfficialUser> {
-  return filterByArea(getCollection(context, 'users'), event)
+function createCitizenQuery(context: ServerContext, areas: AreaPath[]): Query<CitizenUser | OfficialUser> {
+  return getCollection(context, 'users')
+    .where(Filter.or(...areas.map((area) => Filter.where(getAreaField(area), '==', getAreaId(area)))))
     .where('role', '==', 'citizen')
     .orderBy(FieldPath.documentId());
 }

@@ -1,7 +1,9 @@
+import { isWithinArea, type AreaPath } from '@/domain/areas/area';
 import type { LocalEvent } from '@/domain/events/event';
-import type { Language } from '@/domain/language';
+import type { Language, LocalizedText } from '@/domain/language';
 
 import type { Message } from '../notifications/notify';
+import type { EventDelivery } from './eventDeliveries';
 
 const START_OPTIONS: Intl.DateTimeFormatOptions = {
   timeZone: 'Asia/Kolkata',
@@ -17,13 +19,32 @@ const START_FORMATS: Record<Language, Intl.DateTimeFormat> = {
   hi: new Intl.DateTimeFormat('hi-IN', { ...START_OPTIONS, dayPeriod: 'long' }),
 };
 
-export function createEventMessage({ id, title, venue, startsAt }: LocalEvent, deduplicationKey: string): Message {
+const TITLE_PREFIXES = {
+  eventPublished: { en: '', hi: '' },
+  eventChanged: { en: 'Changed: ', hi: 'बदलाव: ' },
+  eventMoved: { en: 'No longer for your area: ', hi: 'अब आपके क्षेत्र के लिए नहीं: ' },
+  eventCancelled: { en: 'Cancelled: ', hi: 'रद्द: ' },
+} satisfies Record<string, LocalizedText>;
+
+function getMessageKind(
+  event: LocalEvent,
+  { earlierAreas }: EventDelivery,
+  citizenArea: AreaPath,
+): keyof typeof TITLE_PREFIXES {
+  if (event.isArchived) return 'eventCancelled';
+  if (!isWithinArea(citizenArea, event)) return 'eventMoved';
+  return earlierAreas.some((area) => isWithinArea(citizenArea, area)) ? 'eventChanged' : 'eventPublished';
+}
+
+export function createEventMessage(event: LocalEvent, delivery: EventDelivery, citizenArea: AreaPath): Message {
+  const kind = getMessageKind(event, delivery, citizenArea);
+  const prefix = TITLE_PREFIXES[kind];
   const createBody = (language: Language): string =>
-    `${START_FORMATS[language].format(new Date(startsAt))} · ${venue[language]}`;
+    `${START_FORMATS[language].format(new Date(event.startsAt))} · ${event.venue[language]}`;
 
   return {
-    title,
+    title: { en: prefix.en + event.title.en, hi: prefix.hi + event.title.hi },
     body: { en: createBody('en'), hi: createBody('hi') },
-    data: { kind: 'eventPublished', eventId: id, deduplicationKey },
+    data: { kind, eventId: event.id, deduplicationKey: delivery.deduplicationKey ?? undefined },
   };
 }

@@ -4,14 +4,13 @@ import { deliverEvent } from './deliverEvent';
 
 export const CITIZEN_PAGE_SIZE = 500;
 
-/** Notifies the citizens of each event that is still to start, the soonest event first. */
+/** Notifies citizens of each new, changed or cancelled event that is still to start, the soonest event first. */
 export async function sendEventNotifications(
   context: ServerContext,
   now: Date,
   pageSize = CITIZEN_PAGE_SIZE,
 ): Promise<void> {
   const { docs } = await getCollection(context, 'events')
-    .where('isArchived', '==', false)
     .where('notifiedAt', '==', null)
     .where('startsAt', '>', now.toISOString())
     .orderBy('startsAt')

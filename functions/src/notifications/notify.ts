@@ -40,21 +40,28 @@ export async function notifyOfficers(
 
   try {
     const officers = await readActiveOfficers(context, role, path[areaField]);
-    await notifyRecipients(context, officers, message);
+    await notifyRecipients(context, officers, () => message);
   } catch (error) {
     logFailure(`role "${role}" of "${path[areaField]}"`, message, error);
   }
 }
 
 /** Notifies `recipients` concurrently and resolves to the number of failed deliveries. */
-export async function notifyRecipients(
+export async function notifyRecipients<TRecipient extends Recipient>(
   context: ServerContext,
-  recipients: Recipient[],
-  message: Message,
+  recipients: TRecipient[],
+  getMessage: (recipient: TRecipient) => Message,
 ): Promise<number> {
-  const results = await Promise.allSettled(recipients.map((recipient) => sendMessage(context, recipient, message)));
-  const failures = results.filter((result) => result.status === 'rejected');
-  if (failures[0]) logFailure(`${failures.length} of ${recipients.length} recipients`, message, failures[0].reason);
+  const failures: { message: Message; error: unknown }[] = [];
+  await Promise.all(
+    recipients.map((recipient) => {
+      const message = getMessage(recipient);
+      return sendMessage(context, recipient, message).catch((error) => failures.push({ message, error }));
+    }),
+  );
+
+  const [failure] = failures;
+  if (failure) logFailure(`${failures.length} of ${recipients.length} recipients`, failure.message, failure.error);
   return failures.length;
 }
 

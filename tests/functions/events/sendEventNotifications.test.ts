@@ -6,6 +6,7 @@ import { createArea, createAreas } from '@/tests/support/areas';
 import { createIsolatedContext } from '@/tests/support/context';
 import { readNotifications } from '@/tests/support/documents';
 import { createCitizenUsers, createEvent, readRecipientIds, runUntilCrash } from '@/tests/support/events';
+import { STATE_ADMINISTRATOR } from '@/tests/support/sites';
 import { createOfficial } from '@/tests/support/users';
 
 jest.mock('firebase-functions/logger');
@@ -116,16 +117,95 @@ it('notifies each citizen once when two runs overlap', async () => {
   expect(await readRecipientIds(context, event.id)).toEqual(citizenIds);
 });
 
-it('notifies each citizen again when an administrator changes the time', async () => {
-  const event = await createEvent(context, areas.gp);
-  await runHandler();
-  const actor = await createOfficial(context, 'ceo', areas.district, { isAdmin: true });
-  const data = { ...event, startsAt: addDaysToInstant(event.startsAt, 1) };
-  await saveEvent(context, { actor, data, now: new Date() });
+describe("after an administrator's edit", () => {
+  const TITLE = 'आँखों की जाँच';
+  let event;
 
-  await runHandler();
+  beforeEach(async () => {
+    event = await createEvent(context, areas.gp, { title: { en: 'Eye tests', hi: TITLE } });
+  });
 
-  expect(await readRecipientIds(context, event.id)).toEqual([...citizenIds, ...citizenIds].sort());
+  function editEvent(changes) {
+    event = { ...event, ...changes };
+    return saveEvent(context, { actor: STATE_ADMINISTRATOR, data: event, now: new Date() });
+  }
+
+  /** Oldest first. */
+  async function readTitles(userId = citizenIds[0]) {
+    return (await readNotifications(context, userId)).map(({ title }) => title).reverse();
+  }
+
+  it.each([
+    [{ startsAt: '2099-01-15T04:30:00.000Z' }, `बदलाव: ${TITLE}`],
+    [{ venue: { en: 'School', hi: 'स्कूल' } }, `बदलाव: ${TITLE}`],
+    [{ isArchived: true }, `रद्द: ${TITLE}`],
+  ])('%j of an announced event, every citizen gets "%s"', async (changes, expectedTitle) => {
+    await runHandler();
+    await editEvent(changes);
+
+    await runHandler();
+
+    expect(await Promise.all(citizenIds.map(readTitles))).toEqual(Array(CITIZEN_COUNT).fill([TITLE, expectedTitle]));
+  });
+
+  it('sends no cancellation of an event that was never announced', async () => {
+    await editEvent({ isArchived: true });
+
+    await runHandler();
+
+    expect(await readRecipientIds(context, event.id)).toEqual([]);
+  });
+
+  it('cancels an event that was partly announced', async () => {
+    await runUntilCrash(context, 1, PAGE_SIZE);
+    await editEvent({ isArchived: true });
+
+    await runHandler();
+
+    expect(await readTitles()).toEqual([TITLE, `रद्द: ${TITLE}`]);
+  });
+
+  it('announces a cancelled event again when it is restored', async () => {
+    await runHandler();
+    await editEvent({ isArchived: true });
+    await runHandler();
+    await editEvent({ isArchived: false });
+
+    await runHandler();
+
+    expect(await readTitles()).toEqual([TITLE, `रद्द: ${TITLE}`, TITLE]);
+  });
+
+  describe('that moves an announced event to another block', () => {
+    let newCitizenId;
+
+    beforeEach(async () => {
+      const { block, gp } = await createAreas(context);
+      [newCitizenId] = await createCitizenUsers(context, gp, 1);
+      await runHandler();
+      await editEvent({ areaId: block.id });
+    });
+
+    it('tells the earlier area that the event is no longer theirs', async () => {
+      await runHandler();
+
+      expect(await readTitles()).toEqual([TITLE, `अब आपके क्षेत्र के लिए नहीं: ${TITLE}`]);
+    });
+
+    it('announces it to the new area', async () => {
+      await runHandler();
+
+      expect(await readTitles(newCitizenId)).toEqual([TITLE]);
+    });
+
+    it('cancels it only in the earlier area when it is archived before the next run', async () => {
+      await editEvent({ isArchived: true });
+
+      await runHandler();
+
+      expect([await readTitles(), await readTitles(newCitizenId)]).toEqual([[TITLE, `रद्द: ${TITLE}`], []]);
+    });
+  });
 });
 
 it('stops after the current page when the event is archived', async () => {
@@ -186,6 +266,16 @@ describe('when one delivery fails', () => {
     await runWithFailure(citizenIds[0]);
 
     expect(await readRecipientIds(context, laterEvent.id)).toEqual(otherIds);
+  });
+
+  it('gives up on that citizen after three runs', async () => {
+    await createEvent(context, areas.gp);
+    for (let runCount = 0; runCount < 3; runCount += 1) await runWithFailure(citizenIds[0]);
+    const beforeSend = jest.fn();
+
+    await runHandler({ beforeSend });
+
+    expect(beforeSend).not.toHaveBeenCalled();
   });
 
   it('notifies that citizen on the next run', async () => {
