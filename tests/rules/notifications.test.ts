@@ -35,6 +35,7 @@ describe.each(recipients)('a notification to %s', (userId, expectedCallers) => {
 testAccess('list without a filter', listDocuments('notifications'), []);
 testAccess('a readAt that is no instant', updateDocument(path, { readAt: 'yesterday' }), []);
 testAccess('update of title', updateDocument(path, { readAt, title: 'Changed' }), []);
+testAccess('update of expiresAt', updateDocument(path, { readAt, expiresAt: null }), []);
 testAccess('update of userId', updateDocument(path, { readAt, userId: 'vdo' }), []);
 testAccess('create', (firestore, userId) => setDoc(doc(firestore, 'notifications/new'), { userId, readAt }), []);
 testAccess('delete', (firestore) => deleteDoc(doc(firestore, path)), []);

@@ -2,7 +2,6 @@ import { strToU8, zipSync } from 'fflate';
 import { z } from 'zod';
 
 import { allowEmptyCell, codeCellSchema, hindiNameCellSchema, latitudeCellSchema } from '@/domain/imports/cells';
-import { MAX_IMPORT_BYTES, MAX_IMPORT_ROW_COUNT } from '@/domain/limits';
 
 import { readTable } from './readTable';
 
@@ -87,9 +86,9 @@ describe('readTable', () => {
   });
 
   it('reads a file at the row limit', async () => {
-    const { rows } = await readContent(`${HEADER}\n${'1,क,\n'.repeat(MAX_IMPORT_ROW_COUNT)}`);
+    const { rows } = await readContent(`${HEADER}\n${'1,क,\n'.repeat(100_000)}`);
 
-    expect(rows.length).toBe(MAX_IMPORT_ROW_COUNT);
+    expect(rows.length).toBe(100_000);
   });
 
   it.each([
@@ -103,8 +102,8 @@ describe('readTable', () => {
     ['an unclosed quote', CLEAN_CSV.replace('मोही', '"मोही'), { cause: 'invalidQuotes', row: 2 }],
     ['a truncated workbook', createWorkbook({ Areas: CLEAN_SHEET }).slice(0, 200), { cause: 'unreadableWorkbook' }],
     ['rows on two sheets', createWorkbook({ A: CLEAN_SHEET, B: CLEAN_SHEET }), { cause: 'multipleSheets' }],
-    ['a file past the size limit', Buffer.alloc(MAX_IMPORT_BYTES + 1), { cause: 'fileTooLarge' }],
-    ['a file past the row limit', `${HEADER}\n${'1,क,\n'.repeat(MAX_IMPORT_ROW_COUNT + 1)}`, { cause: 'tooManyRows' }],
+    ['a file past the size limit', Buffer.alloc(10_000_001), { cause: 'fileTooLarge' }],
+    ['a file past the row limit', `${HEADER}\n${'1,क,\n'.repeat(100_001)}`, { cause: 'tooManyRows' }],
   ])('refuses %s and names the cause', async (_description, content, problem) => {
     await expect(readContent(content)).rejects.toMatchObject({ problems: [problem] });
   });

@@ -58,6 +58,7 @@ describe('a bad code is stored for', () => {
 });
 
 it.each([
+  ['a scan 1 m outside the radius', 'tooFar', { position: createPosition({ distanceM: 101 }) }],
   ['a scan without a position', 'locationOff', { position: null }],
   ['F14: a position of 0,0', 'locationOff', { position: { ...createPosition(), lat: 0, lng: 0 } }],
   ['F17: an approximate position', 'lowAccuracy', { position: createPosition({ distanceM: 40, accuracyM: 2000 }) }],

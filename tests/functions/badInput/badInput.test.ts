@@ -44,14 +44,34 @@ beforeAll(async () => {
   initialUpdateTimes = await readUpdateTimes(context);
 });
 
-it('covers every function that a client can call', () => {
-  initializeApp({ projectId: 'demo-function-names' });
+describe('createFunctions', () => {
+  let endpoints;
 
-  const callableNames = Object.entries(createFunctions(context))
-    .filter(([, cloudFunction]) => !cloudFunction.__endpoint.scheduleTrigger)
-    .map(([name]) => name);
+  beforeAll(() => {
+    initializeApp({ projectId: 'demo-function-names' });
+    endpoints = Object.entries(createFunctions(context)).map(([name, { __endpoint }]) => ({
+      name,
+      schedule: __endpoint.scheduleTrigger?.schedule,
+    }));
+  });
 
-  expect(new Set(FUNCTION_NAMES)).toEqual(new Set(callableNames));
+  it('lets a client call exactly the functions that this file covers', () => {
+    const callableNames = endpoints.filter(({ schedule }) => !schedule).map(({ name }) => name);
+
+    expect(new Set(callableNames)).toEqual(new Set(FUNCTION_NAMES));
+  });
+
+  it('schedules the others', () => {
+    expect(endpoints.filter(({ schedule }) => schedule)).toEqual([
+      { name: 'completeAccountChanges', schedule: 'every 15 minutes' },
+      { name: 'refreshStateReadiness', schedule: 'every 24 hours' },
+      { name: 'closeResolvedComplaints', schedule: 'every 15 minutes' },
+      { name: 'flagReopenedComplaints', schedule: 'every 15 minutes' },
+      { name: 'sendEventNotifications', schedule: 'every 15 minutes' },
+      { name: 'deleteUnattachedMedia', schedule: 'every 24 hours' },
+      { name: 'escalateComplaints', schedule: 'every 15 minutes' },
+    ]);
+  });
 });
 
 describe.each(FUNCTION_NAMES)('%s', (name) => {

@@ -1,3 +1,5 @@
+import { Query } from 'firebase-admin/firestore';
+
 import { formatComplaintNumber } from '@/domain/complaints/complaintNumber';
 import { exportRecords } from '@/functions/src/exports/exportRecords';
 import { createArea, createAreas } from '@/tests/support/areas';
@@ -11,9 +13,6 @@ import { createStaffedGp } from '@/tests/support/staffedGp';
 import { createOfficial } from '@/tests/support/users';
 
 import { expectRefusal } from '../support/expectRefusal';
-
-// The real limit would take 100,001 documents to exceed.
-jest.mock('@/domain/limits', () => ({ ...jest.requireActual('@/domain/limits'), MAX_EXPORT_ROW_COUNT: 5 }));
 
 const MARCH = { fromDate: '2026-03-01', toDate: '2026-03-31' };
 const now = new Date('2026-03-10T20:00:00Z');
@@ -44,6 +43,14 @@ function requestExport(data, actor = bdo) {
 
 async function exportRows(data, actor = bdo) {
   return parseExportZip((await requestExport(data, actor)).zipBase64);
+}
+
+/** Stands in for storing that many documents. */
+function mockRecordCounts(complaintCount, inspectionCount) {
+  const spy = jest.spyOn(Query.prototype, 'count');
+  for (const count of [complaintCount, inspectionCount]) {
+    spy.mockReturnValueOnce({ get: async () => ({ data: () => ({ count }) }) });
+  }
 }
 
 describe('exportRecords', () => {
@@ -131,8 +138,22 @@ describe('exportRecords', () => {
     });
   });
 
-  it('refuses when complaints and inspections together exceed the row limit', async () => {
-    await expectRefusal(requestExport({ fromDate: '2026-03-01', toDate: '2026-06-30' }), 'tooManyRows', { limit: 5 });
+  it('counts the complaints and inspections of the range', async () => {
+    const result = await requestExport({ fromDate: '2026-03-01', toDate: '2026-06-30' });
+
+    expect(result).toMatchObject({ complaintCount: 5, inspectionCount: 1 });
+  });
+
+  it('accepts 100,000 complaints and inspections together', async () => {
+    mockRecordCounts(60_000, 40_000);
+
+    await expect(requestExport(MARCH)).resolves.toMatchObject({ complaintCount: 60_000 });
+  });
+
+  it('refuses 100,001', async () => {
+    mockRecordCounts(60_000, 40_001);
+
+    await expectRefusal(requestExport(MARCH), 'tooManyRows', { limit: 100_000 });
   });
 
   it.each([

@@ -1,5 +1,5 @@
 import { feedbackSchema } from '@/domain/feedback/feedback';
-import { DAILY_LIMITS, MAX_TEXT_LENGTH } from '@/domain/limits';
+import { MAX_TEXT_LENGTH } from '@/domain/limits';
 import { registerCitizen } from '@/functions/src/accounts/registerCitizen';
 import { getCollection } from '@/functions/src/core/collections';
 import { submitFeedback } from '@/functions/src/feedback/submitFeedback';
@@ -73,11 +73,11 @@ it.each([
   ['too long', 'a'.repeat(MAX_TEXT_LENGTH + 1)],
 ])('refuses text that is %s', (_fault, text) => expectRefusal(sendFeedback(citizen, { text }), 'invalidRequest'));
 
-it('refuses the message after the daily limit', async () => {
-  await setDailyUsage(context, citizen, 'feedback', { requestCount: DAILY_LIMITS.feedback - 1, now });
+it('refuses the 11th message of a day', async () => {
+  await setDailyUsage(context, citizen, 'feedback', { requestCount: 9, now });
   await sendFeedback(citizen);
 
-  await expectRefusal(sendFeedback(citizen), 'dailyLimitReached', { limit: DAILY_LIMITS.feedback });
+  await expectRefusal(sendFeedback(citizen), 'dailyLimitReached', { limit: 10 });
 });
 
 it("refuses another user's upload as the screenshot", async () => {
