@@ -27,13 +27,13 @@ function getAreaPath({ districtId = null, blockId = null, gpId = null }: Partial
 
 /**
  * Creates or replaces a record, together with its audit entry. The record must lie within the actor's area both before
- * and after the change. A save that changes nothing writes nothing, so a retry is safe.
+ * and after the change. A save that changes nothing writes nothing, so a retry is safe. Resolves to the earlier record.
  */
 export function saveRecord<TRecord extends AdminRecord>(
   context: ServerContext,
   { actor, now }: Call<unknown, OfficialRole>,
   { action, recordRef, area, buildRecord }: RecordChange<TRecord>,
-): Promise<void> {
+): Promise<TRecord | undefined> {
   return context.firestore.runTransaction(async (transaction) => {
     const storedRecord = (await transaction.get(recordRef)).data();
     if (storedRecord) assertWithinArea(actor, getAreaPath(area ?? storedRecord));
@@ -43,7 +43,7 @@ export function saveRecord<TRecord extends AdminRecord>(
     assertWithinArea(actor, areaPath);
 
     const changes = getChangedFields(storedRecord, record);
-    if (Object.keys(changes).length === 0) return;
+    if (Object.keys(changes).length === 0) return storedRecord;
 
     transaction.set(recordRef, record);
     writeAuditEntry(context, transaction, {
@@ -54,5 +54,6 @@ export function saveRecord<TRecord extends AdminRecord>(
       changes,
       createdAt: now.toISOString(),
     });
+    return storedRecord;
   });
 }

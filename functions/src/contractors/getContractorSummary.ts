@@ -6,6 +6,7 @@ import { idSchema } from '@/domain/schemas';
 import { assertWithinArea } from '../areas/assertWithinArea';
 import { getCollection } from '../core/collections';
 import { defineHandler } from '../core/handler';
+import { readResults } from '../core/readResults';
 
 /** Counts on the server, so the totals are exact and the response does not grow with the district's projects. */
 export const getContractorSummary = defineHandler(
@@ -14,17 +15,14 @@ export const getContractorSummary = defineHandler(
     assertWithinArea(actor, { districtId, blockId: null, gpId: null });
 
     const [contractors, projects] = await Promise.all([
-      getCollection(context, 'contractors').where('districtId', '==', districtId).get(),
-      getCollection(context, 'projects')
-        .where('districtId', '==', districtId)
-        .where('isArchived', '==', false)
-        .where('status', 'in', UNFINISHED_STATUSES)
-        .get(),
+      readResults(getCollection(context, 'contractors').where('districtId', '==', districtId)),
+      readResults(
+        getCollection(context, 'projects')
+          .where('districtId', '==', districtId)
+          .where('isArchived', '==', false)
+          .where('status', 'in', UNFINISHED_STATUSES),
+      ),
     ]);
-    return summarizeContractors(
-      contractors.docs.map((snapshot) => snapshot.data()),
-      projects.docs.map((snapshot) => snapshot.data()),
-      now,
-    );
+    return summarizeContractors(contractors, projects, now);
   },
 );

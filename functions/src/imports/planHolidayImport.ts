@@ -14,6 +14,7 @@ import {
 import { getCollection } from '../core/collections';
 import type { ServerContext } from '../core/context';
 import { readDocuments } from '../core/readDocuments';
+import { readResults } from '../core/readResults';
 import { createSteps, type ImportOrigin, type ImportPlan } from './importPlan';
 import { readTable } from './readTable';
 import { createRecordId } from './storedRecords';
@@ -29,8 +30,7 @@ export async function planHolidayImport(
   const areas = await readDocuments(getCollection(context, 'areas'), districtIds);
 
   const storedByRowId = new Map<string, Holiday>();
-  for (const snapshot of (await getCollection(context, 'holidays').get()).docs) {
-    const holiday = snapshot.data();
+  for (const holiday of await readResults(getCollection(context, 'holidays'))) {
     // The id still matches the row after the holiday was moved to another date in the app.
     storedByRowId.set(holiday.id, holiday);
     storedByRowId.set(createRecordId(holiday.date, holiday.districtId, holiday.name.en), holiday);

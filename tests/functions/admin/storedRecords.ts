@@ -1,11 +1,11 @@
-import { getCollection } from '@/functions/src/core/collections';
 import { sharedContext } from '@/tests/support/context';
+
+import { findDocuments } from '../support/findDocuments';
 
 export async function readRecord(documentPath: string) {
   return (await sharedContext.firestore.doc(documentPath).get()).data();
 }
 
-export async function readAuditEntries(documentPath: string) {
-  const { docs } = await getCollection(sharedContext, 'auditLog').where('documentPath', '==', documentPath).get();
-  return docs.map((snapshot) => snapshot.data());
+export function readAuditEntries(documentPath: string) {
+  return findDocuments(sharedContext, 'auditLog', 'documentPath', documentPath);
 }

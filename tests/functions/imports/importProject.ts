@@ -2,19 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { importRecords } from '@/functions/src/imports/importRecords';
 import { runImport } from '@/functions/src/imports/runImport';
+import { createDistrictAdministrator } from '@/tests/support/administrators';
 import { createIsolatedContext } from '@/tests/support/context';
+import { STATE_ADMINISTRATOR } from '@/tests/support/sites';
 
 import { createAreaCsv, EMRI_ROW, MOHI_ROW } from './areaCsv';
 
-export const STATE_ADMIN = {
-  uid: 'state-admin',
-  role: 'smd',
-  isAdmin: true,
-  districtId: null,
-  blockId: null,
-  gpId: null,
-};
-export const DISTRICT_ADMIN = { ...STATE_ADMIN, uid: 'district-admin', role: 'ceo', districtId: 'district-1' };
+export const DISTRICT_ADMIN = createDistrictAdministrator({ id: 'district-1' });
 
 /** A project of its own with GPs 3 and 4 in block 2 of district 1, and GP 9 in district 9. */
 export async function createImportProject() {
@@ -24,7 +18,7 @@ export async function createImportProject() {
 
   return {
     context,
-    importLines(kind, lines, { actor = STATE_ADMIN, isDryRun = false } = {}) {
+    importLines(kind, lines, { actor = STATE_ADMINISTRATOR, isDryRun = false } = {}) {
       const contentBase64 = Buffer.from(lines.join('\n')).toString('base64');
       const data = { importId: randomUUID(), kind, fileName: `${kind}.csv`, contentBase64, isDryRun };
       return importRecords(context, { actor, data, now: new Date() });

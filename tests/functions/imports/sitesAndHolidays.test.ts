@@ -2,8 +2,9 @@ import { holidaySchema } from '@/domain/attendance/holiday';
 import { siteSchema } from '@/domain/sites/site';
 import { getSiteCodes } from '@/functions/src/sites/getSiteCodes';
 import { saveSite } from '@/functions/src/sites/saveSite';
+import { STATE_ADMINISTRATOR } from '@/tests/support/sites';
 
-import { createImportProject, DISTRICT_ADMIN, STATE_ADMIN } from './importProject';
+import { createImportProject, DISTRICT_ADMIN } from './importProject';
 
 let context, importLines, readCollection;
 
@@ -13,7 +14,7 @@ beforeEach(async () => {
 
 describe('a site import', () => {
   const importSite = (line, options) => importLines('sites', ['gp_code,name,latitude,longitude', line], options);
-  const callAsAdmin = (handler, data) => handler(context, { actor: STATE_ADMIN, data, now: new Date() });
+  const callAsAdmin = (handler, data) => handler(context, { actor: STATE_ADMINISTRATOR, data, now: new Date() });
   const saveInApp = (fields) => callAsAdmin(saveSite, { gpId: 'gp-3', name: 'Bus stand', lat: 25, lng: 74, ...fields });
 
   it('stores a site with its ancestry and the default radius', async () => {

@@ -1,14 +1,11 @@
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
-
-import { recordAttendance } from '@/functions/src/attendance/recordAttendance';
 import * as areaStatsRecount from '@/functions/src/stats/areaStatsRecount';
 import { rebuildAreaStats } from '@/functions/src/stats/rebuildAreaStats';
+import { scanSite } from '@/tests/support/attendance';
 import { fileComplaint } from '@/tests/support/complaints';
 import { createIsolatedContext } from '@/tests/support/context';
 import { readAreaStats } from '@/tests/support/documents';
 import { inspectSite } from '@/tests/support/inspections';
-import { createPosition, createQueuedFields } from '@/tests/support/requests';
+import { runScript } from '@/tests/support/scripts';
 import { createSite } from '@/tests/support/sites';
 import { createStaffedGp } from '@/tests/support/staffedGp';
 
@@ -25,9 +22,7 @@ async function readAllStats() {
 }
 
 async function scanNewSite() {
-  const { qrPayload } = await createSite(fixture);
-  const data = { ...createQueuedFields(), qrPayload, position: createPosition() };
-  await recordAttendance(context, { actor: fixture.supervisor, data, now: new Date() });
+  await scanSite({ ...fixture, site: await createSite(fixture) });
 }
 
 describe('rebuildAreaStats', () => {
@@ -77,11 +72,8 @@ describe('rebuildAreaStats', () => {
 describe('npm run rebuild-stats', () => {
   it('rebuilds the project that GOOGLE_CLOUD_PROJECT names and prints the totals', async () => {
     await areaStats.doc(`${fixture.gp.id}_allTime`).delete();
-    const env = { ...process.env, GOOGLE_CLOUD_PROJECT: context.auth.app.options.projectId };
 
-    const { stdout } = await promisify(execFile)(process.execPath, ['--import', 'tsx', 'scripts/rebuildStats.ts'], {
-      env,
-    });
+    const stdout = await runScript('rebuildStats', [], { GOOGLE_CLOUD_PROJECT: context.auth.app.options.projectId });
 
     expect(stdout).toContain('5 unchanged, 1 created, 0 corrected, 0 removed, 0 skipped');
   });
