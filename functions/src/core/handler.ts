@@ -4,6 +4,7 @@ import type { Actor, Role } from '@/domain/accounts/roles';
 
 import type { ServerContext } from './context';
 import { createRefusal } from './refusal';
+import { replaceLoneSurrogates } from './replaceLoneSurrogates';
 
 export interface Call<TData, TRole extends Role = Role> {
   actor: Actor & { role: TRole };
@@ -38,6 +39,6 @@ export function defineHandler<TSchema extends z.ZodType, TRole extends Role, TRe
     const parsed = schema.safeParse(data);
     if (!parsed.success) throw createRefusal('invalidRequest', z.prettifyError(parsed.error));
 
-    return handleCall(context, { actor, data: parsed.data, now });
+    return handleCall(context, { actor, data: replaceLoneSurrogates(parsed.data), now });
   };
 }

@@ -52,6 +52,10 @@ it('F14: stores position 0,0 as no position', async () => {
   expect(complaint).toMatchObject({ lat: null, lng: null });
 });
 
+it('stores a note that ends in half of an emoji', async () => {
+  expect(await fileComplaint(fixture, { note: 'Blocked \ud83d' })).toMatchObject({ note: 'Blocked \ufffd' });
+});
+
 it('draws another number when the first is taken', async () => {
   const first = await fileComplaint(fixture);
   const randomInt = jest.spyOn(crypto, 'randomInt').mockReturnValueOnce(Number(first.number));
