@@ -13,6 +13,11 @@ import { createIsolatedContext } from '@/tests/support/context';
 
 import { readProjectCounts, recountProject } from './support/recount';
 
+// Drawing and re-encoding full-size pictures takes seconds. The browser tests seed with the real ones.
+jest.mock('@/dev/seed/pictures/renderPicture', () => ({
+  renderPicture: () => jest.requireActual('@/tests/support/photos').createJpeg(),
+}));
+
 const context = createIsolatedContext();
 // The sample data is drawn at random up to this instant, so another one gives other records.
 const now = new Date('2026-03-18T06:00:00Z');

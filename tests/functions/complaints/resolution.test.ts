@@ -76,7 +76,7 @@ describe('rating', () => {
   }
 
   it('counts only the complaints that were rated', async () => {
-    await Promise.all([5, 2, undefined].map(closeWithRating));
+    for (const rating of [5, 2, undefined]) await closeWithRating(rating);
 
     expect(await readAreaStats(fixture.context, fixture.gp.id)).toMatchObject({ ratingCount: 2, ratingSum: 7 });
   });

@@ -10,10 +10,10 @@ import { createJpeg } from '@/tests/support/photos';
 import { createStaffedGp, type StaffedGp } from '@/tests/support/staffedGp';
 import { createCitizen } from '@/tests/support/users';
 
-// One citizen may file only 30 complaints a day.
-const PHONE_COUNT = 8;
-const COMPLAINTS_PER_PHONE = 25;
-const REQUESTS_PER_LAUNCH = 13;
+// A replay that races with its original waits seconds for a lock, and with many phones those waits overlap.
+const PHONE_COUNT = 40;
+const COMPLAINTS_PER_PHONE = 5;
+const REQUESTS_PER_LAUNCH = 10;
 const FAULT_MIX = [...Array(3).fill('droppedRequest'), ...Array(3).fill('lostResponse'), ...Array(14).fill(null)];
 
 let fixture: StaffedGp;
