@@ -11,6 +11,9 @@ import { useGpSites } from '@/lib/sites/useGpSites';
 import { isClockSetBack } from './serverTime';
 import { useScanOutcome, type ScanOutcome } from './useScanOutcome';
 
+/** The camera reports a visible code about twice a second, so one unreported for this long has left its view. */
+const OUT_OF_VIEW_TIMEOUT_MS = 3000;
+
 type Attempt =
   { phase: 'scanning' | 'locating' } | { phase: 'queued'; itemId: string } | { phase: 'failed'; outcome: ScanOutcome };
 
@@ -18,10 +21,13 @@ interface Scanner {
   phase: Attempt['phase'];
   outcome: ScanOutcome | null;
   handleCode(qrPayload: string): void;
+  /** Closes the outcome and scans the next code, even the same one. */
   resetScanner(): void;
+  /** Closes the outcome, and ignores its code for as long as that stays in view. */
+  dismissOutcome(): void;
 }
 
-/** Takes one code through the position check and the upload queue, and ignores others until `resetScanner`. */
+/** Takes one code through the position check and the upload queue, and ignores others until its outcome is closed. */
 export function useScanner(): Scanner {
   const { device, preferences } = useServices();
   const enqueue = useEnqueue();
@@ -30,11 +36,17 @@ export function useScanner(): Scanner {
   const queuedOutcome = useScanOutcome(attempt.phase === 'queued' ? attempt.itemId : null, sites);
   // The camera reports a code in every frame, faster than a change of state renders.
   const isLocked = useRef(false);
+  const scannedCode = useRef<{ qrPayload: string; lastSeenAtMs: number } | null>(null);
 
-  const resetScanner = useCallback(() => {
+  const dismissOutcome = useCallback(() => {
     isLocked.current = false;
     setAttempt({ phase: 'scanning' });
   }, []);
+
+  const resetScanner = useCallback(() => {
+    scannedCode.current = null;
+    dismissOutcome();
+  }, [dismissOutcome]);
   useFocusEffect(resetScanner);
 
   async function queueScan(qrPayload: string): Promise<Attempt> {
@@ -52,8 +64,16 @@ export function useScanner(): Scanner {
   }
 
   function handleCode(qrPayload: string): void {
+    const nowMs = Date.now();
+    if (scannedCode.current?.qrPayload === qrPayload) {
+      const hasStayedInView = nowMs - scannedCode.current.lastSeenAtMs < OUT_OF_VIEW_TIMEOUT_MS;
+      scannedCode.current.lastSeenAtMs = nowMs;
+      if (hasStayedInView) return;
+    }
     if (isLocked.current) return;
+
     isLocked.current = true;
+    scannedCode.current = { qrPayload, lastSeenAtMs: nowMs };
     setAttempt({ phase: 'locating' });
     queueScan(qrPayload).then(setAttempt, (error) => {
       logError(error);
@@ -62,5 +82,5 @@ export function useScanner(): Scanner {
   }
 
   const outcome = attempt.phase === 'failed' ? attempt.outcome : queuedOutcome;
-  return { phase: attempt.phase, outcome, handleCode, resetScanner };
+  return { phase: attempt.phase, outcome, handleCode, resetScanner, dismissOutcome };
 }

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { addSeconds } from 'date-fns/addSeconds';
 import { subDays } from 'date-fns/subDays';
 import { z } from 'zod';
 
@@ -50,6 +51,7 @@ it('acceptance check 7: a valid code 40 m away is accepted, and a second scan is
   expect(await screen.findByText('You are marked present')).toBeOnTheScreen();
 
   await pressButton('Scan another site');
+  jest.useFakeTimers({ now: addSeconds(new Date(), 5), doNotFake: REAL_TIME_APIS });
   await scanCode({ distanceM: 40 });
   expect(await screen.findByText('Already marked')).toBeOnTheScreen();
 });
@@ -68,6 +70,26 @@ it('F16: 30 identical camera events give one scan and one confirmation', async (
   expect(await screen.findAllByText('You are marked present')).toHaveLength(1);
   await phone.getServices().queue.flush();
   expect(await readScans(fixture)).toHaveLength(1);
+});
+
+it('"Scan another site" ignores the poster that is still in view', async () => {
+  jest.useFakeTimers({ doNotFake: REAL_TIME_APIS });
+  await scanCode();
+  await pressButton('Scan another site');
+
+  await scanCode();
+
+  expect(screen.getByText('Point at the site’s QR code')).toBeOnTheScreen();
+});
+
+it('"Scan again" after a rejection scans the poster that is still in view', async () => {
+  jest.useFakeTimers({ doNotFake: REAL_TIME_APIS });
+  await scanCode({ distanceM: 300 });
+  await pressButton('Scan again');
+
+  await scanCode({ distanceM: 40 });
+
+  expect(await screen.findByText('You are marked present')).toBeOnTheScreen();
 });
 
 it('F17: an approximate position asks for precise location and leads to Settings', async () => {

@@ -9,7 +9,7 @@ import { ScanResultSheet } from './ScanResultSheet';
 
 export function AttendanceScanner(): ReactElement {
   const { t } = useTranslation();
-  const { phase, outcome, handleCode, resetScanner } = useScanner();
+  const { phase, outcome, handleCode, resetScanner, dismissOutcome } = useScanner();
 
   return (
     <CameraPanel
@@ -17,7 +17,7 @@ export function AttendanceScanner(): ReactElement {
       // Set in every phase, because adding or removing it restarts Android's camera.
       onCodeScanned={handleCode}
     >
-      {outcome && <ScanResultSheet outcome={outcome} onClose={resetScanner} />}
+      {outcome && <ScanResultSheet outcome={outcome} onRetry={resetScanner} onClose={dismissOutcome} />}
       {!outcome && phase !== 'failed' && (
         <ScanGuide prompt={t(`attendanceScanner.prompts.${phase}`)} isBusy={phase !== 'scanning'} />
       )}

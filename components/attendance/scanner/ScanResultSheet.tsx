@@ -19,8 +19,14 @@ import { describeOutcome } from './describeOutcome';
 const RECORDED_KINDS: ScanOutcome['kind'][] = ['accepted', 'pending', 'alreadyMarked'];
 const SETTINGS_KINDS: ScanOutcome['kind'][] = ['locationOff', 'lowAccuracy'];
 
+interface ScanResultSheetProps {
+  outcome: ScanOutcome;
+  onRetry: () => void;
+  onClose: () => void;
+}
+
 /** Covers the viewfinder and leaves the tabs in reach, unlike a modal sheet. */
-export function ScanResultSheet({ outcome, onClose }: { outcome: ScanOutcome; onClose: () => void }): ReactElement {
+export function ScanResultSheet({ outcome, onRetry, onClose }: ScanResultSheetProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormat();
   const { openSettings, subscribeToForeground } = useServices().device;
@@ -49,7 +55,7 @@ export function ScanResultSheet({ outcome, onClose }: { outcome: ScanOutcome; on
               <Button variant="text" label={t('attendanceScanner.scanAnother')} onPress={onClose} />
             </>
           ) : (
-            <Button icon="qrcode-scan" label={t('attendanceScanner.scanAgain')} onPress={onClose} />
+            <Button icon="qrcode-scan" label={t('attendanceScanner.scanAgain')} onPress={onRetry} />
           )}
           {SETTINGS_KINDS.includes(kind) && (
             <Button variant="text" icon="cog-outline" label={t('common.openSettings')} onPress={openSettings} />
