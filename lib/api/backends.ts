@@ -6,7 +6,10 @@ import { getFunctions } from 'firebase/functions';
 import type { Backend, Backends } from '@/context/backend';
 import { FUNCTIONS_REGION } from '@/domain/region';
 
+import { installAuthTimeout } from './authTimeout';
+
 export function createBackends(options: FirebaseOptions, persistence: Persistence): Backends {
+  installAuthTimeout();
   // Auth stores each user under the app's name. Renaming an app would lose every citizen's identity.
   return {
     citizen: createBackend('citizen', options, persistence),

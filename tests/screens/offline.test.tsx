@@ -164,6 +164,19 @@ describe('a citizen', () => {
     expect(await screen.findByText('Submitted')).toBeOnTheScreen();
   });
 
+  it("F9: is signed in after 15 s when Auth's request at launch hangs", async () => {
+    const expectedUid = phone.getCitizen().uid;
+    await phone.killApp();
+    phone.network.setMode('hanging', ['auth']);
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+
+    const user = phone.getServices().session.getAuthUser(CITIZEN_OWNER_ID);
+    await jest.advanceTimersByTimeAsync(15_000);
+    jest.useRealTimers();
+
+    expect((await user).uid).toBe(expectedUid);
+  });
+
   it('F9: is told after 10 s that a hanging query is offline, and again after asking for its next page', () => {
     const wrapper = ({ children }) => <ServicesContext value={phone.getServices()}>{children}</ServicesContext>;
     const source = { key: 'hanging', schema: z.string(), subscribe: () => () => {} };
