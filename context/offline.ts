@@ -19,9 +19,17 @@ export interface RecordStore {
   getText(key: string): string;
 }
 
+/** A stored queue record that fails validation, and so cannot be sent. */
+export interface CorruptItem {
+  id: string;
+  /** Null when the record no longer names its owner. */
+  ownerId: string | null;
+}
+
 export interface QueueState {
   /** In `sequence` order. */
   items: QueueItem[];
+  corruptItems: CorruptItem[];
   /** The item being sent, and how much of it has gone (0 to 1). */
   progress: { itemId: string; fraction: number } | null;
 }
@@ -40,7 +48,7 @@ export interface UploadQueue {
   enqueue(ownerId: string, operation: Operation, options?: EnqueueOptions): Promise<string>;
   flush(): Promise<void>;
   retry(itemId: string): Promise<void>;
-  /** Removes a failed or sent item, with its local media. */
+  /** Removes a failed or sent item with its local media, or a corrupt item, whose media the next launch removes. */
   discard(itemId: string): Promise<void>;
 }
 

@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useProfile, useUpdateProfile } from '@/lib/account/useProfile';
-import { useUnsentItems } from '@/lib/queue/useQueue';
+import { useCorruptItems, useUnsentItems } from '@/lib/queue/useQueue';
 import { useAction } from '@/lib/ui/useAction';
 
 import { BlockedNotificationsNotice } from './BlockedNotificationsNotice';
@@ -16,7 +16,7 @@ export function SettingsCard(): ReactElement {
   const { t } = useTranslation();
   const { pushEnabled } = useProfile();
   const updateProfile = useAction(useUpdateProfile());
-  const unsentCount = useUnsentItems().length;
+  const unsentCount = useUnsentItems().length + useCorruptItems().length;
 
   return (
     <Card>

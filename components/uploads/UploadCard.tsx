@@ -1,11 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ViewablePhoto } from '@/components/media/ViewablePhoto';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -22,6 +21,7 @@ import { layout } from '@/styles/layout';
 
 import { DeliveryChip } from './DeliveryChip';
 import { describeOperation, OPERATION_ICONS } from './describeOperation';
+import { DiscardButton } from './DiscardButton';
 
 export function UploadCard({ item }: { item: QueueItem }): ReactElement {
   const { t } = useTranslation();
@@ -85,9 +85,7 @@ function Progress({ item }: { item: QueueItem }): ReactElement {
 function Failure({ itemId, refusal }: { itemId: string; refusal: Refusal }): ReactElement {
   const { t } = useTranslation();
   const { queue } = useServices();
-  const [isConfirming, setIsConfirming] = useState(false);
   const retry = useAction(() => queue.retry(itemId));
-  const discard = useAction(() => queue.discard(itemId));
 
   return (
     <>
@@ -98,24 +96,9 @@ function Failure({ itemId, refusal }: { itemId: string; refusal: Refusal }): Rea
         message={describeRefusal(refusal)}
       />
       <ButtonRow>
-        <Button
-          variant="outlined"
-          icon="delete-outline"
-          label={t('common.discard')}
-          onPress={() => setIsConfirming(true)}
-        />
+        <DiscardButton itemId={itemId} />
         <Button label={t('common.retry')} onPress={retry.run} />
       </ButtonRow>
-      {isConfirming && (
-        <ConfirmSheet
-          title={t('uploads.discardTitle')}
-          message={t('uploads.discardMessage')}
-          confirmLabel={t('uploads.confirmDiscard')}
-          isDestructive
-          onConfirm={discard.run}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
     </>
   );
 }

@@ -1,8 +1,11 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import type { QueueState, RecordStore } from '@/context/offline';
+import type { CorruptItem, QueueState, RecordStore } from '@/context/offline';
 import { queueItemSchema, type QueueItem } from '@/domain/queue/queueItem';
 import { logError } from '@/lib/logError';
+
+// A corrupt record may not be JSON, so its text is searched.
+const OWNER_ID_PATTERN = /"ownerId":"([^"]+)"/;
 
 export interface QueueStore extends StoreApi<QueueState> {
   load(): Promise<void>;
@@ -18,7 +21,7 @@ export interface QueueStore extends StoreApi<QueueState> {
 
 /** One storage key per item. */
 export function createQueueStore(records: RecordStore): QueueStore {
-  const store = createStore<QueueState>(() => ({ items: [], progress: null }));
+  const store = createStore<QueueState>(() => ({ items: [], corruptItems: [], progress: null }));
 
   function setItems(items: QueueItem[]): void {
     store.setState({ items: items.sort((first, second) => first.sequence - second.sequence) });
@@ -32,7 +35,15 @@ export function createQueueStore(records: RecordStore): QueueStore {
     ...store,
     async load() {
       await records.load();
-      setItems(records.listKeys().flatMap((key) => records.get(key, queueItemSchema) ?? []));
+      const items: QueueItem[] = [];
+      const corruptItems: CorruptItem[] = [];
+      for (const id of records.listKeys()) {
+        const item = records.get(id, queueItemSchema);
+        if (item) items.push(item);
+        else corruptItems.push({ id, ownerId: records.getText(id).match(OWNER_ID_PATTERN)?.[1] ?? null });
+      }
+      setItems(items);
+      store.setState({ corruptItems });
     },
     async saveItem(item) {
       await records.set(item.id, item);
@@ -52,6 +63,7 @@ export function createQueueStore(records: RecordStore): QueueStore {
     async removeItem(itemId) {
       await records.remove(itemId);
       setItems(listOtherItems(itemId));
+      store.setState(({ corruptItems }) => ({ corruptItems: corruptItems.filter(({ id }) => id !== itemId) }));
     },
   };
 }

@@ -82,9 +82,9 @@ export function createUploadQueue(dependencies: UploadQueueDependencies): Manage
     async discard(itemId) {
       const item = findItem(itemId);
       // A pending item may already be on the server, with only its response lost.
-      if (!item || item.delivery.status === 'pending') return;
+      if (item?.delivery.status === 'pending') return;
       await store.removeItem(itemId);
-      await localMedia.remove(Object.keys(item.media));
+      if (item) await localMedia.remove(Object.keys(item.media));
     },
   };
 }

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import type { EnqueueOptions } from '@/context/offline';
+import type { CorruptItem, EnqueueOptions } from '@/context/offline';
 import { useServices } from '@/context/services';
 import type { Operation, OperationName } from '@/domain/queue/operation';
 import { hasOperation, type QueueItem } from '@/domain/queue/queueItem';
@@ -24,6 +24,13 @@ export function useQueueItems(): QueueItem[] {
 /** Returns the current identity's pending and failed items, oldest first. */
 export function useUnsentItems(): QueueItem[] {
   return useQueueItems().filter((item) => item.delivery.status !== 'sent');
+}
+
+/** Returns the current identity's corrupt items, and those whose owner is unknown. */
+export function useCorruptItems(): CorruptItem[] {
+  const ownerId = useOptionalIdentity()?.ownerId;
+  const items = useStore(useServices().queue.store, (state) => state.corruptItems);
+  return items.filter((item) => item.ownerId === ownerId || item.ownerId === null);
 }
 
 /** Returns the fraction of the item that has been uploaded, or null when it is not uploading. */

@@ -115,6 +115,33 @@ it('any one corrupt entry costs no other queue item, draft or file', async () =>
   }
 });
 
+describe('a corrupt queue item', () => {
+  const storeCorruptItem = (text: string) => phone.device.storage.setItem('ujla-gaon/queue/corrupt', text);
+
+  it.each([
+    ['is listed in Uploads for its owner', '{"version":1,"value":{"ownerId":"citizen","seq', 1],
+    ['is listed in Uploads for anyone once its owner is unreadable', '{"vers', 1],
+    ['is not listed in Uploads for another user', '{"version":1,"value":{"ownerId":"vdo-1","seq', 0],
+  ])('%s', async (_title, text, expectedCount) => {
+    await storeCorruptItem(text);
+
+    await launchAsCitizen('/uploads');
+
+    await screen.findByText('Send now');
+    expect(screen.queryAllByText('A saved item is damaged')).toHaveLength(expectedCount);
+  });
+
+  it('is deleted from storage when the user discards it', async () => {
+    await storeCorruptItem('{"vers');
+    const { queue } = await phone.restartServices();
+
+    await queue.discard('corrupt');
+
+    expect(queue.store.getState().corruptItems).toEqual([]);
+    expect(phone.listStoredEntries('queue/corrupt')).toEqual([]);
+  });
+});
+
 it('a launch deletes the cached data that a kill during sign-out left', async () => {
   await phone.device.cacheFiles.write('supervisor-1_thumbnail_photo.jpg', new Uint8Array(1));
   await phone.device.storage.removeItem('ujla-gaon/session/official');
