@@ -2,14 +2,17 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
 import { sumTotals } from '@/domain/imports/report';
 import { getImportableKinds } from '@/domain/imports/request';
 import { useHomeAreaLabel } from '@/lib/areas/useAreaLabel';
 import { useFormat } from '@/lib/i18n/useFormat';
-import { useImport } from '@/lib/imports/useImport';
+import { isRunPending, useImport } from '@/lib/imports/useImport';
 import { useOfficial } from '@/lib/session/useIdentity';
+import { navigateBack } from '@/lib/ui/navigateBack';
 import { useAction } from '@/lib/ui/useAction';
+import { useBackHandler } from '@/lib/ui/useBackHandler';
 
 import { ImportRunView } from './ImportRunView';
 import { ImportSetup } from './ImportSetup';
@@ -26,6 +29,15 @@ export function ImportFlow({ suggestedKind = 'areas' }: { suggestedKind?: string
     () => t('imports.unreadableFile'),
   );
   const resend = useAction(resendFile);
+  const isRunning = run !== null && isRunPending(run);
+  const [isLeaving, setIsLeaving] = useState(false);
+  if (isLeaving && !isRunning) setIsLeaving(false);
+
+  function handleBack(): void {
+    if (isRunning) setIsLeaving(true);
+    else navigateBack();
+  }
+  useBackHandler(handleBack, { isEnabled: isRunning });
 
   function renderFooter(): ReactElement | null {
     if (!run) return <Button icon="folder-open-outline" label={t('imports.chooseFile')} onPress={preview.run} />;
@@ -66,10 +78,19 @@ export function ImportFlow({ suggestedKind = 'areas' }: { suggestedKind?: string
   }
 
   return (
-    <Screen title={t('imports.title')} subtitle={areaLabel} footer={renderFooter()}>
+    <Screen title={t('imports.title')} subtitle={areaLabel} onBack={handleBack} footer={renderFooter()}>
       <ScrollContent key={run?.request.importId}>
         {run ? <ImportRunView run={run} /> : <ImportSetup kinds={kinds} kind={kind} onChangeKind={setKind} />}
       </ScrollContent>
+      {isLeaving && (
+        <ConfirmSheet
+          title={t('imports.leaveTitle')}
+          message={run?.request.isDryRun ? t('imports.leaveCheckMessage') : t('imports.leaveImportMessage')}
+          confirmLabel={t('imports.leave')}
+          onConfirm={navigateBack}
+          onClose={() => setIsLeaving(false)}
+        />
+      )}
     </Screen>
   );
 }

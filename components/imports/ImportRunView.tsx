@@ -10,14 +10,15 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { describeRequestError } from '@/lib/api/describeError';
 import { useFormat } from '@/lib/i18n/useFormat';
-import type { ImportRun } from '@/lib/imports/useImport';
+import { isRunPending, type ImportRun } from '@/lib/imports/useImport';
 import { useImportProgress } from '@/lib/imports/useImportProgress';
 
 import { ImportReportView } from './ImportReportView';
 
-export function ImportRunView({ run: { request, report, error } }: { run: ImportRun }): ReactElement {
+export function ImportRunView({ run }: { run: ImportRun }): ReactElement {
   const { t } = useTranslation();
-  const isRunning = !report && !error;
+  const { request, report, error } = run;
+  const isRunning = isRunPending(run);
 
   return (
     <>

@@ -17,11 +17,15 @@ const OVERSIZED_FILE_REPORT: ImportReport = {
   isApplied: false,
 };
 
-/** One call of `importRecords`. It is running while it has neither a report nor an error. */
+/** One call of `importRecords`. */
 export interface ImportRun {
   request: ImportRecordsRequest;
   report?: ImportReport;
   error?: unknown;
+}
+
+export function isRunPending({ report, error }: ImportRun): boolean {
+  return !report && !error;
 }
 
 interface Importer {

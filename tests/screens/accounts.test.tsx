@@ -174,6 +174,17 @@ describe('the import screen', () => {
     });
   });
 
+  it("asks before Android's back button leaves a running import", async () => {
+    await chooseFile(`official_id,name,role\n${createUniqueId()},Asha,SMD`);
+    await screen.findByText('Ready to import');
+    jest.spyOn(phone.getServices().api, 'callFunction').mockReturnValue(new Promise(() => {}));
+    await pressButton('Import 1 record');
+
+    await phone.emitEvent('backButton');
+
+    expect(screen.getByText('Leave before the result?')).toBeOnTheScreen();
+  });
+
   it('shows the row, column and cause of an error', async () => {
     await chooseFile('official_id,name,role\nasha.state,Asha,Sarpanch');
 

@@ -1,4 +1,3 @@
-import { Stack } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -36,7 +35,7 @@ export function AdminFormScreen<Values extends FieldValues, Output>(
     if (isDirty) setIsLeaving(true);
     else navigateBack();
   }
-  useBackHandler(handleBack);
+  useBackHandler(handleBack, { isEnabled: isDirty || isSubmitting });
 
   return (
     <Screen
@@ -49,8 +48,6 @@ export function AdminFormScreen<Values extends FieldValues, Output>(
         </>
       }
     >
-      {/* The iOS back swipe does not pass through handleBack. */}
-      <Stack.Screen options={{ gestureEnabled: !isDirty }} />
       <ScrollContent>{children}</ScrollContent>
       {isLeaving && (
         <ConfirmSheet
