@@ -43,6 +43,8 @@ interface QueryState<T> {
   stateKey: string;
   entry: CacheEntry<T> | undefined;
   isLive: boolean;
+  /** The `limit` of the subscription that `isLive` describes. */
+  limit?: number;
   hasTimedOut: boolean;
   error: unknown;
 }
@@ -76,11 +78,11 @@ export function useCachedQuery<T>(source: QuerySource<T> | null): CachedQuery<T>
 
   useEffect(() => {
     if (!sourceRef.current || !canSubscribe) return;
-    const { key, schema, subscribe } = sourceRef.current;
+    const { key, schema, limit, subscribe } = sourceRef.current;
     const updateState = (changes: Partial<QueryState<T>>): void =>
       setState((previous) => (previous.stateKey === stateKey ? { ...previous, ...changes } : previous));
 
-    updateState({ isLive: false, hasTimedOut: false, error: null });
+    updateState({ limit, isLive: false, hasTimedOut: false, error: null });
     return subscribe(session.getBackend(ownerId), {
       onData(data) {
         const result = schema.safeParse(data);
@@ -94,7 +96,9 @@ export function useCachedQuery<T>(source: QuerySource<T> | null): CachedQuery<T>
     });
   }, [cache, session, ownerId, stateKey, canSubscribe, source?.limit, restartCount]);
 
-  const isWaiting = source !== null && !state.isLive && !state.hasTimedOut;
+  // The render that asks for another page precedes its subscription, and must not pass the old page off as complete.
+  const isLive = state.isLive && state.limit === source?.limit;
+  const isWaiting = source !== null && !isLive && !state.hasTimedOut;
   useEffect(() => {
     if (!isWaiting) return;
     const timer = setTimeout(() => setState((previous) => ({ ...previous, hasTimedOut: true })), OFFLINE_TIMEOUT_MS);
@@ -104,7 +108,7 @@ export function useCachedQuery<T>(source: QuerySource<T> | null): CachedQuery<T>
   return {
     data: state.entry?.data,
     updatedAt: state.entry?.updatedAt ?? null,
-    status: getQueryStatus(state, isConnected),
+    status: getQueryStatus({ ...state, isLive }, isConnected),
     error: state.error,
     refresh: connection.restart,
   };

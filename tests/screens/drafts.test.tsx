@@ -1,11 +1,13 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
-import { createComplaintInStatus } from '@/tests/support/complaints';
+import { changeStatus, createComplaintInStatus } from '@/tests/support/complaints';
 import { readGpComplaints } from '@/tests/support/documents';
 import { createPosition } from '@/tests/support/requests';
 import { createStaffedGp, type StaffedGp } from '@/tests/support/staffedGp';
+import { createOfficial } from '@/tests/support/users';
 
-import { fillComplaintForm, pressButton, pressControl } from './support/actions';
+import { fillComplaintForm, fillField, pressButton, pressControl } from './support/actions';
 import { createCitizenPhone, createOfficialPhone, type TestPhone } from './support/testPhone';
 import { waitForComplaint } from './support/waits';
 
@@ -69,6 +71,17 @@ describe('a citizen', () => {
     expect(phone.listStoredEntries('drafts')).toEqual([]);
   });
 
+  it('is asked before the iOS back swipe leaves a draft, also on the first screen of a nested stack', async () => {
+    await act(async () => router.push('/feedback'));
+    await fillField('Your message', 'Please add Mewari');
+
+    // iOS cancels the swipe of the outermost screen that has this prop, and reports that it did.
+    const [nativeScreen] = screen.UNSAFE_getAllByProps({ preventNativeDismiss: true });
+    await act(async () => nativeScreen.props.onNativeDismissCancelled({ nativeEvent: { dismissCount: 1 } }));
+
+    expect(screen.getByText('Keep this for later?')).toBeOnTheScreen();
+  });
+
   it('who discards the draft while Submit waits for the position sends nothing and keeps no photo', async () => {
     const reportPosition = delayPosition();
     const enqueue = jest.spyOn(phone.getServices().queue, 'enqueue');
@@ -84,10 +97,10 @@ describe('a citizen', () => {
 });
 
 describe('a supervisor', () => {
-  let complaintId: string;
+  let complaint;
 
   beforeEach(async () => {
-    complaintId = (await createComplaintInStatus(fixture, 'assigned')).id;
+    complaint = await createComplaintInStatus(fixture, 'assigned');
     phone = await createOfficialPhone(fixture.supervisor);
     await phone.launchApp();
     await screen.findByText('Start work');
@@ -108,8 +121,21 @@ describe('a supervisor', () => {
     await screen.findByText('No jobs right now');
     await phone.setAirplaneMode(false);
 
-    await waitForComplaint(complaintId, { status: 'resolved', resolutionNote: 'Waste removed' });
+    await waitForComplaint(complaint.id, { status: 'resolved', resolutionNote: 'Waste removed' });
     await waitFor(() => expect(phone.device.documentFiles.files.size).toBe(0));
+  });
+
+  it('loses the draft and photo of a job once it is reassigned', async () => {
+    await fillResolutionForm();
+    for (const name of ['Back', 'Keep']) await pressButton(name);
+    expect(phone.listStoredEntries('drafts')).toHaveLength(1);
+
+    const colleague = await createOfficial(fixture.context, 'supervisor', fixture.gp);
+    await changeStatus(fixture, complaint, 'assigned', { assigneeId: colleague.uid });
+    await phone.setAirplaneMode(false);
+
+    await waitFor(() => expect(phone.device.documentFiles.files.size).toBe(0));
+    expect(phone.listStoredEntries('drafts')).toEqual([]);
   });
 
   it('loses no resolution by retaking its photo while Submit waits for the position', async () => {
@@ -121,6 +147,6 @@ describe('a supervisor', () => {
     await reportPosition();
     await phone.setAirplaneMode(false);
 
-    await waitForComplaint(complaintId, { status: 'resolved' });
+    await waitForComplaint(complaint.id, { status: 'resolved' });
   });
 });

@@ -9,6 +9,7 @@ import { EmptyState } from '@/components/ui/MessageState';
 import { Text } from '@/components/ui/Text';
 import { useArea } from '@/lib/areas/useAreas';
 import { useAssignedComplaints } from '@/lib/complaints/roleLists';
+import { useResolutionDraftCleanup } from '@/lib/complaints/useResolutionDraft';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { useCurrentPosition } from '@/lib/location/useCurrentPosition';
 import { useIdentity } from '@/lib/session/useIdentity';
@@ -18,6 +19,7 @@ export default function TodayScreen(): ReactElement {
   const { formatPattern, formatAreaName } = useFormat();
   const gp = useArea(useIdentity().area.gpId).data;
   const jobs = useAssignedComplaints();
+  useResolutionDraftCleanup(jobs);
   const currentPosition = useCurrentPosition();
   const count = jobs.data?.length ?? 0;
   const subtitleParts = [formatPattern(new Date(), 'EEEE, d MMMM'), gp && formatAreaName(gp)];
