@@ -52,6 +52,8 @@ export function createAudio(consumeFile: (uri: string) => Promise<Bytes>): Audio
       player.play();
       return () => {
         player.pause();
+        // `release` alone leaves the player in the module's list, where it stays for the life of the process.
+        player.remove();
         player.release();
       };
     },
