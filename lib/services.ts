@@ -3,10 +3,10 @@ import type { Device, Unsubscribe } from '@/context/device';
 import type { AppConfig, Services } from '@/context/services';
 
 import { createApi } from './api/api';
-import { followServerTime } from './attendance/serverTime';
+import { trackServerTime } from './attendance/serverTime';
 import { createConnection } from './cache/connection';
 import { createQueryCache } from './cache/queryCache';
-import { followSessionLanguage } from './i18n/i18n';
+import { syncLanguageWithSession } from './i18n/i18n';
 import { logError } from './logError';
 import { createLocalMedia } from './media/localMedia';
 import { createMediaCache, trimMediaCache } from './media/mediaCache';
@@ -63,9 +63,9 @@ export function createServices({ config, device, backends }: Platform): Services
     await removeOrphanedData(services, { queueRecords, cacheRecords }).catch(logError);
     trimMediaCache(device.cacheFiles).catch(logError);
     subscriptions = [
-      followSessionLanguage(session),
+      syncLanguageWithSession(session),
       session.watchOfficial(),
-      ...followServerTime(backends.official.auth, queue, preferences),
+      ...trackServerTime(backends.official.auth, queue, preferences),
       ...subscribeToSyncTriggers(services),
     ];
   }

@@ -12,6 +12,7 @@ const en = {
     errorMessage: 'The server had a problem. Please try again in a moment.',
     deniedMessage: 'You do not have access to this record.',
     missingTitle: 'Not found',
+    showMore: 'Show more',
   },
   uploads: {
     title: 'Uploads',
@@ -70,6 +71,7 @@ const hi: typeof en = {
     errorMessage: 'सर्वर में दिक्कत आई। थोड़ी देर में फिर कोशिश करें।',
     deniedMessage: 'आपको यह देखने की अनुमति नहीं है।',
     missingTitle: 'नहीं मिला',
+    showMore: 'और देखें',
   },
   uploads: {
     title: 'अपलोड',

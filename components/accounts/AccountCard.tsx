@@ -13,23 +13,25 @@ import { getAreaId } from '@/domain/areas/area';
 import { useAreaLabel } from '@/lib/areas/useAreaLabel';
 import { layout } from '@/styles/layout';
 
-export function AccountCard({ account }: { account: OfficialUser }): ReactElement {
+interface AccountCardProps {
+  account: OfficialUser;
+  areaLabel: string | undefined;
+}
+
+export function AccountCard({ account, areaLabel }: AccountCardProps): ReactElement {
   return (
     <Card onPress={() => router.push(`/admin/accounts/${account.id}`)}>
-      <AccountSummary account={account} trailing={<Icon name="chevron-right" />} />
+      <AccountRow account={account} areaLabel={areaLabel} trailing={<Icon name="chevron-right" />} />
     </Card>
   );
 }
 
-export function AccountSummary({
-  account,
-  trailing,
-}: {
-  account: OfficialUser;
-  trailing?: ReactElement;
-}): ReactElement {
+export function AccountSummary({ account }: { account: OfficialUser }): ReactElement {
+  return <AccountRow account={account} areaLabel={useAreaLabel(getAreaId(account))} />;
+}
+
+function AccountRow({ account, areaLabel, trailing }: AccountCardProps & { trailing?: ReactElement }): ReactElement {
   const { t } = useTranslation();
-  const areaLabel = useAreaLabel(getAreaId(account));
 
   return (
     <View style={layout.row}>

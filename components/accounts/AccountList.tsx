@@ -11,7 +11,7 @@ import { OFFICIAL_ROLES } from '@/domain/accounts/roles';
 import { getAreaId } from '@/domain/areas/area';
 import type { AccountFilter } from '@/lib/accounts/accountQuery';
 import { useAccounts } from '@/lib/accounts/useAccounts';
-import { useAreaLabel } from '@/lib/areas/useAreaLabel';
+import { useAreaLabel, useRowAreaLabels } from '@/lib/areas/useAreaLabel';
 import { useIdentity } from '@/lib/session/useIdentity';
 
 import { AccountCard } from './AccountCard';
@@ -23,6 +23,7 @@ export function AccountList(): ReactElement {
   const accounts = useAccounts(filter);
   const areaId = getAreaId(filter.area);
   const areaLabel = useAreaLabel(areaId);
+  const getAreaLabel = useRowAreaLabels('accounts', accounts.data);
 
   return (
     <AdminListScreen
@@ -36,7 +37,7 @@ export function AccountList(): ReactElement {
         />
       }
       list={accounts}
-      renderItem={(account) => <AccountCard account={account} />}
+      renderItem={(account) => <AccountCard account={account} areaLabel={getAreaLabel(getAreaId(account))} />}
       filters={<AccountFilters filter={filter} onChange={setFilter} />}
       emptyState={
         <EmptyState icon="account-group" title={t('accounts.emptyTitle')} message={t('accounts.emptyMessage')} />

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
 import { FLOATING_BUTTON_CLEARANCE_DP } from '@/components/ui/FloatingButton';
+import type { CachedListQuery } from '@/lib/cache/useCachedList';
 import type { CachedQuery } from '@/lib/cache/useCachedQuery';
 import { layout } from '@/styles/layout';
 
@@ -10,18 +13,34 @@ import { QueryRefreshControl } from './QueryRefreshControl';
 import { SyncBanner } from './SyncBanner';
 
 interface CachedListProps<Item> {
-  query: CachedQuery<Item[]> & { loadMore?: () => void };
+  query: CachedQuery<Item[]> & Partial<CachedListQuery<Item>>;
   renderItem: (item: Item) => ReactElement;
   emptyState: ReactElement;
   header?: ReactElement | null;
   hasFloatingButton?: boolean;
   /** False inside a sheet, from which the banner could not lead to the Uploads screen. */
   hasSyncBanner?: boolean;
+  /** For a page shorter than the screen, whose end is reached without scrolling. */
+  isPagedByButton?: boolean;
 }
 
 /** A paged list with its loading, empty, error and offline states. */
 export function CachedList<Item extends { id: string }>(props: CachedListProps<Item>): ReactElement {
-  const { query, renderItem, emptyState, header, hasFloatingButton = false, hasSyncBanner = true } = props;
+  const {
+    query,
+    renderItem,
+    emptyState,
+    header,
+    hasFloatingButton = false,
+    hasSyncBanner = true,
+    isPagedByButton,
+  } = props;
+  const { t } = useTranslation();
+  const { hasMore, isLoadingMore, loadMore } = query;
+  const moreButton =
+    loadMore && isPagedByButton && (hasMore || isLoadingMore) ? (
+      <Button variant="tonal" label={t('sync.showMore')} isLoading={isLoadingMore} onPress={loadMore} />
+    ) : null;
 
   return (
     <View style={layout.fill}>
@@ -33,7 +52,8 @@ export function CachedList<Item extends { id: string }>(props: CachedListProps<I
         ListHeaderComponent={header}
         ListHeaderComponentStyle={layout.stack}
         ListEmptyComponent={query.data ? emptyState : <QueryFallback query={query} />}
-        onEndReached={query.loadMore}
+        ListFooterComponent={moreButton}
+        onEndReached={isPagedByButton ? undefined : loadMore}
         onEndReachedThreshold={0.5}
         refreshControl={<QueryRefreshControl query={query} />}
         // Each mounted row downloads a thumbnail, so few rows are kept beyond the screen.

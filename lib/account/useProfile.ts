@@ -15,7 +15,7 @@ interface Profile {
 export function useProfile(): Profile {
   const { uid } = useIdentity();
   const { official } = useSessionState();
-  const stored = useCachedDocument(uid ? { path: `users/${uid}`, schema: profileUpdateSchema } : null);
+  const stored = useCachedDocument(uid ? { collectionName: 'users', id: uid, schema: profileUpdateSchema } : null);
   const updates = selectUnconfirmedItems(useQueueItems(), 'updateProfile', stored.updatedAt);
 
   const storedProfile = { pushEnabled: official?.pushEnabled ?? true, eligibility: EMPTY_ELIGIBILITY, ...stored.data };

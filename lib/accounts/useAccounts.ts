@@ -25,5 +25,5 @@ export function useAccounts(filter: AccountFilter): SearchableList<OfficialUser>
 }
 
 export function useAccount(uid: string): CachedQuery<OfficialUser | null> {
-  return useCachedDocument({ path: `users/${encodeURIComponent(uid)}`, schema: officialUserSchema });
+  return useCachedDocument({ collectionName: 'users', id: uid, schema: officialUserSchema });
 }

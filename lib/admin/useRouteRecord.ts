@@ -8,5 +8,5 @@ import type { CachedQuery } from '@/lib/cache/useCachedQuery';
 /** The record that the route's `id` parameter names. */
 export function useRouteRecord<T>(kind: RecordKind, schema: ZodType<T>): CachedQuery<T | null> {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return useCachedDocument({ path: `${RECORD_KINDS[kind].collectionName}/${encodeURIComponent(id)}`, schema });
+  return useCachedDocument({ collectionName: RECORD_KINDS[kind].collectionName, id, schema });
 }

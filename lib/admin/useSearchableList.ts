@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { z } from 'zod';
 
 import { matchesSearch } from '@/domain/search';
+import { useCachedFetch, type FetchSource } from '@/lib/cache/useCachedFetch';
 import { useCachedList, type CachedListQuery, type ListSource } from '@/lib/cache/useCachedList';
-import { useCachedQuery, type QuerySource } from '@/lib/cache/useCachedQuery';
 
 export const SEARCH_RECORD_LIMIT = 500;
 
@@ -16,19 +16,13 @@ export interface SearchableList<T> extends CachedListQuery<T> {
 }
 
 /** Firestore bills a count of up to 1,000 documents as one read. */
-function createCountSource({ key, createQuery }: ListSource<unknown>): QuerySource<number> {
+function createCountSource({ key, createQuery }: ListSource<unknown>): FetchSource<number> {
   return {
     key: `${key}/count`,
     schema: z.number(),
-    subscribe({ firestore }, observer) {
-      let isSubscribed = true;
-      getCountFromServer(query(createQuery(firestore), limit(SEARCH_RECORD_LIMIT))).then(
-        (snapshot) => isSubscribed && observer.onData(snapshot.data().count),
-        (error) => isSubscribed && observer.onError(error),
-      );
-      return () => {
-        isSubscribed = false;
-      };
+    async fetchData({ firestore }) {
+      const snapshot = await getCountFromServer(query(createQuery(firestore), limit(SEARCH_RECORD_LIMIT)));
+      return snapshot.data().count;
     },
   };
 }
@@ -45,7 +39,7 @@ export function useSearchableList<T>(
   const isSearching = searchText.trim() !== '';
 
   const pagedList = useCachedList(source);
-  const recordCount = useCachedQuery(isSearching ? createCountSource(source) : null);
+  const recordCount = useCachedFetch(isSearching ? createCountSource(source) : null);
   const canSearch = recordCount.data !== undefined && recordCount.data < SEARCH_RECORD_LIMIT;
   const wholeList = useCachedList(
     canSearch ? { ...source, key: `${source.key}/whole`, pageSize: SEARCH_RECORD_LIMIT } : null,

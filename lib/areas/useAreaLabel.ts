@@ -1,18 +1,34 @@
 import { useServices } from '@/context/services';
-import { getAreaId } from '@/domain/areas/area';
+import { getAreaId, type Area, type AreaPath } from '@/domain/areas/area';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { useSessionState } from '@/lib/session/useIdentity';
 
-import { useArea } from './useAreas';
+import { useArea, useListedAreas } from './useAreas';
 
-/** "Rajsamand block", or the state's name for a null `areaId`; undefined until the area is known. */
-export function useAreaLabel(areaId: string | null): string | undefined {
+/** Returns "Rajsamand block", or the state's name for a null `areaId`; undefined until the area is known. */
+type AreaLabelGetter = (areaId: string | null) => string | undefined;
+
+function useAreaLabelGetter(areas: Area[]): AreaLabelGetter {
   const { config } = useServices();
   const { language, formatAreaLabel } = useFormat();
-  const area = useArea(areaId).data;
 
-  if (areaId === null) return config.stateName[language];
-  return area ? formatAreaLabel(area.type, area) : undefined;
+  return (areaId) => {
+    if (areaId === null) return config.stateName[language];
+    const area = areas.find(({ id }) => id === areaId);
+    return area && formatAreaLabel(area.type, area);
+  };
+}
+
+export function useAreaLabel(areaId: string | null): string | undefined {
+  const area = useArea(areaId).data;
+  const getAreaLabel = useAreaLabelGetter(area ? [area] : []);
+  return getAreaLabel(areaId);
+}
+
+/** Labels the area of each of the `rows` of the list `listKey`. */
+export function useRowAreaLabels(listKey: string, rows: AreaPath[] = []): AreaLabelGetter {
+  const areaIds = rows.flatMap((row) => getAreaId(row) ?? []);
+  return useAreaLabelGetter(useListedAreas(listKey, areaIds));
 }
 
 /** Names an official's posting, or a citizen's GP and district. */

@@ -1,5 +1,8 @@
 import { collection, query, where, type Firestore, type Query, type QueryConstraint } from 'firebase/firestore';
 
+/** The largest limit that Firestore allows. Day counts decide pay, so these queries are never paged. */
+export const UNPAGED_LIMIT = 10_000;
+
 /** `period` is a yyyy-MM month or a yyyy-MM-dd date. */
 function createPeriodFilters(period: string): QueryConstraint[] {
   // "~" sorts after every character of a date.
@@ -37,5 +40,11 @@ export function createGpLateScansQuery(firestore: Firestore, gpId: string | null
   );
 }
 
-/** The largest limit that Firestore allows. Day counts decide pay, so these queries are never paged. */
-export const UNPAGED_LIMIT = 10_000;
+export function createReportScansQuery(firestore: Firestore, districtId: string, userId: string, date: string): Query {
+  return query(
+    collection(firestore, 'attendance'),
+    where('districtId', '==', districtId),
+    where('userId', '==', userId),
+    where('date', '==', date),
+  );
+}

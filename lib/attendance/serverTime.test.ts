@@ -1,6 +1,6 @@
 import { createStore } from 'zustand';
 
-import { followServerTime, isClockSetBack } from './serverTime';
+import { isClockSetBack, trackServerTime } from './serverTime';
 
 const TOKEN_TIME = '2026-03-10T03:00:00Z';
 
@@ -20,7 +20,7 @@ beforeEach(async () => {
   preferences = new Map();
   queueStore = createStore(() => ({ items: [] }));
   const user = { getIdTokenResult: async () => ({ claims: { iat: Date.parse(TOKEN_TIME) / 1000 } }) };
-  followServerTime({ onIdTokenChanged: (listener) => listener(user) }, { store: queueStore }, preferences);
+  trackServerTime({ onIdTokenChanged: (listener) => listener(user) }, { store: queueStore }, preferences);
   await waitForStorage();
 });
 

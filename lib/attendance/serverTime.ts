@@ -23,7 +23,7 @@ function getResponseTimeMs({ operation, delivery }: QueueItem): number {
 }
 
 /** Stores the latest server time that an ID token or a scan's response carries. */
-export function followServerTime(auth: Auth, queue: UploadQueue, preferences: RecordStore): Unsubscribe[] {
+export function trackServerTime(auth: Auth, queue: UploadQueue, preferences: RecordStore): Unsubscribe[] {
   async function saveServerTime(timeMs: number): Promise<void> {
     if (timeMs > readServerTimeMs(preferences)) await preferences.set(PREFERENCE_KEY, timeMs);
   }

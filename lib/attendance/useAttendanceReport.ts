@@ -1,5 +1,3 @@
-import { collection, query, where } from 'firebase/firestore';
-
 import { attendanceSchema } from '@/domain/attendance/attendance';
 import {
   attendanceReportSchema,
@@ -10,7 +8,7 @@ import { useCachedCall } from '@/lib/cache/useCachedCall';
 import { useCachedList } from '@/lib/cache/useCachedList';
 import type { CachedQuery } from '@/lib/cache/useCachedQuery';
 
-import { UNPAGED_LIMIT } from './queries';
+import { createReportScansQuery, UNPAGED_LIMIT } from './queries';
 import { sortNewestFirst, type ScanView } from './scanView';
 
 export function useAttendanceReport(request: AttendanceReportRequest): CachedQuery<AttendanceReport> {
@@ -23,13 +21,7 @@ export function useReportScans({ districtId, date }: AttendanceReportRequest, us
     key: `attendance/reportScans/${districtId}/${userId}/${date}`,
     itemSchema: attendanceSchema,
     pageSize: UNPAGED_LIMIT,
-    createQuery: (firestore) =>
-      query(
-        collection(firestore, 'attendance'),
-        where('districtId', '==', districtId),
-        where('userId', '==', userId),
-        where('date', '==', date),
-      ),
+    createQuery: (firestore) => createReportScansQuery(firestore, districtId, userId, date),
   });
   return { ...scans, data: scans.data && sortNewestFirst(scans.data) };
 }

@@ -1,10 +1,13 @@
 import type { ZodType } from 'zod';
 
 import { useServices } from '@/context/services';
-import { getRefusal } from '@/lib/api/errors';
 import { useIdentity } from '@/lib/session/useIdentity';
 
-import { useCachedQuery, type CachedQuery } from './useCachedQuery';
+import { useCachedFetch } from './useCachedFetch';
+import type { CachedQuery } from './useCachedQuery';
+
+/** The timeout includes the download, and a large district's rankings take 25 s at 50 kbit/s. */
+const READ_TIMEOUT_MS = 60_000;
 
 interface CallSource<T> {
   name: string;
@@ -17,26 +20,11 @@ export function useCachedCall<T>(source: CallSource<T> | null): CachedQuery<T> {
   const { api } = useServices();
   const { ownerId } = useIdentity();
 
-  return useCachedQuery<T>(
+  return useCachedFetch<T>(
     source && {
       key: `call/${source.name}/${JSON.stringify(source.request)}`,
       schema: source.schema,
-      subscribe(_backend, observer) {
-        let isSubscribed = true;
-        api.callFunction(ownerId, source.name, source.request).then(
-          (response) => {
-            if (isSubscribed) observer.onData(response);
-          },
-          (error) => {
-            if (!isSubscribed) return;
-            if (getRefusal(error)) observer.onError(error);
-            else observer.onDisconnect();
-          },
-        );
-        return () => {
-          isSubscribed = false;
-        };
-      },
+      fetchData: () => api.callFunction(ownerId, source.name, source.request, READ_TIMEOUT_MS),
     },
   );
 }

@@ -16,6 +16,7 @@ export interface ListSource<T> {
 
 export interface CachedListQuery<T> extends CachedQuery<T[]> {
   hasMore: boolean;
+  isLoadingMore: boolean;
   loadMore(): void;
 }
 
@@ -29,7 +30,7 @@ export function useCachedList<T>(source: ListSource<T> | null): CachedListQuery<
       key: source.key,
       schema: z.array(source.itemSchema),
       isPublic: source.isPublic,
-      limit: itemLimit,
+      revision: itemLimit,
       subscribe: ({ firestore }, observer) =>
         onSnapshot(
           query(source.createQuery(firestore), limit(itemLimit)),
@@ -48,8 +49,10 @@ export function useCachedList<T>(source: ListSource<T> | null): CachedListQuery<
   return {
     ...result,
     hasMore,
+    isLoadingMore: pageCount > 1 && result.status === 'loading',
     loadMore() {
-      if (hasMore) setPaging({ key: source?.key, pageCount: pageCount + 1 });
+      // A new limit downloads the earlier pages again. Doubling it keeps the total below twice the list's length.
+      if (hasMore) setPaging({ key: source?.key, pageCount: pageCount * 2 });
     },
   };
 }

@@ -12,7 +12,7 @@ import { useOptionalIdentity, useSessionState } from '@/lib/session/useIdentity'
 
 const OFFLINE_TIMEOUT_MS = 10_000;
 
-export interface QueryObserver {
+interface QueryObserver {
   /** Reports data that the server confirmed. The hook validates it. */
   onData(data: unknown): void;
   onDisconnect(): void;
@@ -26,7 +26,7 @@ export interface QuerySource<T> {
   /** Whether the rules allow the read before sign-in. */
   isPublic?: boolean;
   /** A change subscribes again while the data stays on screen. */
-  limit?: number;
+  revision?: number | string;
   subscribe(backend: Backend, observer: QueryObserver): Unsubscribe;
 }
 
@@ -43,8 +43,8 @@ interface QueryState<T> {
   stateKey: string;
   entry: CacheEntry<T> | undefined;
   isLive: boolean;
-  /** The `limit` of the subscription that `isLive` describes. */
-  limit?: number;
+  /** The `revision` of the subscription that `isLive` describes. */
+  revision?: number | string;
   hasTimedOut: boolean;
   error: unknown;
 }
@@ -78,11 +78,11 @@ export function useCachedQuery<T>(source: QuerySource<T> | null): CachedQuery<T>
 
   useEffect(() => {
     if (!sourceRef.current || !canSubscribe) return;
-    const { key, schema, limit, subscribe } = sourceRef.current;
+    const { key, schema, revision, subscribe } = sourceRef.current;
     const updateState = (changes: Partial<QueryState<T>>): void =>
       setState((previous) => (previous.stateKey === stateKey ? { ...previous, ...changes } : previous));
 
-    updateState({ limit, isLive: false, hasTimedOut: false, error: null });
+    updateState({ revision, isLive: false, hasTimedOut: false, error: null });
     return subscribe(session.getBackend(ownerId), {
       onData(data) {
         const result = schema.safeParse(data);
@@ -94,10 +94,10 @@ export function useCachedQuery<T>(source: QuerySource<T> | null): CachedQuery<T>
       onDisconnect: () => updateState({ isLive: false }),
       onError: (error) => updateState({ isLive: false, error }),
     });
-  }, [cache, session, ownerId, stateKey, canSubscribe, source?.limit, restartCount]);
+  }, [cache, session, ownerId, stateKey, canSubscribe, source?.revision, restartCount]);
 
-  // The render that asks for another page precedes its subscription, and must not pass the old page off as complete.
-  const isLive = state.isLive && state.limit === source?.limit;
+  // A new `revision` renders before it is subscribed to, and its old data must not count as confirmed meanwhile.
+  const isLive = state.isLive && state.revision === source?.revision;
   const isWaiting = source !== null && !isLive && !state.hasTimedOut;
   useEffect(() => {
     if (!isWaiting) return;

@@ -1,6 +1,6 @@
 import type { CacheEntry } from '@/context/offline';
 import type { Role } from '@/domain/accounts/roles';
-import type { Complaint } from '@/domain/complaints/complaint';
+import type { Complaint, ComplaintStatus } from '@/domain/complaints/complaint';
 import { applyTransition, createComplaint, type TransitionContext } from '@/domain/complaints/lifecycle';
 import { submissionResultSchema } from '@/domain/complaints/requests';
 import type { QueueItem } from '@/domain/queue/queueItem';
@@ -30,6 +30,20 @@ export function applyQueuedTransitions(entry: CacheEntry<Complaint>, items: Queu
     hasPendingChange ||= item.delivery.status === 'pending';
   }
   return { ...complaint, submissionStatus: 'sent', hasPendingChange };
+}
+
+/** Returns by how much queued transitions change a count of complaints in `statuses` that was made at `updatedAt`. */
+export function getQueuedCountChange(
+  items: QueueItem[],
+  statuses: ComplaintStatus[],
+  updatedAt: string | null,
+): number {
+  const transitions = selectUnconfirmedItems(items, 'transitionComplaint', updatedAt).map(
+    (item) => item.operation.payload,
+  );
+  const addedCount = transitions.filter(({ toStatus }) => statuses.includes(toStatus)).length;
+  const removedCount = transitions.filter(({ fromStatus }) => statuses.includes(fromStatus)).length;
+  return addedCount - removedCount;
 }
 
 /** Returns the id of the existing complaint, if the server answered `item` with `duplicate`. */

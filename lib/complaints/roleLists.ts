@@ -1,26 +1,18 @@
 import { where } from 'firebase/firestore';
 
 import { useServices } from '@/context/services';
-import { ASSIGNED_STATUSES, type ComplaintStatus } from '@/domain/complaints/complaint';
+import { ASSIGNED_STATUSES, type Complaint } from '@/domain/complaints/complaint';
 import { createAreaFilters } from '@/lib/areas/areaFilters';
 import type { CachedListQuery } from '@/lib/cache/useCachedList';
 import { useQueueItems } from '@/lib/queue/useQueue';
-import { useIdentity } from '@/lib/session/useIdentity';
+import { useIdentity, useOfficial } from '@/lib/session/useIdentity';
 
 import { readCachedComplaints } from './cachedComplaints';
-import { applyQueuedTransitions, type ComplaintView } from './complaintView';
+import { applyQueuedTransitions, getQueuedCountChange, type ComplaintView } from './complaintView';
 import { useComplaintList } from './useComplaintList';
 
-/** Staff carry their whole workload offline, so its first page is larger than other lists'. */
-const WORKLOAD_PAGE_SIZE = 50;
-
-export type InboxTab = 'toDo' | 'inProgress' | 'done';
-
-export const INBOX_STATUSES: Record<InboxTab, ComplaintStatus[]> = {
-  toDo: ['submitted', 'verified', 'reopened'],
-  inProgress: ASSIGNED_STATUSES,
-  done: ['resolved', 'closed', 'rejected', 'withdrawn'],
-};
+/** Supervisors work through their jobs offline, so this page is larger than other lists'. */
+const JOB_PAGE_SIZE = 50;
 
 export function useCitizenComplaints(): CachedListQuery<ComplaintView> {
   const { uid } = useIdentity();
@@ -36,45 +28,34 @@ export function useAssignedComplaints(): CachedListQuery<ComplaintView> {
     filters: [where('assigneeId', '==', uid)],
     statuses: ASSIGNED_STATUSES,
     sortField: 'dueAt',
-    pageSize: WORKLOAD_PAGE_SIZE,
+    pageSize: JOB_PAGE_SIZE,
   });
 }
 
-export function useInboxComplaints(tab: InboxTab, statuses = INBOX_STATUSES[tab]): CachedListQuery<ComplaintView> {
-  const { area } = useIdentity();
-  const source = { key: 'inbox', filters: createAreaFilters(area), statuses };
-  return useComplaintList(
-    tab === 'done'
-      ? { ...source, sortField: 'createdAt' }
-      : { ...source, sortField: 'dueAt', pageSize: WORKLOAD_PAGE_SIZE },
-  );
-}
-
-/** Filters on the phone, which works offline, unless the tab has more complaints than are loaded. */
-export function useFilteredInbox(tab: InboxTab, status: ComplaintStatus | null): CachedListQuery<ComplaintView> {
-  const { hasMore, status: queryStatus } = useInboxComplaints(tab);
-  const needsServerFilter = status !== null && hasMore && queryStatus === 'live';
-  const complaints = useInboxComplaints(tab, needsServerFilter ? [status] : undefined);
-  return {
-    ...complaints,
-    data: complaints.data?.filter((complaint) => status === null || complaint.status === status),
-  };
+/** The number of the supervisor's open jobs, also when `jobs` holds only the first of them. */
+export function useJobCount(jobs: CachedListQuery<ComplaintView>): number {
+  const { openComplaintCount } = useOfficial();
+  const items = useQueueItems();
+  if (!jobs.hasMore) return jobs.data?.length ?? 0;
+  return openComplaintCount + getQueuedCountChange(items, ASSIGNED_STATUSES, jobs.updatedAt);
 }
 
 export function useComplaintsByNumber(digits: string): CachedListQuery<ComplaintView> {
   const { area, ownerId, role } = useIdentity();
   const { cache } = useServices();
   const items = useQueueItems();
+  const isMatch = ({ number }: Complaint): boolean => number?.startsWith(digits) ?? false;
   const complaints = useComplaintList({
     key: `number/${digits}`,
     // ":" is the character after "9".
     filters: [...createAreaFilters(area), where('number', '>=', digits), where('number', '<', `${digits}:`)],
+    isMatch,
     sortField: 'number',
   });
   if (complaints.status === 'live') return complaints;
 
   const storedMatches = [...readCachedComplaints(cache, ownerId).values()]
-    .filter((entry) => entry.data.number?.startsWith(digits))
+    .filter((entry) => isMatch(entry.data))
     .map((entry) => applyQueuedTransitions(entry, items, role));
   return storedMatches.length > 0 ? { ...complaints, data: storedMatches } : complaints;
 }

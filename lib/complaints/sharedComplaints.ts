@@ -26,7 +26,7 @@ export function useSupportedComplaint(complaintId: string): SupportedComplaint {
   const isPending = item?.delivery.status === 'pending';
   // The rules allow this read only once the server has the support.
   const stored = useCachedDocument(
-    isPending ? null : { path: `complaintSummaries/${complaintId}`, schema: complaintSummarySchema },
+    isPending ? null : { collectionName: 'complaintSummaries', id: complaintId, schema: complaintSummarySchema },
   );
   if (stored.data !== undefined || !item) return { ...stored, isPending };
 

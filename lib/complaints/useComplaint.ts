@@ -18,7 +18,9 @@ export function useComplaint(complaintId: string): CachedQuery<ComplaintView | n
 
   const queuedView = listQueuedComplaints(items, null).find((view) => view.id === complaintId);
   const isOnServer = queuedView === undefined || queuedView.submissionStatus === 'sent';
-  const stored = useCachedDocument(isOnServer ? { path: `complaints/${complaintId}`, schema: complaintSchema } : null);
+  const stored = useCachedDocument(
+    isOnServer ? { collectionName: 'complaints', id: complaintId, schema: complaintSchema } : null,
+  );
   const listEntry = useMemo(() => readCachedComplaints(cache, ownerId).get(complaintId), [cache, ownerId, complaintId]);
 
   // A supervisor loses access when the job is reassigned; the stored copy must not offer them its actions.

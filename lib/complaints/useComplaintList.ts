@@ -2,7 +2,7 @@ import { collection, orderBy, query, where, type QueryFieldFilterConstraint } fr
 import { useMemo } from 'react';
 
 import { useServices } from '@/context/services';
-import { complaintSchema, type ComplaintStatus } from '@/domain/complaints/complaint';
+import { complaintSchema, type Complaint, type ComplaintStatus } from '@/domain/complaints/complaint';
 import { useCachedList, type CachedListQuery } from '@/lib/cache/useCachedList';
 import { selectUnconfirmedItems, useQueueItems } from '@/lib/queue/useQueue';
 import { useIdentity } from '@/lib/session/useIdentity';
@@ -16,6 +16,8 @@ interface ComplaintListSource {
   /** Identifies `filters`. */
   key: string;
   filters: QueryFieldFilterConstraint[];
+  /** `filters` as a predicate, for complaints with a queued change. Omit it if they select all that the user reads. */
+  isMatch?: (complaint: Complaint) => boolean;
   /** Defaults to every status. */
   statuses?: ComplaintStatus[];
   sortField: keyof typeof SORT_DIRECTIONS;
@@ -24,7 +26,7 @@ interface ComplaintListSource {
 
 /** A live, cached list of complaints with the user's queued changes applied. */
 export function useComplaintList(source: ComplaintListSource): CachedListQuery<ComplaintView> {
-  const { key, filters, statuses, sortField, pageSize } = source;
+  const { key, filters, isMatch, statuses, sortField, pageSize } = source;
   const { cache } = useServices();
   const { ownerId, role } = useIdentity();
   const items = useQueueItems();
@@ -64,6 +66,7 @@ export function useComplaintList(source: ComplaintListSource): CachedListQuery<C
   const sign = SORT_DIRECTIONS[sortField] === 'asc' ? 1 : -1;
   const data = views
     .filter((view) => statuses?.includes(view.status) ?? true)
+    .filter((view) => isMatch?.(view) ?? true)
     .sort((first, second) => sign * ((first[sortField] ?? '') < (second[sortField] ?? '') ? -1 : 1));
 
   return { ...stored, data: stored.data || data.length > 0 ? data : undefined };

@@ -29,8 +29,10 @@ export function useOverdueProjects(districtId: string): CachedListQuery<Project>
   });
 }
 
-export function useContractor(contractorId: string): CachedQuery<Contractor | null> {
-  return useCachedDocument({ path: `contractors/${contractorId}`, schema: contractorSchema });
+export function useContractor(contractorId: string | null): CachedQuery<Contractor | null> {
+  return useCachedDocument(
+    contractorId ? { collectionName: 'contractors', id: contractorId, schema: contractorSchema } : null,
+  );
 }
 
 export function useContractorProjects(contractorId: string): CachedListQuery<Project> {

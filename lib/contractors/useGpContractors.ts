@@ -7,14 +7,13 @@ import {
   listContractorIds,
   type ContractorWithProjects,
 } from '@/domain/contractors/projects';
+import { MAX_FILTER_VALUE_COUNT } from '@/lib/api/firestoreLimits';
 import { useCachedList, type CachedListQuery, type ListSource } from '@/lib/cache/useCachedList';
 import { useCitizenLocation } from '@/lib/session/useIdentity';
 
 import { CONTRACTOR_PAGE_SIZE } from './useDistrictContractors';
 
 const PROJECT_PAGE_SIZE = 100;
-/** Firestore's limit for an `in` filter. */
-const MAX_FILTER_VALUE_COUNT = 30;
 
 export function createGpProjectsSource({ gp }: CitizenLocation): ListSource<Project> {
   return {

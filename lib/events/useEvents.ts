@@ -34,6 +34,8 @@ export function useUpcomingEvents(): CachedListQuery<LocalEvent> {
 export function useEvent(eventId: string): CachedQuery<LocalEvent | null> {
   const events = useCachedList(createEventsSource(useCitizenLocation()));
   const listedEvent = events.data?.find(({ id }) => id === eventId);
-  const stored = useCachedDocument(listedEvent ? null : { path: `events/${eventId}`, schema: localEventSchema });
+  const stored = useCachedDocument(
+    listedEvent ? null : { collectionName: 'events', id: eventId, schema: localEventSchema },
+  );
   return listedEvent ? { ...events, data: listedEvent } : stored;
 }

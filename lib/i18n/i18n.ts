@@ -23,7 +23,7 @@ void i18next.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
-export function followSessionLanguage({ store }: Session): Unsubscribe {
+export function syncLanguageWithSession({ store }: Session): Unsubscribe {
   void i18next.changeLanguage(store.getState().language);
   return store.subscribe(({ language }, previous) => {
     if (language !== previous.language) void i18next.changeLanguage(language);

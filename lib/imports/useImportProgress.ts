@@ -4,6 +4,10 @@ import { useOfficial } from '@/lib/session/useIdentity';
 
 /** Null until the import has written its first records. */
 export function useImportProgress(importId: string): ImportProgress | null {
-  const { data } = useCachedDocument({ path: `importProgress/${useOfficial().id}`, schema: importProgressSchema });
+  const { data } = useCachedDocument({
+    collectionName: 'importProgress',
+    id: useOfficial().id,
+    schema: importProgressSchema,
+  });
   return data?.importId === importId ? data : null;
 }

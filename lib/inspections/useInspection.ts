@@ -28,7 +28,7 @@ export function useInspection(inspectionId: string): CachedQuery<InspectionView 
   const localCopy = listed ?? queued;
 
   const stored = useCachedDocument(
-    localCopy ? null : { path: `inspections/${inspectionId}`, schema: inspectionSchema },
+    localCopy ? null : { collectionName: 'inspections', id: inspectionId, schema: inspectionSchema },
   );
   return { ...stored, data: localCopy ?? stored.data };
 }

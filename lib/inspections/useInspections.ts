@@ -9,8 +9,8 @@ import { listQueuedInspections, type InspectionView } from './inspectionView';
 
 export const INSPECTION_LIST_KEY_PREFIX = 'inspections/';
 
-/** Half the usual page, because each inspection carries its checklist's wording in both languages. */
-const PAGE_SIZE = 10;
+/** An inspection carries its checklist's wording in both languages, and is as large as five complaints. */
+const PAGE_SIZE = 4;
 
 /** The stored inspections of the officer's area that match `filter`, newest first. */
 export function useInspections(filter: InspectionFilter, pageSize = PAGE_SIZE): CachedListQuery<Inspection> {

@@ -1,11 +1,13 @@
-import { doc, getCountFromServer, onSnapshot, type Firestore } from 'firebase/firestore';
+import { getCountFromServer, type Firestore } from 'firebase/firestore';
 import { z } from 'zod';
 
-import type { Unsubscribe } from '@/context/device';
 import type { AreaPath } from '@/domain/areas/area';
 import { SCORE_BANDS } from '@/domain/inspections/score';
-import { ALL_TIME_PERIOD, createAreaStatsId } from '@/domain/stats/areaStats';
-import { useCachedQuery, type CachedQuery, type QueryObserver } from '@/lib/cache/useCachedQuery';
+import { ALL_TIME_PERIOD } from '@/domain/stats/areaStats';
+import { useAreaCounts } from '@/lib/areas/useAreaCounts';
+import { combineQueries } from '@/lib/cache/combineQueries';
+import { useCachedFetch } from '@/lib/cache/useCachedFetch';
+import type { CachedQuery } from '@/lib/cache/useCachedQuery';
 import { useIdentity } from '@/lib/session/useIdentity';
 
 import { createInspectionQuery, getFilterKey, type InspectionFilter } from './inspectionQuery';
@@ -17,47 +19,19 @@ type BandCounts = z.infer<typeof bandCountsSchema>;
 export function useScoreBandCounts({ gpId, dateRange }: InspectionFilter): CachedQuery<BandCounts> {
   const { area } = useIdentity();
   const filter = { gpId, dateRange };
+  const blockCounts = useAreaCounts(area.blockId, ALL_TIME_PERIOD);
 
-  return useCachedQuery({
-    key: `inspectionCounts/${area.blockId}/${getFilterKey(filter)}`,
-    schema: bandCountsSchema,
-    subscribe: ({ firestore }, observer) => subscribeToCounts(firestore, area, filter, observer),
-  });
-}
-
-/** Firestore has no listener for a count, so the counts are fetched whenever the block's `inspectionCount` changes. */
-function subscribeToCounts(
-  firestore: Firestore,
-  area: AreaPath,
-  filter: InspectionFilter,
-  observer: QueryObserver,
-): Unsubscribe {
-  const statsRef = doc(firestore, 'areaStats', createAreaStatsId(`${area.blockId}`, ALL_TIME_PERIOD));
-  /** The `inspectionCount` for which the latest fetch was made. */
-  let fetchedTotal: number | null = null;
-
-  const unsubscribe = onSnapshot(
-    statsRef,
-    { includeMetadataChanges: true },
-    async (snapshot) => {
-      const total: number = snapshot.get('inspectionCount') ?? 0;
-      if (snapshot.metadata.fromCache || total === fetchedTotal) return;
-      fetchedTotal = total;
-      try {
-        const counts = await fetchCounts(firestore, area, filter);
-        if (total === fetchedTotal) observer.onData(counts);
-      } catch (error) {
-        fetchedTotal = null;
-        observer.onError(error);
-      }
-    },
-    observer.onError,
+  const bandCounts = useCachedFetch(
+    blockCounts.data
+      ? {
+          key: `inspectionCounts/${area.blockId}/${getFilterKey(filter)}`,
+          schema: bandCountsSchema,
+          revision: blockCounts.data.inspectionCount,
+          fetchData: ({ firestore }) => fetchCounts(firestore, area, filter),
+        }
+      : null,
   );
-
-  return () => {
-    fetchedTotal = null;
-    unsubscribe();
-  };
+  return combineQueries([blockCounts, bandCounts], bandCounts.data);
 }
 
 async function fetchCounts(firestore: Firestore, area: AreaPath, filter: InspectionFilter): Promise<unknown> {

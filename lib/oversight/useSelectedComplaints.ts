@@ -69,11 +69,10 @@ export function useSelectedComplaints(selection: ComplaintSelection): CachedList
   const complaints = useComplaintList({
     key: ['area', getAreaId(selection), metric, isMonthly ? month : null, type].join('/'),
     filters: createFilters(selection),
+    isMatch: (complaint) => isSelected(complaint, selection),
     statuses: CRITERIA_BY_METRIC[metric].statuses,
     sortField: isMonthly ? 'createdAt' : 'dueAt',
   });
 
-  // useComplaintList also returns each complaint that has a queued change, whichever list it came from.
-  const data = complaints.data?.filter((complaint) => isSelected(complaint, selection));
-  return { ...complaints, data: complaints.updatedAt === null ? undefined : data };
+  return { ...complaints, data: complaints.updatedAt === null ? undefined : complaints.data };
 }

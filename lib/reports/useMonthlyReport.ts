@@ -1,10 +1,7 @@
-import { z } from 'zod';
-
-import { COUNTER_NAMES, createAreaStatsId, ZERO_COUNTS } from '@/domain/stats/areaStats';
 import { addCalendarDays, addCalendarMonths } from '@/domain/time';
+import { useAreaCounts } from '@/lib/areas/useAreaCounts';
 import { useGpAttendance } from '@/lib/attendance/useGpAttendance';
 import { combineQueries } from '@/lib/cache/combineQueries';
-import { useCachedDocument } from '@/lib/cache/useCachedDocument';
 import type { CachedQuery } from '@/lib/cache/useCachedQuery';
 import { useInspections } from '@/lib/inspections/useInspections';
 import { useIdentity } from '@/lib/session/useIdentity';
@@ -14,26 +11,25 @@ import { createMonthlyReport, type MonthlyReport } from './monthlyReport';
 /** More than one GP can make in a month, so that the report needs no paging. */
 const MAX_INSPECTION_COUNT = 1000;
 
-const countsSchema = z.object(Object.fromEntries(COUNTER_NAMES.map((name) => [name, z.number()])));
-
 /** The VDO's GP in one yyyy-MM month, as the server has recorded it. */
 export function useMonthlyReport(month: string): CachedQuery<MonthlyReport> {
   const { gpId } = useIdentity().area;
   const dateRange = { fromDate: `${month}-01`, toDate: addCalendarDays(`${addCalendarMonths(month, 1)}-01`, -1) };
 
-  const stats = useCachedDocument(
-    gpId ? { path: `areaStats/${createAreaStatsId(gpId, month)}`, schema: countsSchema } : null,
-  );
+  const counts = useAreaCounts(gpId, month);
   const inspections = useInspections({ dateRange }, MAX_INSPECTION_COUNT);
   const supervisors = useGpAttendance(month);
 
-  const query = combineQueries<MonthlyReport>([stats, inspections, supervisors], undefined);
-  if (stats.data === undefined || !inspections.data || !supervisors.data) return query;
+  const query = combineQueries<MonthlyReport>([counts, inspections, supervisors], undefined);
+  if (!counts.data || !inspections.data || !supervisors.data) return query;
 
-  // A month without activity has no document.
-  const counts = { ...ZERO_COUNTS, ...stats.data };
   return {
     ...query,
-    data: createMonthlyReport({ month, counts, inspections: inspections.data, supervisors: supervisors.data }),
+    data: createMonthlyReport({
+      month,
+      counts: counts.data,
+      inspections: inspections.data,
+      supervisors: supervisors.data,
+    }),
   };
 }

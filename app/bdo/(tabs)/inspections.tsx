@@ -37,6 +37,7 @@ export default function BlockInspectionsScreen(): ReactElement {
     <TabScreen title={t('tabs.inspections')}>
       <CachedList
         query={inspections}
+        isPagedByButton
         header={
           <>
             <InspectionFilterBar filter={filter} onChange={setFilter} />

@@ -8,7 +8,7 @@ import { TabScreen } from '@/components/navigation/TabScreen';
 import { EmptyState } from '@/components/ui/MessageState';
 import { Text } from '@/components/ui/Text';
 import { useArea } from '@/lib/areas/useAreas';
-import { useAssignedComplaints } from '@/lib/complaints/roleLists';
+import { useAssignedComplaints, useJobCount } from '@/lib/complaints/roleLists';
 import { useResolutionDraftCleanup } from '@/lib/complaints/useResolutionDraft';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { useCurrentPosition } from '@/lib/location/useCurrentPosition';
@@ -21,7 +21,7 @@ export default function TodayScreen(): ReactElement {
   const jobs = useAssignedComplaints();
   useResolutionDraftCleanup(jobs);
   const currentPosition = useCurrentPosition();
-  const count = jobs.data?.length ?? 0;
+  const count = useJobCount(jobs);
   const subtitleParts = [formatPattern(new Date(), 'EEEE, d MMMM'), gp && formatAreaName(gp)];
 
   return (

@@ -40,6 +40,7 @@ export default function InspectionLogScreen(): ReactElement {
     <TabScreen title={t('tabs.inspections')}>
       <CachedList
         query={inspections}
+        isPagedByButton
         header={drafts.length > 0 ? <>{draftNotices}</> : null}
         renderItem={(inspection) => <InspectionCard inspection={inspection} />}
         emptyState={drafts.length > 0 ? <View /> : emptyState}

@@ -9,9 +9,8 @@ import { NoMatchState } from '@/components/ui/NoMatchState';
 import { SearchField } from '@/components/ui/SearchField';
 import { SelectField } from '@/components/ui/SelectField';
 import { Sheet } from '@/components/ui/Sheet';
-import { contractorSchema } from '@/domain/contractors/contractor';
 import { matchesSearch } from '@/domain/search';
-import { useCachedDocument } from '@/lib/cache/useCachedDocument';
+import { useContractor } from '@/lib/contractors/districtQueries';
 import { useDistrictContractors } from '@/lib/contractors/useDistrictContractors';
 
 import { RECORD_ICONS } from '../recordIcons';
@@ -28,9 +27,7 @@ export function FormContractorField<Values extends FieldValues, Output>({
   const { field, fieldState } = useController({ control, name });
   const [isOpen, setIsOpen] = useState(false);
   const [searchText, setSearchText] = useState('');
-  const selected = useCachedDocument(
-    field.value ? { path: `contractors/${field.value}`, schema: contractorSchema } : null,
-  );
+  const selected = useContractor(field.value);
   const contractors = useDistrictContractors(isOpen ? districtId : null);
   const matches = contractors.data?.filter((item) => matchesSearch([item.name, item.registrationNo], searchText));
 

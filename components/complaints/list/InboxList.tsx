@@ -5,7 +5,7 @@ import { CachedList } from '@/components/data/CachedList';
 import { Chip, ChipRow } from '@/components/ui/Chips';
 import { EmptyState } from '@/components/ui/MessageState';
 import type { ComplaintStatus } from '@/domain/complaints/complaint';
-import { INBOX_STATUSES, useFilteredInbox, type InboxTab } from '@/lib/complaints/roleLists';
+import { INBOX_STATUSES, useFilteredInbox, type InboxTab } from '@/lib/complaints/inbox';
 
 import { OfficerComplaintCard } from './OfficerComplaintCard';
 

@@ -4,19 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { ComplaintSearchAction } from '@/components/complaints/list/ComplaintSearchAction';
 import { TabScreen } from '@/components/navigation/TabScreen';
 import { TopTabs } from '@/components/navigation/TopTabs';
-import type { CachedListQuery } from '@/lib/cache/useCachedList';
-import { useInboxComplaints } from '@/lib/complaints/roleLists';
+import { useInboxCount } from '@/lib/complaints/inbox';
 import { useSupervisors } from '@/lib/complaints/useSupervisors';
 import { useIdentity } from '@/lib/session/useIdentity';
 
-function appendCount(title: string, { data, hasMore }: CachedListQuery<unknown>): string {
-  return data?.length ? `${title} (${data.length}${hasMore ? '+' : ''})` : title;
+function appendCount(title: string, count: number | undefined): string {
+  return count ? `${title} (${count})` : title;
 }
 
 export default function InboxLayout(): ReactElement {
   const { t } = useTranslation();
-  const toDo = useInboxComplaints('toDo');
-  const inProgress = useInboxComplaints('inProgress');
+  // Counting also keeps each tab's first page in storage.
+  const toDoCount = useInboxCount('toDo');
+  const inProgressCount = useInboxCount('inProgress');
   // Keeps the supervisors in storage, so that the first assignment can be made offline.
   useSupervisors(useIdentity().area.gpId);
 
@@ -24,8 +24,8 @@ export default function InboxLayout(): ReactElement {
     <TabScreen title={t('tabs.complaints')} actions={<ComplaintSearchAction />}>
       <TopTabs
         tabs={[
-          { name: 'to-do', title: appendCount(t('inbox.toDo'), toDo) },
-          { name: 'in-progress', title: appendCount(t('inbox.inProgress'), inProgress) },
+          { name: 'to-do', title: appendCount(t('inbox.toDo'), toDoCount) },
+          { name: 'in-progress', title: appendCount(t('inbox.inProgress'), inProgressCount) },
           { name: 'done', title: t('inbox.done') },
         ]}
       />

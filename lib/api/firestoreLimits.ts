@@ -1,0 +1,2 @@
+/** The most values that an `in` filter takes. */
+export const MAX_FILTER_VALUE_COUNT = 30;
