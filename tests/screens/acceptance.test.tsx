@@ -1,21 +1,18 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createComplaintInStatus, fileComplaint } from '@/tests/support/complaints';
-import { readComplaint, readGpComplaints } from '@/tests/support/documents';
+import { readGpComplaints } from '@/tests/support/documents';
 import { createStaffedGp, type StaffedGp } from '@/tests/support/staffedGp';
 
 import { fillField, pressButton, pressControl, submitNewComplaint } from './support/actions';
 import { createCitizenPhone, createOfficialPhone, createPhone } from './support/testPhone';
+import { waitForComplaint } from './support/waits';
 
 let fixture: StaffedGp;
 
 beforeEach(async () => {
   fixture = await createStaffedGp();
 });
-
-function waitForStatus(complaintId: string, status: string) {
-  return waitFor(async () => expect(await readComplaint(fixture.context, complaintId)).toMatchObject({ status }));
-}
 
 it('acceptance check 1: a new citizen picks a GP and sees "No complaints yet"', async () => {
   const phone = await createPhone();
@@ -64,7 +61,7 @@ it('acceptance check 4: verifying and assigning give the citizen two notificatio
   await pressButton('Verify');
   await pressButton('Assign');
   await pressButton(fixture.supervisor.name);
-  await waitForStatus(complaint.id, 'assigned');
+  await waitForComplaint(complaint.id, { status: 'assigned' });
   await phone.getServices().session.signOutOfficial();
 
   await pressButton('Notifications, 2 unread');
@@ -97,7 +94,7 @@ describe('acceptance check 5: resolving', () => {
     await pressControl('checkbox', 'Waste removed');
     await pressButton('Mark resolved');
 
-    await waitForStatus(complaintId, 'resolved');
+    await waitForComplaint(complaintId, { status: 'resolved' });
   });
 });
 
@@ -110,7 +107,7 @@ it('acceptance check 6: "Not satisfied" with a reason reopens the complaint in t
   await pressButton('Not satisfied');
   await fillField('Reason', 'Still blocked near the school');
   await pressButton('Reopen complaint');
-  await waitForStatus(complaint.id, 'reopened');
+  await waitForComplaint(complaint.id, { status: 'reopened' });
 
   const vdoPhone = await createOfficialPhone(fixture.vdo);
   await vdoPhone.launchApp();

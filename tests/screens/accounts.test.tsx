@@ -12,7 +12,8 @@ import { createStaffedGp } from '@/tests/support/staffedGp';
 import { changeOfficial, createOfficial } from '@/tests/support/users';
 
 import { fillField, pressButton, pressControl } from './support/actions';
-import { createOfficialPhone } from './support/testPhone';
+import { launchAsOfficial } from './support/launch';
+import { waitForUser } from './support/waits';
 
 let fixture, nextGp;
 
@@ -21,24 +22,14 @@ beforeEach(async () => {
   nextGp = await createArea(context, 'gp', fixture.block);
 });
 
-async function openAs(official, url) {
-  const phone = await createOfficialPhone(official);
-  await phone.launchApp(url);
-  return phone;
-}
-
-async function openAsDistrictAdmin(url) {
-  return openAs(await createOfficial(context, 'ceo', fixture.district, { isAdmin: true }), url);
-}
-
-function waitForUser(uid, expected) {
-  return waitFor(async () => expect(await readUser(context, uid)).toMatchObject(expected));
+async function launchAsDistrictAdmin(url) {
+  return launchAsOfficial(await createOfficial(context, 'ceo', fixture.district, { isAdmin: true }), url);
 }
 
 describe('a district administrator', () => {
   it('creates the suggested account and shares a link that sets its password', async () => {
     const officialId = createUniqueId();
-    const { device } = await openAsDistrictAdmin(`/admin/accounts/new?role=vdo&areaId=${nextGp.id}`);
+    const { device } = await launchAsDistrictAdmin(`/admin/accounts/new?role=vdo&areaId=${nextGp.id}`);
 
     await fillField('Official ID', officialId);
     await fillField('Full name', 'Geeta Bhil');
@@ -50,8 +41,14 @@ describe('a district administrator', () => {
     expect(await readUser(context, uid)).toMatchObject({ name: 'Geeta Bhil', role: 'vdo', gpId: nextGp.id });
   });
 
+  it("sees each account's area in the list", async () => {
+    await launchAsDistrictAdmin('/admin/accounts');
+
+    expect(await screen.findByText(`Supervisor · ${fixture.gp.name} Gram Panchayat`)).toBeOnTheScreen();
+  });
+
   it('keeps the form when the official ID is taken', async () => {
-    await openAsDistrictAdmin(`/admin/accounts/new?areaId=${nextGp.id}`);
+    await launchAsDistrictAdmin(`/admin/accounts/new?areaId=${nextGp.id}`);
 
     await fillField('Official ID', fixture.vdo.officialId);
     await fillField('Full name', 'Geeta Bhil');
@@ -63,7 +60,7 @@ describe('a district administrator', () => {
 
   it('finds a supervisor and transfers them after a warning about their open work', async () => {
     await createComplaintInStatus(fixture, 'assigned');
-    await openAsDistrictAdmin('/admin/accounts');
+    await launchAsDistrictAdmin('/admin/accounts');
 
     await screen.findByText(fixture.vdo.name);
     await fillField('Search', 'SUPERV');
@@ -79,7 +76,7 @@ describe('a district administrator', () => {
   });
 
   it("does not undo another administrator's transfer by saving a new name", async () => {
-    await openAsDistrictAdmin(`/admin/accounts/${fixture.vdo.uid}`);
+    await launchAsDistrictAdmin(`/admin/accounts/${fixture.vdo.uid}`);
     await fillField('Full name', 'Geeta Bhil');
 
     await changeOfficial(context, fixture.vdo, { areaId: nextGp.id });
@@ -90,7 +87,7 @@ describe('a district administrator', () => {
   });
 
   it('deactivates an account after confirming, and reactivates it', async () => {
-    await openAsDistrictAdmin(`/admin/accounts/${fixture.vdo.uid}`);
+    await launchAsDistrictAdmin(`/admin/accounts/${fixture.vdo.uid}`);
 
     await pressButton('Deactivate account');
     await pressButton('Deactivate');
@@ -103,7 +100,7 @@ describe('a district administrator', () => {
 
 describe("an officer's open app", () => {
   it('signs out with the reason on deactivation', async () => {
-    await openAs(fixture.vdo);
+    await launchAsOfficial(fixture.vdo);
     await screen.findByText(`${fixture.gp.name} Gram Panchayat`);
 
     await changeOfficial(context, fixture.vdo, { isActive: false });
@@ -114,7 +111,7 @@ describe("an officer's open app", () => {
   it("replaces the old GP's complaints with the new GP's on transfer", async () => {
     await fileComplaint(fixture, { type: 'drainage' });
     await fileComplaint({ context, gp: nextGp }, { type: 'sweeping' });
-    await openAs(fixture.vdo);
+    await launchAsOfficial(fixture.vdo);
     await screen.findByText('Drainage');
 
     await changeOfficial(context, fixture.vdo, { areaId: nextGp.id });
@@ -128,7 +125,10 @@ describe('the import screen', () => {
   let phone;
 
   beforeEach(async () => {
-    phone = await openAs(await createOfficial(context, 'smd', null, { isAdmin: true }), '/admin/import?kind=accounts');
+    phone = await launchAsOfficial(
+      await createOfficial(context, 'smd', null, { isAdmin: true }),
+      '/admin/import?kind=accounts',
+    );
   });
 
   function chooseFile(text, byteCount = text.length) {

@@ -13,7 +13,7 @@ import { createContractor, createProject } from '@/tests/support/contractors';
 import { createOfficial } from '@/tests/support/users';
 
 import { fillField, pressButton, pressControl } from './support/actions';
-import { createOfficialPhone } from './support/testPhone';
+import { launchAsOfficial } from './support/launch';
 
 let areas;
 
@@ -23,9 +23,7 @@ beforeEach(async () => {
 
 async function openAdminScreen(url: string, role = 'ceo') {
   const administrator = await createOfficial(context, role, role === 'ceo' ? areas.district : null, { isAdmin: true });
-  const phone = await createOfficialPhone(administrator);
-  await phone.launchApp(url);
-  return phone;
+  return launchAsOfficial(administrator, url);
 }
 
 async function readDistrictRecords(collectionName) {

@@ -17,6 +17,7 @@ import { createPosition } from '@/tests/support/requests';
 import { changeOfficial, createOfficial } from '@/tests/support/users';
 
 import { pressButton, pressControl } from './support/actions';
+import { launchAsOfficial } from './support/launch';
 import { createOfficialPhone } from './support/testPhone';
 
 const lastMonthDates = listMonthDates(addCalendarMonths(getCalendarMonth(new Date()), -1));
@@ -38,20 +39,13 @@ beforeEach(async () => {
   await changeOfficial(fixture.context, fixture.supervisor, { isActive: true });
 });
 
-async function launchAs(official, url, deviceOverrides = {}) {
-  const phone = await createOfficialPhone(official);
-  Object.assign(phone.device, deviceOverrides);
-  await phone.launchApp(url);
-  return phone;
-}
-
 function getDayLabels(status: string) {
   return screen.getAllByLabelText(new RegExp(`: ${status}$`)).map((day) => day.props.accessibilityLabel);
 }
 
 describe("a supervisor's History", () => {
   it('shows the days of a month and its rejected scan', async () => {
-    await launchAs(fixture.supervisor, '/supervisor/history/calendar');
+    await launchAsOfficial(fixture.supervisor, '/supervisor/history/calendar');
     await pressButton('Previous month');
 
     await screen.findByLabelText(`${formatDate(thursday)}: Absent`);
@@ -61,14 +55,16 @@ describe("a supervisor's History", () => {
   });
 
   it('marks the attended site on the map', async () => {
-    await launchAs(fixture.supervisor, '/supervisor/history/map');
+    await launchAsOfficial(fixture.supervisor, '/supervisor/history/map');
     await pressButton('Previous month');
 
     expect(await screen.findByText('Marker: Bus stand toilet')).toBeOnTheScreen();
   });
 
   it('F23: lists the sites and mounts no map in a build without a Maps key', async () => {
-    await launchAs(fixture.supervisor, '/supervisor/history/map', { MarkerMap: null });
+    const phone = await createOfficialPhone(fixture.supervisor);
+    phone.device.MarkerMap = null;
+    await phone.launchApp('/supervisor/history/map');
     await pressButton('Previous month');
 
     expect(await screen.findByText(`2 days · last on ${formatDate(tuesday)}`)).toBeOnTheScreen();
@@ -78,14 +74,14 @@ describe("a supervisor's History", () => {
   it('lists a resolved complaint', async () => {
     await createComplaintInStatus(fixture, 'resolved');
 
-    await launchAs(fixture.supervisor, '/supervisor/history/resolved');
+    await launchAsOfficial(fixture.supervisor, '/supervisor/history/resolved');
 
     expect(await screen.findByText('Drainage')).toBeOnTheScreen();
   });
 });
 
 it('a VDO voids a late upload offline, and the server gets it after reconnecting', async () => {
-  const phone = await launchAs(fixture.vdo, '/vdo/reports');
+  const phone = await launchAsOfficial(fixture.vdo, '/vdo/reports');
   await pressButton('Previous month');
   await screen.findByText('2 present · 2 absent');
   await phone.setAirplaneMode(true);
@@ -103,7 +99,7 @@ it('a VDO voids a late upload offline, and the server gets it after reconnecting
 });
 
 it("a CEO reaches a rejected scan through its date and the supervisor's block", async () => {
-  await launchAs(await createOfficial(fixture.context, 'ceo', fixture.district), '/ceo/attendance');
+  await launchAsOfficial(await createOfficial(fixture.context, 'ceo', fixture.district), '/ceo/attendance');
 
   await pressButton(/^Date:/);
   await pressButton('Previous month');

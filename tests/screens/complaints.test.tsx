@@ -1,14 +1,18 @@
 import { screen } from '@testing-library/react-native';
 
+import { createWrites, writeDocuments } from '@/dev/seed/history/writeDocuments';
 import { formatComplaintNumber } from '@/domain/complaints/complaintNumber';
+import { createTransitionOperation } from '@/lib/complaints/useStatusChange';
 import { createComplaintInStatus, fileComplaint } from '@/tests/support/complaints';
-import { readGpComplaints } from '@/tests/support/documents';
+import { createUniqueId } from '@/tests/support/context';
+import { readComplaint, readGpComplaints } from '@/tests/support/documents';
 import { createPosition } from '@/tests/support/requests';
 import { createStaffedGp, type StaffedGp } from '@/tests/support/staffedGp';
 import { createOfficial } from '@/tests/support/users';
 
 import { fillComplaintForm, fillField, pressButton, pressControl, submitNewComplaint } from './support/actions';
-import { createCitizenPhone, createOfficialPhone, type TestPhone } from './support/testPhone';
+import { launchAsOfficial } from './support/launch';
+import { createCitizenPhone, type TestPhone } from './support/testPhone';
 import { waitForComplaint } from './support/waits';
 
 let fixture: StaffedGp;
@@ -17,6 +21,11 @@ let phone: TestPhone;
 beforeEach(async () => {
   fixture = await createStaffedGp();
 });
+
+function storeCopies(complaint, count: number) {
+  const copies = Array.from({ length: count }, () => ({ ...complaint, id: createUniqueId() }));
+  return writeDocuments(fixture.context, createWrites('complaints', copies));
+}
 
 describe('a citizen', () => {
   beforeEach(async () => {
@@ -39,18 +48,25 @@ describe('a citizen', () => {
     expect(await readComplaints()).toHaveLength(1);
   }
 
-  it('who denies the camera is led to Settings, and gets the camera on returning', async () => {
-    phone.device.camera.requestPermission.mockResolvedValue(false);
-    await phone.launchApp();
+  describe('who denies the camera', () => {
+    beforeEach(async () => {
+      phone.device.camera.requestPermission.mockResolvedValue(false);
+      await phone.launchApp('/citizen/new-complaint');
+      await pressButton('Open Settings');
+    });
 
-    await pressButton('New complaint');
-    await pressButton('Open Settings');
-    expect(phone.device.openSettings).toHaveBeenCalled();
-    expect(screen.queryByTestId('viewfinder')).toBeNull();
-    await phone.emitEvent('foreground', false);
-    await phone.emitEvent('foreground', true);
+    it('is led to Settings', () => {
+      expect(phone.device.openSettings).toHaveBeenCalled();
+    });
 
-    expect(await screen.findByTestId('viewfinder')).toBeOnTheScreen();
+    it('gets the camera on returning with the permission', async () => {
+      expect(screen.queryByTestId('viewfinder')).toBeNull();
+
+      await phone.emitEvent('foreground', false);
+      await phone.emitEvent('foreground', true);
+
+      expect(await screen.findByTestId('viewfinder')).toBeOnTheScreen();
+    });
   });
 
   it('who denies location confirms the GP and files without a position', async () => {
@@ -125,8 +141,7 @@ describe('a citizen', () => {
 
 describe('a VDO', () => {
   async function openInbox() {
-    phone = await createOfficialPhone(fixture.vdo);
-    await phone.launchApp();
+    phone = await launchAsOfficial(fixture.vdo);
     await screen.findByText('Road sweeping');
   }
 
@@ -167,6 +182,49 @@ describe('a VDO', () => {
     expect(screen.queryByText('Road sweeping')).toBeNull();
   });
 
+  it('does not find another complaint, whose change is queued, by a number', async () => {
+    const { number } = await createComplaintInStatus(fixture, 'withdrawn', { type: 'drainage' });
+    await openInbox();
+    phone.network.setMode('offline', ['functions']);
+    await pressButton('Verify');
+
+    await pressButton('Find a complaint');
+    await fillField('Complaint number', number);
+
+    await screen.findByText('Drainage');
+    expect(screen.queryByText('Road sweeping')).toBeNull();
+  });
+
+  describe('with more to do than one page', () => {
+    beforeEach(async () => {
+      await storeCopies(await readComplaint(fixture.context, submittedId), 24);
+      phone = await launchAsOfficial(fixture.vdo);
+      await screen.findAllByText('To do (25)');
+    });
+
+    it('sees a new complaint beyond that page in the count', async () => {
+      await fileComplaint(fixture);
+
+      expect(await screen.findByRole('tab', { name: 'To do (26)' })).toBeOnTheScreen();
+    });
+
+    it('sees a rejection that is queued offline in the count', async () => {
+      await phone.setAirplaneMode(true);
+      const change = { toStatus: 'rejected', note: 'Private land' } as const;
+      const operation = createTransitionOperation(await readComplaint(fixture.context, submittedId), change);
+
+      await phone.getServices().queue.enqueue(fixture.vdo.uid, operation);
+
+      expect(await screen.findByRole('tab', { name: 'To do (24)' })).toBeOnTheScreen();
+    });
+  });
+
+  it('is told that a link with a slash in its id cannot be opened', async () => {
+    await launchAsOfficial(fixture.vdo, '/complaints/a%2Fb');
+
+    expect(await screen.findByText('Could not open this')).toBeOnTheScreen();
+  });
+
   it('rejects a complaint only with a reason', async () => {
     await openInbox();
 
@@ -191,4 +249,13 @@ describe('a VDO', () => {
 
     await waitForComplaint(complaint.id, { status: 'assigned', assigneeId: idleSupervisor.uid });
   });
+});
+
+it('a supervisor with more jobs than one page sees their exact number', async () => {
+  await storeCopies(await createComplaintInStatus(fixture, 'assigned'), 50);
+  await fixture.context.firestore.doc(`users/${fixture.supervisor.uid}`).update({ openComplaintCount: 51 });
+
+  await launchAsOfficial(fixture.supervisor);
+
+  expect(await screen.findByText('51 jobs, most urgent first')).toBeOnTheScreen();
 });

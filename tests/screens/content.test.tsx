@@ -7,12 +7,13 @@ import { installStarterSchemes } from '@/functions/src/schemes/installStarterSch
 import { createArea, createAreas } from '@/tests/support/areas';
 import { sharedContext as context } from '@/tests/support/context';
 import { createContractor, createProject } from '@/tests/support/contractors';
-import { readUser } from '@/tests/support/documents';
 import { createEvent } from '@/tests/support/events';
 import { createOfficial } from '@/tests/support/users';
 
 import { fillField, pressButton, pressControl } from './support/actions';
+import { launchAsOfficial } from './support/launch';
 import { createCitizenPhone, createEnglishPhone, createOfficialPhone } from './support/testPhone';
+import { waitForStorageKey, waitForUser } from './support/waits';
 
 let areas;
 
@@ -31,7 +32,7 @@ async function launchAsCitizen(initialUrl) {
 /** Opens only the Complaints tab online, then restarts without a network. */
 async function restartOfflineOnceStored(cacheKey) {
   const phone = await launchAsCitizen('/');
-  await waitFor(async () => expect((await phone.device.storage.getAllKeys()).join()).toContain(cacheKey));
+  await waitForStorageKey(phone, cacheKey);
   phone.network.setMode('offline');
   await phone.restartApp();
   return phone;
@@ -42,10 +43,6 @@ function waitForDocuments(collectionName, userId, expectedDocuments) {
     const { docs } = await context.firestore.collection(collectionName).where('userId', '==', userId).get();
     expect(docs.map((snapshot) => snapshot.data())).toMatchObject(expectedDocuments);
   });
-}
-
-function waitForUser(uid, expectedFields) {
-  return waitFor(async () => expect(await readUser(context, uid)).toMatchObject(expectedFields));
 }
 
 describe('Schemes', () => {
@@ -168,8 +165,7 @@ describe('Contractors', () => {
   });
 
   it("leads a CEO from overdue work to all of that contractor's projects", async () => {
-    const phone = await createOfficialPhone(await createOfficial(context, 'ceo', areas.district));
-    await phone.launchApp('/ceo/contractors');
+    await launchAsOfficial(await createOfficial(context, 'ceo', areas.district), '/ceo/contractors');
 
     await pressControl('radio', 'Overdue work');
     await screen.findByText('12 days overdue');
@@ -210,7 +206,7 @@ describe('Profile and account', () => {
 
   it("sends an official's feedback with its screenshot", async () => {
     const vdo = await createOfficial(context, 'vdo', areas.gp);
-    await (await createOfficialPhone(vdo)).launchApp('/account');
+    await launchAsOfficial(vdo, '/account');
 
     await pressButton('Send feedback');
     await fillField('Your message', 'The map is slow');

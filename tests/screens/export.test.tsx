@@ -11,7 +11,7 @@ import { createStaffedGp } from '@/tests/support/staffedGp';
 import { createOfficial } from '@/tests/support/users';
 
 import { pressButton, pressControl } from './support/actions';
-import { createOfficialPhone } from './support/testPhone';
+import { launchAsOfficial } from './support/launch';
 
 let fixture, bdo;
 
@@ -31,10 +31,8 @@ beforeAll(async () => {
   await createRecords({ context, gp: otherBlockGp, vdo: await createOfficial(context, 'vdo', otherBlockGp) }, -1);
 });
 
-async function openExport(official = bdo, path = '/bdo/export') {
-  const phone = await createOfficialPhone(official);
-  await phone.launchApp(path);
-  return phone;
+function openExport(official = bdo, path = '/bdo/export') {
+  return launchAsOfficial(official, path);
 }
 
 async function waitForSharedFile({ device }) {

@@ -181,7 +181,10 @@ describe('a citizen', () => {
     const wrapper = ({ children }) => <ServicesContext value={phone.getServices()}>{children}</ServicesContext>;
     const source = { key: 'hanging', schema: z.string(), subscribe: () => () => {} };
     jest.useFakeTimers();
-    const hook = renderHook((limit) => useCachedQuery({ ...source, limit }).status, { wrapper, initialProps: 20 });
+    const hook = renderHook((revision) => useCachedQuery({ ...source, revision }).status, {
+      wrapper,
+      initialProps: 20,
+    });
 
     const statuses = [20, 40].map((pageLimit) => {
       hook.rerender(pageLimit);

@@ -1,6 +1,6 @@
 import { inspect } from 'node:util';
 
-import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 
 import { AppProviders } from '@/components/navigation/AppProviders';
 import { TrendCard } from '@/components/oversight/dashboard/TrendCard';
@@ -12,12 +12,13 @@ import { addCounts } from '@/tests/support/areaCounts';
 import { createArea, createAreas } from '@/tests/support/areas';
 import { changeStatus, createComplaintInStatus, fileComplaint } from '@/tests/support/complaints';
 import { sharedContext as context } from '@/tests/support/context';
-import { readComplaint } from '@/tests/support/documents';
 import { createStaffedGp } from '@/tests/support/staffedGp';
 import { createOfficial } from '@/tests/support/users';
 
 import { fillField, pressButton, pressControl } from './support/actions';
+import { launchAsOfficial } from './support/launch';
 import { createCitizenPhone, createEnglishPhone, createOfficialPhone } from './support/testPhone';
+import { waitForComplaint } from './support/waits';
 
 // No other test files a complaint this early, so escalating in this month changes only this file's complaints.
 const month = '2021-03';
@@ -58,12 +59,6 @@ beforeAll(async () => {
   await addCounts(context, await createArea(context, 'gp', otherBlock, { name: 'Gilund' }), month, backlog);
   await createArea(context, 'gp', fixture.block, { name: 'Kelwa' });
 });
-
-async function launchAsOfficial(official, initialUrl?: string) {
-  const phone = await createOfficialPhone(official);
-  await phone.launchApp(initialUrl);
-  return phone;
-}
 
 async function findGpNames() {
   return (await screen.findAllByText(/^(Mohi|Kelwa|Gilund)$/)).map((text) => text.props.children);
@@ -171,7 +166,7 @@ describe('a complaint in a GP without a VDO', () => {
     await pressButton('Assign');
     await pressButton(supervisor.name);
 
-    await waitFor(async () => expect((await readComplaint(context, complaint.id)).assigneeId).toBe(supervisor.uid));
+    await waitForComplaint(complaint.id, { assigneeId: supervisor.uid });
   });
 
   it('changes the dashboard once the BDO rejects it', async () => {

@@ -1,14 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { changeStatus, createComplaintInStatus, fileComplaint } from '@/tests/support/complaints';
-import { readComplaint, readGpComplaints } from '@/tests/support/documents';
+import { readGpComplaints } from '@/tests/support/documents';
 import { createPosition } from '@/tests/support/requests';
 import { createStaffedGp, type StaffedGp } from '@/tests/support/staffedGp';
 import { createCitizen } from '@/tests/support/users';
 import { readRecording, uploadVoiceNote } from '@/tests/support/voiceNotes';
 
 import { fillComplaintForm, pressButton, pressControl } from './support/actions';
+import { launchAsOfficial } from './support/launch';
 import { createCitizenPhone, createOfficialPhone, type TestPhone } from './support/testPhone';
+import { waitForComplaint } from './support/waits';
 
 let fixture: StaffedGp;
 let phone: TestPhone;
@@ -117,7 +119,7 @@ describe("a neighbour's complaint", () => {
     await pressButton('I have this problem too');
     await screen.findByText('Submitted');
 
-    await (await createOfficialPhone(fixture.vdo)).launchApp();
+    await launchAsOfficial(fixture.vdo);
 
     expect(await screen.findByText(/2 households/)).toBeOnTheScreen();
   });
@@ -141,9 +143,7 @@ it('sends the rating with "Mark completed"', async () => {
   await pressControl('radio', '4 stars');
   await pressButton('Mark completed');
 
-  await waitFor(async () =>
-    expect(await readComplaint(fixture.context, id)).toMatchObject({ status: 'closed', rating: 4 }),
-  );
+  await waitForComplaint(id, { status: 'closed', rating: 4 });
 });
 
 it("shares a complaint's number and status as text", async () => {
