@@ -1,11 +1,22 @@
 const ESM_PACKAGES = 'react-native|@react-native|expo|@expo|@react-navigation|p-timeout';
 
-const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
+const EMULATOR_SETUP_FILES = [
+  '<rootDir>/tests/support/installHttpClients.ts',
+  '<rootDir>/tests/support/checkIndexes.ts',
+];
 
-function createNodeProject(displayName, testMatch) {
+const moduleNameMapper = {
+  '^@/(.*)$': '<rootDir>/$1',
+  // This build uses WebChannel, as a phone does. The Node build uses gRPC, whose Listen streams the emulator corrupts
+  // at random (firebase/firebase-tools#8654).
+  '^@firebase/firestore$': '<rootDir>/node_modules/@firebase/firestore/dist/index.cjs.js',
+};
+
+function createNodeProject(displayName, testMatch, setupFilesAfterEnv = []) {
   return {
     displayName,
     testMatch,
+    setupFilesAfterEnv,
     moduleNameMapper,
     testEnvironment: 'node',
     transformIgnorePatterns: ['/node_modules/(?!p-timeout)'],
@@ -22,11 +33,11 @@ function createScreenProject(platform) {
       // Only Auth's React Native build can keep a user in the phone's storage.
       '^firebase/auth$': '<rootDir>/node_modules/@firebase/auth/dist/rn/index.js',
     },
-    // Screens talk to the real emulators, which takes Node's network stack and Firestore's Node build.
+    // Screens talk to the real emulators, which takes Node's network stack.
     testEnvironment: 'node',
     testEnvironmentOptions: { customExportConditions: ['node', 'require', 'react-native'] },
     transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES})`],
-    setupFilesAfterEnv: ['<rootDir>/tests/screens/support/setup.ts'],
+    setupFilesAfterEnv: [...EMULATOR_SETUP_FILES, '<rootDir>/tests/screens/support/setup.ts'],
   };
 }
 
@@ -37,7 +48,7 @@ module.exports = {
   projects: [
     createNodeProject('unit', ['<rootDir>/{domain,lib,locales,functions/src,scripts,dev}/**/*.test.ts']),
     createNodeProject('rules', ['<rootDir>/tests/rules/**/*.test.ts']),
-    createNodeProject('functions', ['<rootDir>/tests/functions/**/*.test.ts']),
+    createNodeProject('functions', ['<rootDir>/tests/functions/**/*.test.ts'], EMULATOR_SETUP_FILES),
     createScreenProject('android'),
     createScreenProject('ios'),
   ],

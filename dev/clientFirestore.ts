@@ -1,11 +1,16 @@
 import { initializeApp } from 'firebase/app';
-import { connectFirestoreEmulator, getFirestore, type Firestore } from 'firebase/firestore';
+import {
+  connectFirestoreEmulator,
+  getFirestore,
+  type EmulatorMockTokenOptions,
+  type Firestore,
+} from 'firebase/firestore';
 
 import { EMULATOR_PORTS } from './emulators';
 
-/** Returns a signed-out client of the Firestore emulator, for tests and benchmarks of the app's public queries. */
-export function createClientFirestore(projectId: string): Firestore {
+/** Returns a client for tests and benchmarks of the app's queries. Without `mockUserToken` it is signed out. */
+export function createClientFirestore(projectId: string, mockUserToken?: EmulatorMockTokenOptions): Firestore {
   const firestore = getFirestore(initializeApp({ projectId }, projectId));
-  connectFirestoreEmulator(firestore, '127.0.0.1', EMULATOR_PORTS.firestore);
+  connectFirestoreEmulator(firestore, '127.0.0.1', EMULATOR_PORTS.firestore, { mockUserToken });
   return firestore;
 }

@@ -7,12 +7,15 @@ import { DEV_PROJECT_ID, EMULATOR_PORTS } from '@/dev/emulators';
 import { FUNCTIONS_REGION } from '@/domain/region';
 import { createBackends } from '@/lib/api/backends';
 
-type Ports = Record<keyof typeof EMULATOR_PORTS, number>;
+interface EmulatorOptions {
+  ports?: Record<keyof typeof EMULATOR_PORTS, number>;
+  firestoreProjectId?: string;
+}
 
 export function createEmulatorBackends(
   host: string,
   persistence: Persistence,
-  ports: Ports = EMULATOR_PORTS,
+  { ports = EMULATOR_PORTS, firestoreProjectId = DEV_PROJECT_ID }: EmulatorOptions = {},
 ): Backends {
   function connectBackend(backend: Backend): Backend {
     connectAuthEmulator(backend.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
@@ -21,6 +24,6 @@ export function createEmulatorBackends(
     return { ...backend, functionsUrl: `http://${host}:${ports.functions}/${DEV_PROJECT_ID}/${FUNCTIONS_REGION}` };
   }
 
-  const { citizen, official } = createBackends({ projectId: DEV_PROJECT_ID, apiKey: 'emulator' }, persistence);
+  const { citizen, official } = createBackends({ projectId: firestoreProjectId, apiKey: 'emulator' }, persistence);
   return { citizen: connectBackend(citizen), official: connectBackend(official) };
 }

@@ -1,5 +1,5 @@
 import { getAuth } from 'firebase-admin/auth';
-import { getFirestore } from 'firebase-admin/firestore';
+import { getFirestore, type Firestore } from 'firebase-admin/firestore';
 
 import { createAccountFunctions } from './accounts';
 import { createAdminFunctions } from './admin';
@@ -19,8 +19,8 @@ import { createSiteFunctions } from './sites';
 import { createSupportFunctions } from './supports';
 
 /** Returns every Cloud Function by its deployed name. The entry must have initialised the default Firebase app. */
-export function createFunctions(services: ServerServices): CloudFunctions {
-  const context: ServerContext = { ...services, firestore: getFirestore(), auth: getAuth() };
+export function createFunctions(services: ServerServices, firestore: Firestore = getFirestore()): CloudFunctions {
+  const context: ServerContext = { ...services, firestore, auth: getAuth() };
 
   return {
     ...createAccountFunctions(context),

@@ -1,4 +1,4 @@
-import { where } from 'firebase/firestore';
+import { where } from 'firebase/firestore/lite';
 
 import { ALL_CALLERS, GP_PATH } from './support/callers';
 import { getDocument, listDocuments, setUpRulesTest, testAccess, testNoClientWrites } from './support/rulesTest';

@@ -1,4 +1,4 @@
-import { doc, updateDoc } from 'firebase/firestore';
+import { doc, updateDoc } from 'firebase/firestore/lite';
 
 import { EMPTY_ELIGIBILITY, HOUSEHOLD_TYPES, INCOME_BANDS, SOCIAL_CATEGORIES } from '@/domain/schemes/eligibility';
 

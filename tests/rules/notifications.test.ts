@@ -1,4 +1,4 @@
-import { deleteDoc, doc, orderBy, runTransaction, setDoc, where } from 'firebase/firestore';
+import { deleteDoc, doc, orderBy, runTransaction, setDoc, where } from 'firebase/firestore/lite';
 
 import { getDocument, listDocuments, setUpRulesTest, testAccess, updateDocument } from './support/rulesTest';
 

@@ -1,4 +1,4 @@
-import { where } from 'firebase/firestore';
+import { where } from 'firebase/firestore/lite';
 
 import { GP_PATH, OFFICERS_OF_GP, STATE_OFFICERS } from './support/callers';
 import { getDocument, listDocuments, setUpRulesTest, testAccess, testNoClientWrites } from './support/rulesTest';

@@ -1,4 +1,4 @@
-import { deleteDoc, doc, setDoc, where } from 'firebase/firestore';
+import { deleteDoc, doc, setDoc, where } from 'firebase/firestore/lite';
 
 import { getDocument, listDocuments, setUpRulesTest, testAccess } from './support/rulesTest';
 

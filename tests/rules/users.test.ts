@@ -1,4 +1,4 @@
-import { deleteDoc, deleteField, doc, getDoc, runTransaction, setDoc, where } from 'firebase/firestore';
+import { deleteDoc, deleteField, doc, getDoc, runTransaction, setDoc, where } from 'firebase/firestore/lite';
 
 import { OFFICIAL_ROLES } from '@/domain/accounts/roles';
 

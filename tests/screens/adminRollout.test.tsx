@@ -96,7 +96,7 @@ it('describes an audit entry in words', async () => {
   expect(await screen.findByText(/Role: Village Development Officer/)).toBeOnTheScreen();
 });
 
-// These also report each list's composite indexes to dev/checkIndexes.ts.
+// These also report each list's composite indexes to tests/support/checkIndexes.ts.
 describe('the rules allow the lists', () => {
   function runListQueries(area) {
     const { session } = phone.getServices();

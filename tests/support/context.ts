@@ -1,10 +1,17 @@
 import { randomBytes } from 'node:crypto';
 
+import { DEV_PROJECT_ID } from '@/dev/emulators';
 import { createEmulatorContext } from '@/dev/functions/emulatorContext';
 import type { ServerContext } from '@/functions/src/core/context';
 
-/** The project that the app and the emulated functions use. Test files share it, so never clear it. */
-export const sharedContext = createEmulatorContext();
+export const SHARED_FIRESTORE_PROJECT_ID = process.env.TEST_FIRESTORE_PROJECT_ID ?? DEV_PROJECT_ID;
+
+/** The data that the app and the emulated functions see. Other test files may use it too, so never clear it. */
+export const sharedContext: ServerContext = {
+  ...createEmulatorContext(SHARED_FIRESTORE_PROJECT_ID),
+  // The Auth emulator signs every client in to its default project.
+  auth: createEmulatorContext().auth,
+};
 
 export function createUniqueId(): string {
   return randomBytes(6).toString('hex');

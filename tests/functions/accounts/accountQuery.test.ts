@@ -1,35 +1,40 @@
-import { deleteApp, initializeApp } from 'firebase/app';
-import { connectFirestoreEmulator, getDocs, getFirestore } from 'firebase/firestore';
+import { getDocs, terminate } from 'firebase/firestore';
 
-import { DEV_PROJECT_ID, EMULATOR_PORTS } from '@/dev/emulators';
+import { createClientFirestore } from '@/dev/clientFirestore';
+import { createEmulatorContext } from '@/dev/functions/emulatorContext';
+import { officialClaimsSchema } from '@/domain/accounts/roles';
 import { createSearchKey } from '@/domain/accounts/searchKeys';
 import { createAccountQuery } from '@/lib/accounts/accountQuery';
 import { createArea, createAreas } from '@/tests/support/areas';
-import { createUniqueId, sharedContext as context } from '@/tests/support/context';
-import { signInOfficial } from '@/tests/support/http';
+import { createUniqueId } from '@/tests/support/context';
 import { changeOfficial, createOfficial } from '@/tests/support/users';
 
-const surname = createUniqueId();
+const SURNAME = 'Meena';
+
+const projectId = `demo-${createUniqueId()}`;
+const context = createEmulatorContext(projectId);
 let firestore, areas;
 
 beforeAll(async () => {
   const { district, block, gp } = await createAreas(context);
   areas = { state: { districtId: null, blockId: null, gpId: null }, district, block, gp };
   const createNamed = (role, area, firstName) =>
-    createOfficial(context, role, area, { name: `${firstName} ${surname}` });
+    createOfficial(context, role, area, { name: `${firstName} ${SURNAME}` });
 
   await createNamed('vdo', gp, 'Asha');
   await createNamed('vdo', await createArea(context, 'gp', block), 'Bhanu');
   await createNamed('ceo', district, 'Chetan');
-  await createNamed('smd', null, 'Divya');
   await changeOfficial(context, await createNamed('supervisor', gp, 'Esha'), { isActive: false });
 
-  const { idToken } = await signInOfficial(await createOfficial(context, 'smd', null, { isAdmin: true }));
-  firestore = getFirestore(initializeApp({ projectId: DEV_PROJECT_ID }));
-  connectFirestoreEmulator(firestore, '127.0.0.1', EMULATOR_PORTS.firestore, { mockUserToken: idToken });
+  const administrator = await createOfficial(context, 'smd', null, { name: `Divya ${SURNAME}`, isAdmin: true });
+  firestore = createClientFirestore(projectId, {
+    ...officialClaimsSchema.parse(administrator),
+    sub: administrator.uid,
+    firebase: { sign_in_provider: 'password' },
+  });
 });
 
-afterAll(() => deleteApp(firestore.app));
+afterAll(() => terminate(firestore));
 
 async function findFirstNames(filter, searchText = '') {
   const query = createAccountQuery(
@@ -37,8 +42,7 @@ async function findFirstNames(filter, searchText = '') {
     { area: areas.district, role: null, isActive: true, ...filter },
     createSearchKey(searchText),
   );
-  const names = (await getDocs(query)).docs.map((snapshot) => snapshot.get('name'));
-  return names.filter((name) => name.endsWith(surname)).map((name) => name.split(' ')[0]);
+  return (await getDocs(query)).docs.map((snapshot) => snapshot.get('name').split(' ')[0]);
 }
 
 describe.each([
@@ -52,7 +56,7 @@ describe.each([
   });
 
   it('searches those accounts only', async () => {
-    expect((await findFirstNames({ area: areas[level] }, surname)).sort()).toEqual(expected);
+    expect((await findFirstNames({ area: areas[level] }, SURNAME)).sort()).toEqual(expected);
   });
 });
 

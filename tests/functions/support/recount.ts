@@ -37,12 +37,13 @@ function formatMonth(instant) {
 
 /** Recounts a project's records. The result maps "{areaId} {period} {counter}" to each count that is not 0. */
 export async function recountProject({ firestore }: ServerContext): Promise<Record<string, number>> {
-  const [complaints, events, inspections, scans] = await Promise.all([
+  const [complaints, events, inspections, allScans] = await Promise.all([
     readResults(firestore.collection('complaints')),
-    readResults(firestore.collectionGroup('events').orderBy('at')),
+    readResults(firestore.collectionGroup('events')),
     readResults(firestore.collection('inspections')),
-    readResults(firestore.collection('attendance').where('accepted', '==', true).where('voidReason', '==', null)),
+    readResults(firestore.collection('attendance')),
   ]);
+  const scans = allScans.filter(({ accepted, voidReason }) => accepted && voidReason === null);
 
   const totals = {};
   function addCounts({ gpId, blockId, districtId }, periods, counts) {
@@ -54,6 +55,7 @@ export async function recountProject({ firestore }: ServerContext): Promise<Reco
 
   for (const complaint of complaints) {
     const ownEvents = events.filter(({ complaintId }) => complaintId === complaint.id);
+    ownEvents.sort((first, second) => first.at.localeCompare(second.at));
     const month = formatMonth(ownEvents[0].at);
     const counts = countComplaint(complaint, ownEvents);
     const resolvedCount = counts.resolvedOnTimeCount || counts.resolvedLateCount;

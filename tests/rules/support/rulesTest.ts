@@ -1,58 +1,61 @@
 import { randomUUID } from 'node:crypto';
-import { readFileSync } from 'node:fs';
 
-import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
+import { initializeApp } from 'firebase/app';
 import {
   collection,
+  connectFirestoreEmulator,
   deleteDoc,
   doc,
   getDoc,
   getDocs,
+  getFirestore,
   query,
   setDoc,
   setLogLevel,
   updateDoc,
+  writeBatch,
   type Firestore,
   type QueryConstraint,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
+
+import { EMULATOR_PORTS } from '@/dev/emulators';
 
 import { ALL_CALLERS, CALLERS, type CallerName } from './callers';
 
 type Operation = (firestore: Firestore, uid: CallerName) => Promise<unknown>;
 
-let environment: RulesTestEnvironment;
-const firestoreByCaller = new Map();
+// The emulator applies firestore.rules to every project, and exempts this token from them.
+const OWNER_TOKEN = 'owner';
+
+const projectId = `demo-${randomUUID()}`;
+const firestoreByCaller = new Map(ALL_CALLERS.map((uid) => [uid, createFirestore(uid, createCallerToken(uid))]));
+
+/** The Lite SDK sends each operation as one request, so no caller holds a stream to the emulator. */
+function createFirestore(appName: string, mockUserToken) {
+  const firestore = getFirestore(initializeApp({ projectId }, appName));
+  connectFirestoreEmulator(firestore, '127.0.0.1', EMULATOR_PORTS.firestore, { mockUserToken });
+  return firestore;
+}
+
+function createCallerToken(uid: CallerName) {
+  const { provider, claims } = CALLERS[uid];
+  return provider && { ...claims, sub: uid, firebase: { sign_in_provider: provider } };
+}
 
 /** Gives the test file a project of its own that holds the callers' user documents and `documentByPath`. */
 export function setUpRulesTest(documentByPath: Record<string, object> = {}) {
   beforeAll(async () => {
-    // The SDK logs every refused write.
+    // The SDK logs every refused request.
     setLogLevel('silent');
-    environment = await initializeTestEnvironment({
-      projectId: `demo-${randomUUID()}`,
-      firestore: { rules: readFileSync('firestore.rules', 'utf8') },
-    });
 
-    await environment.withSecurityRulesDisabled(async (context) => {
-      const firestore = context.firestore();
-      const batch = firestore.batch();
-      for (const [uid, { user }] of Object.entries(CALLERS)) {
-        if (user) batch.set(firestore.doc(`users/${uid}`), user);
-      }
-      for (const [path, data] of Object.entries(documentByPath)) batch.set(firestore.doc(path), data);
-      await batch.commit();
-    });
-
-    for (const uid of ALL_CALLERS) firestoreByCaller.set(uid, createCallerContext(uid).firestore());
+    const firestore = createFirestore('owner', OWNER_TOKEN);
+    const batch = writeBatch(firestore);
+    for (const [uid, { user }] of Object.entries(CALLERS)) {
+      if (user) batch.set(doc(firestore, `users/${uid}`), user);
+    }
+    for (const [path, data] of Object.entries(documentByPath)) batch.set(doc(firestore, path), data);
+    await batch.commit();
   });
-
-  afterAll(() => environment.cleanup());
-}
-
-function createCallerContext(uid: CallerName) {
-  const { provider, claims } = CALLERS[uid];
-  if (!provider) return environment.unauthenticatedContext();
-  return environment.authenticatedContext(uid, { ...claims, firebase: { sign_in_provider: provider } });
 }
 
 /** Declares a test that runs `operation` as every caller and expects the rules to refuse all but `expectedCallers`. */

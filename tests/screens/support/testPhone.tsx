@@ -5,7 +5,6 @@ import { getReactNativePersistence } from 'firebase/auth';
 import { AppProviders } from '@/components/navigation/AppProviders';
 import type { Services } from '@/context/services';
 import { devConfig } from '@/dev/client/devConfig';
-import { createEmulatorBackends } from '@/dev/client/emulatorBackends';
 import { saveCitizenLocation } from '@/lib/account/profile';
 import { createServices } from '@/lib/services';
 import { createAuthStorage } from '@/lib/session/authStorage';
@@ -15,6 +14,7 @@ import { createAppProcess } from '@/tests/support/phone/appProcess';
 import { createNetwork } from '@/tests/support/phone/network';
 import { createCitizen, type TestOfficial } from '@/tests/support/users';
 
+import { createTestBackends } from './testBackends';
 import { createTestDevice } from './testDevice';
 
 export type TestPhone = Awaited<ReturnType<typeof createPhone>>;
@@ -48,7 +48,7 @@ export async function createPhone() {
         documentFiles: appProcess.bind(device.documentFiles),
         uploadBytes: appProcess.bind(device).uploadBytes,
       }),
-      backends: createEmulatorBackends('127.0.0.1', persistence, network.ports),
+      backends: createTestBackends(persistence, network.ports),
     });
     return services;
   }
