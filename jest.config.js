@@ -1,9 +1,9 @@
 const ESM_PACKAGES = 'react-native|@react-native|expo|@expo|@react-navigation|p-timeout';
 
-const EMULATOR_SETUP_FILES = [
-  '<rootDir>/tests/support/installHttpClients.ts',
-  '<rootDir>/tests/support/checkIndexes.ts',
-];
+const EMULATOR_SETUP = {
+  setupFiles: ['<rootDir>/tests/support/avoidMidnight.ts'],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/installHttpClients.ts', '<rootDir>/tests/support/checkIndexes.ts'],
+};
 
 const moduleNameMapper = {
   '^@/(.*)$': '<rootDir>/$1',
@@ -12,11 +12,11 @@ const moduleNameMapper = {
   '^@firebase/firestore$': '<rootDir>/node_modules/@firebase/firestore/dist/index.cjs.js',
 };
 
-function createNodeProject(displayName, testMatch, setupFilesAfterEnv = []) {
+function createNodeProject(displayName, testMatch, setup = {}) {
   return {
     displayName,
     testMatch,
-    setupFilesAfterEnv,
+    ...setup,
     moduleNameMapper,
     testEnvironment: 'node',
     transformIgnorePatterns: ['/node_modules/(?!p-timeout)'],
@@ -37,7 +37,8 @@ function createScreenProject(platform) {
     testEnvironment: 'node',
     testEnvironmentOptions: { customExportConditions: ['node', 'require', 'react-native'] },
     transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES})`],
-    setupFilesAfterEnv: [...EMULATOR_SETUP_FILES, '<rootDir>/tests/screens/support/setup.ts'],
+    setupFiles: EMULATOR_SETUP.setupFiles,
+    setupFilesAfterEnv: [...EMULATOR_SETUP.setupFilesAfterEnv, '<rootDir>/tests/screens/support/setup.ts'],
   };
 }
 
@@ -48,7 +49,7 @@ module.exports = {
   projects: [
     createNodeProject('unit', ['<rootDir>/{domain,lib,locales,functions/src,scripts,dev}/**/*.test.ts']),
     createNodeProject('rules', ['<rootDir>/tests/rules/**/*.test.ts']),
-    createNodeProject('functions', ['<rootDir>/tests/functions/**/*.test.ts'], EMULATOR_SETUP_FILES),
+    createNodeProject('functions', ['<rootDir>/tests/functions/**/*.test.ts'], EMULATOR_SETUP),
     createScreenProject('android'),
     createScreenProject('ios'),
   ],
