@@ -7,5 +7,5 @@ import { useOfficial } from '@/lib/session/useIdentity';
 
 export default function DistrictExportScreen(): ReactElement {
   const { role } = useOfficial();
-  return role === 'ceo' ? <ExportScreen Frame={Screen} /> : <Redirect href="/" />;
+  return role === 'ceo' ? <ExportScreen ScreenComponent={Screen} /> : <Redirect href="/" />;
 }

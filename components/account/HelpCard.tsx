@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
-import { useServices } from '@/context/services';
-import { callPhoneNumber } from '@/lib/ui/externalLinks';
+
+import { HelplineRow } from './HelplineRow';
 
 export function HelpCard(): ReactElement {
   const { t } = useTranslation();
@@ -26,19 +26,5 @@ export function HelpCard(): ReactElement {
         onPress={() => router.push('/privacy')}
       />
     </Card>
-  );
-}
-
-export function HelplineRow(): ReactElement {
-  const { t } = useTranslation();
-  const { helplineNumber } = useServices().config;
-
-  return (
-    <ListRow
-      icon="phone-outline"
-      title={t('welcome.helpline', { number: helplineNumber })}
-      description={t('profile.tapToCall')}
-      onPress={() => callPhoneNumber(helplineNumber)}
-    />
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CachedList } from '@/components/data/CachedList';
+import { joinDetails } from '@/components/ui/joinDetails';
 import { ListRow } from '@/components/ui/ListRow';
 import { MessageState } from '@/components/ui/MessageState';
 import { NoMatchState } from '@/components/ui/NoMatchState';
@@ -39,7 +40,7 @@ export function AreaPickerSheet({ title, parentId, onSelect, onClose }: AreaPick
       (other) => other.id !== area.id && (other.name === area.name || formatAreaName(other) === name),
     );
     const otherName = name === area.name ? area.nameHi : area.name;
-    return [otherName, hasDuplicateName && t('location.code', { code: area.code })].filter(Boolean).join(' · ');
+    return joinDetails([otherName, hasDuplicateName && t('location.code', { code: area.code })]);
   }
 
   function selectArea(area: Area): void {

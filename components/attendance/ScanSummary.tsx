@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { joinDetails } from '@/components/ui/joinDetails';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
 import { DeliveryChip } from '@/components/uploads/DeliveryChip';
@@ -36,7 +37,7 @@ export function ScanSummary({ scan }: { scan: ScanView }): ReactElement {
           {scan.isPending && <DeliveryChip status="pending" />}
         </View>
       </View>
-      <Text variant="caption">{captionParts.filter(Boolean).join(' · ')}</Text>
+      <Text variant="caption">{joinDetails(captionParts)}</Text>
       {voidReason !== null && <Text variant="caption">“{voidReason}”</Text>}
     </View>
   );

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
+import { joinDetails } from '@/components/ui/joinDetails';
 import { ListRow } from '@/components/ui/ListRow';
 import type { StatusAppearance } from '@/components/ui/StatusChip';
 import { useTodayAttendance, type TodayAttendance } from '@/lib/attendance/useTodayAttendance';
@@ -22,7 +23,7 @@ export function TodayAttendanceCard(): ReactElement {
   const { status, scan } = useTodayAttendance();
 
   const description = scan
-    ? [scan.siteName, formatTime(scan.scannedAt)].filter(Boolean).join(' · ')
+    ? joinDetails([scan.siteName, formatTime(scan.scannedAt)])
     : t(status === 'dayOff' ? 'attendance.dayOffMessage' : 'attendance.scanHint');
 
   return (

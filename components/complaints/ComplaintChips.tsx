@@ -31,13 +31,13 @@ export function ProgressChips({ complaint }: { complaint: ComplaintView }): Reac
 export function DueChip({ complaint }: { complaint: Complaint }): ReactElement {
   const { t } = useTranslation();
   const now = new Date();
-  const count = Math.abs(countCalendarDays(now, complaint.dueAt));
+  const dayCount = Math.abs(countCalendarDays(now, complaint.dueAt));
 
   if (isOverdue(complaint, now)) {
-    const label = count === 0 ? t('complaints.overdue') : t('complaints.overdueDays', { count });
+    const label = dayCount === 0 ? t('complaints.overdue') : t('complaints.overdueDays', { count: dayCount });
     return <StatusChip tone="danger" icon="clock-alert-outline" label={label} />;
   }
-  const label = count === 0 ? t('complaints.dueToday') : t('complaints.dueInDays', { count });
+  const label = dayCount === 0 ? t('complaints.dueToday') : t('complaints.dueInDays', { count: dayCount });
   return <StatusChip tone="neutral" icon="clock-outline" label={label} />;
 }
 
@@ -69,4 +69,10 @@ function EscalationChips({ complaint }: { complaint: Complaint }): ReactElement 
       )}
     </>
   );
+}
+
+export function ProofChip({ complaint }: { complaint: Complaint }): ReactElement | null {
+  const { t } = useTranslation();
+  if (!complaint.resolvedAt || !complaint.proofFlag) return null;
+  return <StatusChip tone="warning" icon="map-marker-alert-outline" label={t('proof.check')} />;
 }

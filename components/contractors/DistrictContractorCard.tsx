@@ -8,13 +8,13 @@ import { StatusChip } from '@/components/ui/StatusChip';
 import type { ContractorWithCounts } from '@/domain/contractors/projects';
 import { layout } from '@/styles/layout';
 
-import { PROJECT_APPEARANCE } from './appearance';
+import { PROJECT_APPEARANCES } from './appearance';
 import { ContractorHeading } from './ContractorHeading';
 
 const COUNT_CHIPS = [
-  { name: 'unfinishedCount', appearance: PROJECT_APPEARANCE.inProgress },
-  { name: 'haltedCount', appearance: PROJECT_APPEARANCE.halted },
-  { name: 'overdueCount', appearance: PROJECT_APPEARANCE.overdue },
+  { name: 'unfinishedCount', appearance: PROJECT_APPEARANCES.inProgress },
+  { name: 'haltedCount', appearance: PROJECT_APPEARANCES.halted },
+  { name: 'overdueCount', appearance: PROJECT_APPEARANCES.overdue },
 ] as const;
 
 export function DistrictContractorCard({ contractor }: { contractor: ContractorWithCounts }): ReactElement {
@@ -28,7 +28,7 @@ export function DistrictContractorCard({ contractor }: { contractor: ContractorW
         {chips.map(({ name, appearance }) => (
           <StatusChip key={name} {...appearance} label={t(`contractors.${name}`, { count: contractor[name] })} />
         ))}
-        {chips.length === 0 && <StatusChip {...PROJECT_APPEARANCE.completed} label={t('contractors.noUnfinished')} />}
+        {chips.length === 0 && <StatusChip {...PROJECT_APPEARANCES.completed} label={t('contractors.noUnfinished')} />}
       </View>
     </Card>
   );

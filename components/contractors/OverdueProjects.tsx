@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { CachedList } from '@/components/data/CachedList';
 import { Card } from '@/components/ui/Card';
+import { joinDetails } from '@/components/ui/joinDetails';
 import { MessageState } from '@/components/ui/MessageState';
 import type { Contractor, Project } from '@/domain/contractors/contractor';
 import { useOverdueProjects } from '@/lib/contractors/districtQueries';
 import { useFormat } from '@/lib/i18n/useFormat';
 
-import { PROJECT_APPEARANCE } from './appearance';
+import { PROJECT_APPEARANCES } from './appearance';
 import { ProjectProgress } from './ProjectProgress';
 
 interface OverdueProjectsProps {
@@ -25,7 +26,7 @@ export function OverdueProjects({ districtId, contractors, header }: OverdueProj
 
   function renderProject(project: Project): ReactElement {
     const contractor = contractors.find(({ id }) => id === project.contractorId);
-    const caption = [formatAreaName(project.gpName), contractor?.name].filter(Boolean).join(' · ');
+    const caption = joinDetails([formatAreaName(project.gpName), contractor?.name]);
     return (
       <Card onPress={() => router.push(`/contractors/${project.contractorId}`)}>
         <ProjectProgress project={project} caption={caption} />
@@ -40,7 +41,7 @@ export function OverdueProjects({ districtId, contractors, header }: OverdueProj
       renderItem={renderProject}
       emptyState={
         <MessageState
-          {...PROJECT_APPEARANCE.completed}
+          {...PROJECT_APPEARANCES.completed}
           title={t('contractors.noOverdueTitle')}
           message={t('contractors.noOverdueMessage')}
         />

@@ -11,13 +11,13 @@ import { useFormat } from '@/lib/i18n/useFormat';
 import { layout } from '@/styles/layout';
 import { spacing, tones } from '@/styles/tokens';
 
-import { PROJECT_APPEARANCE } from './appearance';
+import { PROJECT_APPEARANCES } from './appearance';
 
 export function ProjectProgress({ project, caption }: { project: Project; caption?: string }): ReactElement {
   const { t } = useTranslation();
   const { language, formatDate } = useFormat();
   const title = project.title[language];
-  const appearance = PROJECT_APPEARANCE[project.status];
+  const appearance = PROJECT_APPEARANCES[project.status];
   const overdueDayCount = countOverdueDays(project, new Date());
 
   return (
@@ -30,7 +30,7 @@ export function ProjectProgress({ project, caption }: { project: Project; captio
         <StatusChip {...appearance} label={t(`projectStatuses.${project.status}`)} />
         {overdueDayCount > 0 && (
           <StatusChip
-            {...PROJECT_APPEARANCE.overdue}
+            {...PROJECT_APPEARANCES.overdue}
             label={t('contractors.daysOverdue', { count: overdueDayCount })}
           />
         )}

@@ -7,7 +7,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { getRefusal } from '@/lib/api/errors';
 import type { CachedQuery } from '@/lib/cache/useCachedQuery';
 
-/** Stands in for a query's data while there is none: loading, offline or failed. */
+/** The loading, offline or error state of a `query` that has no data. */
 export function QueryFallback({ query }: { query: CachedQuery<unknown> }): ReactElement {
   const { t } = useTranslation();
   const retryButton = <Button icon="refresh" label={t('common.retry')} onPress={query.refresh} />;

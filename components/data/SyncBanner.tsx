@@ -30,16 +30,20 @@ export function SyncBanner({ query }: { query: CachedQuery<unknown> }): ReactEle
   return (
     <>
       {lines.length > 0 && (
-        <Banner tone="pending" icon={isStale ? 'cloud-off-outline' : 'cloud-upload-outline'} text={lines.join('\n')} />
+        <BannerRow
+          tone="pending"
+          icon={isStale ? 'cloud-off-outline' : 'cloud-upload-outline'}
+          text={lines.join('\n')}
+        />
       )}
       {failedCount > 0 && (
-        <Banner tone="danger" icon="alert-circle-outline" text={t('sync.failed', { count: failedCount })} />
+        <BannerRow tone="danger" icon="alert-circle-outline" text={t('sync.failed', { count: failedCount })} />
       )}
     </>
   );
 }
 
-function Banner({ tone, icon, text }: StatusAppearance & { text: string }): ReactElement {
+function BannerRow({ tone, icon, text }: StatusAppearance & { text: string }): ReactElement {
   const { text: color, background } = tones[tone];
   return (
     <Touchable

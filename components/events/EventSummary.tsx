@@ -18,7 +18,7 @@ const EVENT_ICONS: Record<LocalEvent['kind'], IconName> = {
   other: 'calendar-star',
 };
 
-/** The date as a calendar leaf, beside the title and kind. */
+/** A date tile beside the event's title and kind. */
 export function EventSummary({ event }: { event: LocalEvent }): ReactElement {
   const { t } = useTranslation();
   const { language, formatPattern } = useFormat();

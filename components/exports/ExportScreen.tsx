@@ -12,8 +12,8 @@ import { useRecordExport } from '@/lib/exports/useRecordExport';
 import { DateRangeCard } from './DateRangeCard';
 import { ExportNotice } from './ExportNotice';
 
-/** Exports the official's own area. `Frame` is TabScreen in a tab and Screen on a pushed route. */
-export function ExportScreen({ Frame }: { Frame: ComponentType<ScreenProps> }): ReactElement {
+/** Exports the official's own area. `ScreenComponent` is TabScreen in a tab and Screen on a pushed route. */
+export function ExportScreen({ ScreenComponent }: { ScreenComponent: ComponentType<ScreenProps> }): ReactElement {
   const { t } = useTranslation();
   const areaLabel = useHomeAreaLabel();
   const { range, setRange, rangeError, outcome, isExporting, shareExport } = useRecordExport();
@@ -33,7 +33,7 @@ export function ExportScreen({ Frame }: { Frame: ComponentType<ScreenProps> }): 
   );
 
   return (
-    <Frame title={t('tabs.export')} subtitle={areaLabel} footer={footer}>
+    <ScreenComponent title={t('tabs.export')} subtitle={areaLabel} footer={footer}>
       <ScrollContent>
         <DateRangeCard range={range} error={rangeError} onChange={setRange} />
         <Card title={t('recordExport.contents')}>
@@ -50,6 +50,6 @@ export function ExportScreen({ Frame }: { Frame: ComponentType<ScreenProps> }): 
           <IconText icon="shield-check-outline" text={t('recordExport.privacy')} />
         </Card>
       </ScrollContent>
-    </Frame>
+    </ScreenComponent>
   );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { Card } from '@/components/ui/Card';
+import { joinDetails } from '@/components/ui/joinDetails';
 import { MetricCard, MetricRow } from '@/components/ui/MetricCard';
 import { Notice } from '@/components/ui/Notice';
 import { StatusChip, type StatusAppearance } from '@/components/ui/StatusChip';
@@ -80,7 +81,7 @@ function ProblemRow({ problem: { row, column, cause, value, expected } }: { prob
     <>
       <Divider />
       <View>
-        <Text variant="label">{location.filter(Boolean).join(' · ')}</Text>
+        <Text variant="label">{joinDetails(location)}</Text>
         {value !== null && (
           <Text color={colors.danger} numberOfLines={2}>
             “{value}”

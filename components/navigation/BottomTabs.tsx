@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { Tabs } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
@@ -8,23 +9,25 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useBottomInset } from '@/lib/ui/useBottomInset';
+import type { strings } from '@/locales';
 import { layout } from '@/styles/layout';
 import { colors, MAX_BAR_FONT_SCALE, spacing } from '@/styles/tokens';
 import { fonts } from '@/styles/typography';
 
 interface BottomTab {
-  /** The route's name in the layout's directory. */
-  name: string;
-  title: string;
+  /** The route's name in the layout's directory, and the key of its label. */
+  name: keyof typeof strings.en.tabs;
   icon: IconName;
   activeIcon: IconName;
 }
 
 export function BottomTabs({ tabs }: { tabs: BottomTab[] }): ReactElement {
+  const { t } = useTranslation();
+
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} tabs={tabs} />}>
-      {tabs.map(({ name, title }) => (
-        <Tabs.Screen key={name} name={name} options={{ title }} />
+      {tabs.map(({ name }) => (
+        <Tabs.Screen key={name} name={name} options={{ title: t(`tabs.${name}`) }} />
       ))}
     </Tabs>
   );
@@ -32,13 +35,15 @@ export function BottomTabs({ tabs }: { tabs: BottomTab[] }): ReactElement {
 
 // The stock bar has a fixed height and equal columns, which cut five Hindi or English labels at 320 dp.
 function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & { tabs: BottomTab[] }): ReactElement {
+  const { t } = useTranslation();
   const { primary, primaryContainer } = useTheme().colors;
   // The bar grows behind an open keyboard, so the tab's screen ends above the keyboard.
   const minHeight = useBottomInset();
 
   return (
     <View role="tablist" style={[styles.bar, { minHeight, paddingBottom: insets.bottom }]}>
-      {tabs.map(({ name, title, icon, activeIcon }) => {
+      {tabs.map(({ name, icon, activeIcon }) => {
+        const title = t(`tabs.${name}`);
         const isActive = state.routes[state.index]?.name === name;
         const color = isActive ? primary : colors.secondaryText;
         return (

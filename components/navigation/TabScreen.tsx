@@ -5,7 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { AppBar, AppBarAction } from '@/components/ui/AppBar';
-import { Footer, type ScreenProps } from '@/components/ui/Screen';
+import { Footer } from '@/components/ui/Footer';
+import type { ScreenProps } from '@/components/ui/Screen';
 import { useHomeAreaLabel } from '@/lib/areas/useAreaLabel';
 import { useIdentity } from '@/lib/session/useIdentity';
 import { layout } from '@/styles/layout';

@@ -23,7 +23,7 @@ export function MonthScreen({ title, areaLabel, isTopLevel, actions, children }:
   const params = useLocalSearchParams();
   const [month, setMonth] = useState(monthSchema.safeParse(params.month).data ?? getCalendarMonth(new Date()));
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const Frame = isTopLevel ? TabScreen : Screen;
+  const ScreenComponent = isTopLevel ? TabScreen : Screen;
 
   function handleSelect(selectedMonth: string): void {
     setMonth(selectedMonth);
@@ -31,7 +31,7 @@ export function MonthScreen({ title, areaLabel, isTopLevel, actions, children }:
   }
 
   return (
-    <Frame
+    <ScreenComponent
       title={title}
       subtitle={areaLabel ? `${areaLabel} · ${formatPattern(`${month}-01`, 'MMM yyyy')}` : formatMonth(month)}
       onSubtitlePress={() => setIsPickerOpen(true)}
@@ -39,6 +39,6 @@ export function MonthScreen({ title, areaLabel, isTopLevel, actions, children }:
     >
       {children(month)}
       {isPickerOpen && <MonthSheet month={month} onSelect={handleSelect} onClose={() => setIsPickerOpen(false)} />}
-    </Frame>
+    </ScreenComponent>
   );
 }

@@ -18,14 +18,14 @@ import { StatusCard } from './StatusCard';
 
 export function MonthlyReportCards({ report }: { report: MonthlyReport }): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
+  const formatter = useFormat();
   const { area } = useIdentity();
   const { month, totals, inspections, failedQuestions } = report;
 
   return (
     <>
       <MetricRow>
-        {listReportMetrics(report, format).map((metric) => (
+        {listReportMetrics(report, formatter).map((metric) => (
           <MetricCard key={metric.label} {...metric} />
         ))}
       </MetricRow>

@@ -13,7 +13,7 @@ import { useAction } from '@/lib/ui/useAction';
 
 export function SharePdfButton({ report }: { report: PdfReport }): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
+  const formatter = useFormat();
   const services = useServices();
   const { ownerId } = useIdentity();
 
@@ -21,7 +21,10 @@ export function SharePdfButton({ report }: { report: PdfReport }): ReactElement 
     async () => {
       const photos = await readPhotoDataUris(services, ownerId, report.photoUrls).catch(logError);
       if (!photos) return showToast('error', t('reportPdf.photosUnavailable'));
-      await services.device.sharing.sharePdf({ fileName: report.fileName, html: renderReport(report, photos, format) });
+      await services.device.sharing.sharePdf({
+        fileName: report.fileName,
+        html: renderReport(report, photos, formatter),
+      });
     },
     () => t('reportPdf.failed'),
   );

@@ -50,20 +50,20 @@ export function EligibilityForm(): ReactElement {
           title={t('eligibility.privacyTitle')}
           message={t('eligibility.privacyMessage')}
         />
-        <Question
+        <QuestionField
           label={t('eligibility.questions.householdType')}
           hint={t('eligibility.householdHint')}
           choices={HOUSEHOLD_TYPES}
           selection={householdType ?? []}
           onChange={(selection) => draft.update({ householdType: selection.length > 0 ? selection : null })}
         />
-        <Question
+        <QuestionField
           label={t('eligibility.questions.category')}
           choices={SOCIAL_CATEGORIES}
           selection={category ? [category] : []}
           onChange={(selection) => draft.update({ category: selection.at(-1) ?? null })}
         />
-        <Question
+        <QuestionField
           label={t('eligibility.questions.incomeBand')}
           hint={t('eligibility.incomeHint')}
           choices={INCOME_BANDS}
@@ -75,14 +75,14 @@ export function EligibilityForm(): ReactElement {
   );
 }
 
-interface QuestionProps<Answer> extends FieldProps {
+interface QuestionFieldProps<Answer> extends FieldProps {
   choices: readonly Answer[];
   selection: Answer[];
   /** Gets the selection with the pressed answer removed, or appended. */
   onChange: (selection: Answer[]) => void;
 }
 
-function Question<Answer extends EligibilityAnswer>(props: QuestionProps<Answer>): ReactElement {
+function QuestionField<Answer extends EligibilityAnswer>(props: QuestionFieldProps<Answer>): ReactElement {
   const { choices, selection, onChange, ...field } = props;
 
   return (

@@ -13,7 +13,7 @@ import { useFormat } from '@/lib/i18n/useFormat';
 import { layout } from '@/styles/layout';
 import { spacing } from '@/styles/tokens';
 
-import { ELIGIBILITY_APPEARANCE, SCHEME_ICONS } from './appearance';
+import { ELIGIBILITY_APPEARANCES, SCHEME_ICONS } from './appearance';
 import { describeReason, describeSchemeKind } from './describeScheme';
 import { StarButton } from './StarButton';
 
@@ -43,7 +43,7 @@ export function SchemeCard({ scheme, assessment, isSaved, showsReason }: SchemeC
           <Text variant="title" style={layout.shrink}>
             {scheme.highlight[language]}
           </Text>
-          <StatusChip {...ELIGIBILITY_APPEARANCE[status]} label={t(`eligibility.statuses.${status}`)} />
+          <StatusChip {...ELIGIBILITY_APPEARANCES[status]} label={t(`eligibility.statuses.${status}`)} />
         </View>
         {showsReason && <Text variant="caption">{describeReason(assessment)}</Text>}
       </Card>

@@ -15,7 +15,7 @@ import { useFormat } from '@/lib/i18n/useFormat';
 import { layout } from '@/styles/layout';
 import { colors, spacing } from '@/styles/tokens';
 
-import { RULE_APPEARANCE } from './appearance';
+import { RULE_APPEARANCES } from './appearance';
 import { describeAnswer, describeRuleKind, splitLines } from './describeScheme';
 
 export function SchemeConditions({ scheme, eligibility }: { scheme: Scheme; eligibility: Eligibility }): ReactElement {
@@ -26,7 +26,7 @@ export function SchemeConditions({ scheme, eligibility }: { scheme: Scheme; elig
   return (
     <Card title={t('schemes.whoCanApply')}>
       {eligibilityRules.map((rule, index) => (
-        <Rule key={index} {...assessRule(rule, eligibility)} />
+        <RuleSection key={index} {...assessRule(rule, eligibility)} />
       ))}
       {otherConditions && (
         <View style={styles.group}>
@@ -50,7 +50,7 @@ export function SchemeConditions({ scheme, eligibility }: { scheme: Scheme; elig
   );
 }
 
-function Rule({ status, acceptedAnswers, matchedAnswers }: RuleAssessment): ReactElement {
+function RuleSection({ status, acceptedAnswers, matchedAnswers }: RuleAssessment): ReactElement {
   const { t } = useTranslation();
   const otherAnswers = acceptedAnswers.filter((answer) => !matchedAnswers.includes(answer));
 
@@ -58,7 +58,7 @@ function Rule({ status, acceptedAnswers, matchedAnswers }: RuleAssessment): Reac
     <View style={styles.group}>
       <View style={layout.spreadRow}>
         <Text variant="label">{describeRuleKind(acceptedAnswers.length)}</Text>
-        <StatusChip {...RULE_APPEARANCE[status]} label={t(`eligibility.ruleStatuses.${status}`)} />
+        <StatusChip {...RULE_APPEARANCES[status]} label={t(`eligibility.ruleStatuses.${status}`)} />
       </View>
       {matchedAnswers.length > 0 && (
         <PointList

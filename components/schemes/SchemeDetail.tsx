@@ -16,7 +16,7 @@ import { useFormat } from '@/lib/i18n/useFormat';
 import { useSavedSchemeIds } from '@/lib/schemes/useSavedSchemes';
 import { layout } from '@/styles/layout';
 
-import { ELIGIBILITY_APPEARANCE, SCHEME_ICONS } from './appearance';
+import { ELIGIBILITY_APPEARANCES, SCHEME_ICONS } from './appearance';
 import { describeReason, describeSchemeKind, splitLines } from './describeScheme';
 import { SchemeConditions } from './SchemeConditions';
 import { StarButton } from './StarButton';
@@ -50,7 +50,7 @@ export function SchemeDetail({ scheme }: { scheme: Scheme }): ReactElement {
           <Text>{scheme.summary[language]}</Text>
         </View>
         <Notice
-          {...ELIGIBILITY_APPEARANCE[assessment.status]}
+          {...ELIGIBILITY_APPEARANCES[assessment.status]}
           title={t(`eligibility.statuses.${assessment.status}`)}
           message={describeReason(assessment)}
         />

@@ -13,15 +13,15 @@ export const SCHEME_ICONS: Record<Scheme['category'], IconName> = {
   other: 'hand-heart-outline',
 };
 
-export const ELIGIBILITY_APPEARANCE: Record<EligibilityAssessment['status'], StatusAppearance> = {
+export const ELIGIBILITY_APPEARANCES: Record<EligibilityAssessment['status'], StatusAppearance> = {
   matches: { tone: 'success', icon: 'check' },
   everyone: { tone: 'success', icon: 'check' },
   mayApply: { tone: 'neutral', icon: 'help-circle-outline' },
   noMatch: { tone: 'warning', icon: 'minus-circle-outline' },
 };
 
-export const RULE_APPEARANCE: Record<RuleAssessment['status'], StatusAppearance> = {
-  met: ELIGIBILITY_APPEARANCE.matches,
-  unanswered: ELIGIBILITY_APPEARANCE.mayApply,
-  unmet: ELIGIBILITY_APPEARANCE.noMatch,
+export const RULE_APPEARANCES: Record<RuleAssessment['status'], StatusAppearance> = {
+  met: ELIGIBILITY_APPEARANCES.matches,
+  unanswered: ELIGIBILITY_APPEARANCES.mayApply,
+  unmet: ELIGIBILITY_APPEARANCES.noMatch,
 };

@@ -30,7 +30,7 @@ export function describeReason(assessment: EligibilityAssessment): string {
 }
 
 /** The detail screen as text to read aloud. It leaves out the citizen's answers, which bystanders would hear. */
-export function createSchemeSpeech(scheme: Scheme, language: Language): string {
+export function createSpokenSchemeText(scheme: Scheme, language: Language): string {
   const conditions = scheme.eligibilityRules.map((rule) => {
     const answers = assessRule(rule, EMPTY_ELIGIBILITY).acceptedAnswers.map(describeAnswer);
     return `${describeRuleKind(answers.length)}: ${answers.join(', ')}`;

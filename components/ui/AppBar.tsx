@@ -51,7 +51,7 @@ export function AppBar({ title, subtitle, actions, onBack, onSubtitlePress }: Ap
     <View style={{ paddingTop: insets.top, backgroundColor: primary }}>
       <View style={styles.bar}>
         {onBack && <AppBarAction icon="arrow-left" label={t('common.back')} onPress={onBack} />}
-        <View style={[styles.titles, !onBack && styles.titlesWithoutBack]}>
+        <View style={[styles.titles, !onBack && styles.titlesWithoutBackButton]}>
           {onSubtitlePress ? <Touchable onPress={onSubtitlePress}>{titles}</Touchable> : titles}
         </View>
         {actions}
@@ -67,6 +67,6 @@ export function AppBarAction(props: IconButtonProps): ReactElement {
 const styles = StyleSheet.create({
   bar: { minHeight: 72, flexDirection: 'row', alignItems: 'center', padding: spacing.xs },
   titles: { flex: 1, padding: spacing.xs },
-  titlesWithoutBack: { paddingLeft: spacing.md },
+  titlesWithoutBackButton: { paddingLeft: spacing.md },
   subtitle: { flexDirection: 'row', alignItems: 'center' },
 });

@@ -17,7 +17,7 @@ interface MessageProps {
 
 /** Fills a list that has no items with the village scene and what to do next. */
 export function EmptyState({ icon, ...props }: MessageProps & { icon?: IconName }): ReactElement {
-  const picture = (
+  const illustration = (
     <View>
       <View style={styles.scene}>
         <VillageScene />
@@ -29,18 +29,23 @@ export function EmptyState({ icon, ...props }: MessageProps & { icon?: IconName 
       )}
     </View>
   );
-  return <MessageLayout {...props} picture={picture} />;
+  return <MessageLayout {...props} illustration={illustration} />;
 }
 
 /** Reports an outcome, an error or a missing permission. */
 export function MessageState({ icon, tone, ...props }: MessageProps & { icon: IconName; tone?: Tone }): ReactElement {
-  return <MessageLayout {...props} picture={<IconTile icon={icon} tone={tone} size={80} isRound />} />;
+  return <MessageLayout {...props} illustration={<IconTile icon={icon} tone={tone} size={80} isRound />} />;
 }
 
-function MessageLayout({ picture, title, message, children }: MessageProps & { picture: ReactNode }): ReactElement {
+function MessageLayout({
+  illustration,
+  title,
+  message,
+  children,
+}: MessageProps & { illustration: ReactNode }): ReactElement {
   return (
     <View aria-live="polite" style={styles.container}>
-      {picture}
+      {illustration}
       <Text variant="heading" role="heading" align="center" style={styles.title}>
         {title}
       </Text>

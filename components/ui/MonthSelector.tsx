@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { addCalendarMonths, getCalendarMonth } from '@/domain/time';
 import { useFormat } from '@/lib/i18n/useFormat';
-import { layout } from '@/styles/layout';
 
-import { IconButton } from './IconButton';
+import { Stepper } from './Stepper';
 import { Text } from './Text';
 
 interface MonthSelectorProps {
@@ -21,21 +19,15 @@ export function MonthSelector({ month, onChange, canSelectFuture = false }: Mont
   const { formatMonth } = useFormat();
 
   return (
-    <View style={layout.row}>
-      <IconButton
-        icon="chevron-left"
-        label={t('common.previousMonth')}
-        onPress={() => onChange(addCalendarMonths(month, -1))}
-      />
-      <Text variant="title" align="center" aria-live="polite" style={layout.fill}>
+    <Stepper
+      previousLabel={t('common.previousMonth')}
+      nextLabel={t('common.nextMonth')}
+      hasNext={canSelectFuture || month < getCalendarMonth(new Date())}
+      onStep={(offset) => onChange(addCalendarMonths(month, offset))}
+    >
+      <Text variant="title" align="center">
         {formatMonth(month)}
       </Text>
-      <IconButton
-        icon="chevron-right"
-        label={t('common.nextMonth')}
-        isDisabled={!canSelectFuture && month >= getCalendarMonth(new Date())}
-        onPress={() => onChange(addCalendarMonths(month, 1))}
-      />
-    </View>
+    </Stepper>
   );
 }

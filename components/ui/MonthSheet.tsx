@@ -8,8 +8,8 @@ import { useFormat } from '@/lib/i18n/useFormat';
 import { layout } from '@/styles/layout';
 
 import { Button } from './Button';
-import { IconButton } from './IconButton';
 import { Sheet } from './Sheet';
+import { Stepper } from './Stepper';
 import { Text } from './Text';
 
 const MIN_MONTH_WIDTH_DP = 84;
@@ -32,18 +32,16 @@ export function MonthSheet({ month, onSelect, onClose }: MonthSheetProps): React
 
   return (
     <Sheet title={t('monthPicker.title')} onClose={onClose}>
-      <View style={layout.row}>
-        <IconButton icon="chevron-left" label={t('monthPicker.previousYear')} onPress={() => setYear(year - 1)} />
-        <Text variant="title" align="center" aria-live="polite" style={layout.fill}>
+      <Stepper
+        previousLabel={t('monthPicker.previousYear')}
+        nextLabel={t('monthPicker.nextYear')}
+        hasNext={`${year + 1}-01` <= currentMonth}
+        onStep={(offset) => setYear(year + offset)}
+      >
+        <Text variant="title" align="center">
           {year}
         </Text>
-        <IconButton
-          icon="chevron-right"
-          label={t('monthPicker.nextYear')}
-          isDisabled={`${year + 1}-01` > currentMonth}
-          onPress={() => setYear(year + 1)}
-        />
-      </View>
+      </Stepper>
       <View style={layout.wrappingRow}>
         {options.map((option) => (
           <Button

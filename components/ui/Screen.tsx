@@ -4,9 +4,10 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { navigateBack } from '@/lib/ui/navigateBack';
 import { useBottomInset } from '@/lib/ui/useBottomInset';
 import { layout } from '@/styles/layout';
-import { colors, spacing } from '@/styles/tokens';
+import { colors } from '@/styles/tokens';
 
 import { AppBar, type AppBarProps } from './AppBar';
+import { Footer } from './Footer';
 
 export interface ScreenProps extends AppBarProps {
   children: ReactNode;
@@ -28,10 +29,6 @@ export function Screen({ children, footer, onBack = navigateBack, ...appBar }: S
   );
 }
 
-export function Footer({ children }: { children: ReactNode }): ReactElement {
-  return <View style={styles.footer}>{children}</View>;
-}
-
 export function ScrollContent({ children, ref }: { children: ReactNode; ref?: Ref<ScrollView> }): ReactElement {
   return (
     <ScrollView ref={ref} tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={layout.content}>
@@ -42,12 +39,4 @@ export function ScrollContent({ children, ref }: { children: ReactNode; ref?: Re
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    borderTopWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
 });

@@ -16,7 +16,7 @@ export function Skeleton({ cardCount = 3 }: { cardCount?: number }): ReactElemen
     <View accessible role="progressbar" aria-label={t('common.loading')} style={layout.stack}>
       {Array.from({ length: cardCount }, (_, index) => (
         <Card key={index} style={layout.row}>
-          <View style={styles.picture} />
+          <View style={styles.thumbnail} />
           <View style={[layout.fill, layout.stack]}>
             {LINE_WIDTHS.map((width) => (
               <View key={width} style={[styles.line, { width }]} />
@@ -29,6 +29,6 @@ export function Skeleton({ cardCount = 3 }: { cardCount?: number }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  picture: { width: 80, height: 80, borderRadius: radius.sm, backgroundColor: colors.skeleton },
+  thumbnail: { width: 80, height: 80, borderRadius: radius.sm, backgroundColor: colors.skeleton },
   line: { height: 14, borderRadius: radius.sm, backgroundColor: colors.skeleton },
 });

@@ -12,7 +12,7 @@ import { useInspection } from '@/lib/inspections/useInspection';
 
 export default function InspectionScreen(): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
+  const formatter = useFormat();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useInspection(id);
   const { data } = query;
@@ -20,8 +20,8 @@ export default function InspectionScreen(): ReactElement {
   return (
     <Screen
       title={data?.siteName ?? t('inspectionReport.title')}
-      subtitle={data ? format.formatAreaLabel('gp', data.gpName) : undefined}
-      footer={data && <SharePdfButton report={createInspectionPdf(data, format)} />}
+      subtitle={data ? formatter.formatAreaLabel('gp', data.gpName) : undefined}
+      footer={data && <SharePdfButton report={createInspectionPdf(data, formatter)} />}
     >
       <CachedView query={query}>{(inspection) => <InspectionReport inspection={inspection} />}</CachedView>
     </Screen>

@@ -1,18 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { RecordLoader } from '@/components/admin/form/RecordLoader';
+import { RouteRecordLoader } from '@/components/admin/form/RouteRecordLoader';
 import { ContractorForm } from '@/components/admin/records/ContractorForm';
 import { contractorSchema } from '@/domain/contractors/contractor';
-import { useRouteRecord } from '@/lib/admin/useRouteRecord';
 
 export default function EditContractorScreen(): ReactElement {
-  const { t } = useTranslation();
-  const query = useRouteRecord('contractor', contractorSchema);
   return (
-    <RecordLoader
-      title={t('adminRecords.contractor.edit')}
-      query={query}
+    <RouteRecordLoader
+      kind="contractor"
+      schema={contractorSchema}
       renderForm={(contractor) => <ContractorForm contractor={contractor} />}
     />
   );

@@ -4,5 +4,5 @@ import { ExportScreen } from '@/components/exports/ExportScreen';
 import { TabScreen } from '@/components/navigation/TabScreen';
 
 export default function BlockExportScreen(): ReactElement {
-  return <ExportScreen Frame={TabScreen} />;
+  return <ExportScreen ScreenComponent={TabScreen} />;
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CachedView } from '@/components/data/CachedView';
-import { createSchemeSpeech } from '@/components/schemes/describeScheme';
+import { createSpokenSchemeText } from '@/components/schemes/describeScheme';
 import { SchemeDetail } from '@/components/schemes/SchemeDetail';
 import { Screen } from '@/components/ui/Screen';
 import { SpeakerAction } from '@/components/voice/SpeakerAction';
@@ -18,7 +18,7 @@ export default function SchemeScreen(): ReactElement {
   return (
     <Screen
       title={t('schemes.scheme')}
-      actions={query.data && <SpeakerAction text={createSchemeSpeech(query.data, language)} />}
+      actions={query.data && <SpeakerAction text={createSpokenSchemeText(query.data, language)} />}
     >
       <CachedView query={query}>{(scheme) => <SchemeDetail scheme={scheme} />}</CachedView>
     </Screen>

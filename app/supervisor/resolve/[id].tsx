@@ -3,8 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ResolutionForm } from '@/components/complaints/actions/ResolutionForm';
-import { CachedView } from '@/components/data/CachedView';
-import { Screen } from '@/components/ui/Screen';
+import { QueryFallbackScreen } from '@/components/data/QueryFallbackScreen';
 import { useComplaint } from '@/lib/complaints/useComplaint';
 
 export default function ResolveScreen(): ReactElement {
@@ -15,9 +14,5 @@ export default function ResolveScreen(): ReactElement {
   if (!complaint && query.data) setComplaint(query.data);
 
   if (complaint) return <ResolutionForm complaint={complaint} />;
-  return (
-    <Screen title={t('resolution.title')}>
-      <CachedView query={query}>{() => null}</CachedView>
-    </Screen>
-  );
+  return <QueryFallbackScreen title={t('resolution.title')} query={query} />;
 }

@@ -14,7 +14,7 @@ import { useMonthlyReport } from '@/lib/reports/useMonthlyReport';
 
 export default function ReportsScreen(): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
+  const formatter = useFormat();
   const areaLabel = useHomeAreaLabel() ?? t('areaTypes.gp');
   const [month, setMonth] = useState(getCalendarMonth(new Date()));
   const query = useMonthlyReport(month);
@@ -23,7 +23,9 @@ export default function ReportsScreen(): ReactElement {
   return (
     <TabScreen
       title={t('tabs.reports')}
-      footer={query.data && <SharePdfButton report={createMonthlyPdf(query.data, { areaLabel, staleSince }, format)} />}
+      footer={
+        query.data && <SharePdfButton report={createMonthlyPdf(query.data, { areaLabel, staleSince }, formatter)} />
+      }
     >
       <CachedView query={query} header={<MonthSelector month={month} onChange={setMonth} />}>
         {(report) => <MonthlyReportCards report={report} />}

@@ -2,9 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CachedView } from '@/components/data/CachedView';
+import { QueryFallbackScreen } from '@/components/data/QueryFallbackScreen';
 import { InspectionForm } from '@/components/inspections/form/InspectionForm';
-import { Screen } from '@/components/ui/Screen';
 import { useDraftSubject } from '@/lib/inspections/useInspectionSetup';
 
 export default function InspectSiteScreen(): ReactElement {
@@ -13,9 +12,5 @@ export default function InspectSiteScreen(): ReactElement {
   const subject = useDraftSubject(siteId);
 
   if (subject.data) return <InspectionForm key={siteId} subject={subject.data} />;
-  return (
-    <Screen title={t('inspectionForm.title')}>
-      <CachedView query={subject}>{() => null}</CachedView>
-    </Screen>
-  );
+  return <QueryFallbackScreen title={t('inspectionForm.title')} query={subject} />;
 }

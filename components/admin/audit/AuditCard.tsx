@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { IconText } from '@/components/ui/IconText';
+import { joinDetails } from '@/components/ui/joinDetails';
 import { StatusChip, type StatusAppearance } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
 import type { AuditItem, AuditOperation } from '@/domain/admin/auditLog';
@@ -41,7 +42,7 @@ export function AuditCard({ item }: { item: AuditItem }): ReactElement {
       </View>
       <View>
         <Text variant="title">{item.recordName?.[formatter.language] ?? recordType}</Text>
-        <Text variant="caption">{[item.recordName && recordType, areaLabel].filter(Boolean).join(' · ')}</Text>
+        <Text variant="caption">{joinDetails([item.recordName && recordType, areaLabel])}</Text>
       </View>
       {changeLines.length > 0 && (
         <Text variant="caption" color={colors.text}>

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { Notice } from '@/components/ui/Notice';
 import { RECORD_KINDS, type RecordKind } from '@/domain/admin/recordKind';
 import { useAdminCall } from '@/lib/admin/useAdminCall';
 import { describeRequestError } from '@/lib/api/describeError';
@@ -13,6 +12,7 @@ import { showToast } from '@/lib/ui/toast';
 import { useAction } from '@/lib/ui/useAction';
 
 import { AdminFormScreen } from './AdminFormScreen';
+import { ArchivedNotice } from './ArchivedNotice';
 
 interface RecordFormScreenProps<Values extends FieldValues, Request> {
   kind: RecordKind;
@@ -73,17 +73,5 @@ export function RecordFormScreen<Values extends FieldValues, Request extends obj
         />
       )}
     </AdminFormScreen>
-  );
-}
-
-export function ArchivedNotice({ kind }: { kind: RecordKind }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Notice
-      tone="pending"
-      icon="archive-outline"
-      title={t('admin.form.isArchived')}
-      message={t(`adminRecords.${kind}.archiveEffect`)}
-    />
   );
 }

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { CachedView } from '@/components/data/CachedView';
-import { Screen } from '@/components/ui/Screen';
+import { QueryFallbackScreen } from '@/components/data/QueryFallbackScreen';
 import type { CachedQuery } from '@/lib/cache/useCachedQuery';
 
 interface RecordLoaderProps<Data> {
@@ -20,9 +19,5 @@ export function RecordLoader<Data extends object>({ title, query, renderForm }: 
   if (!record && liveData) setRecord(liveData);
 
   if (record) return renderForm(record);
-  return (
-    <Screen title={title}>
-      <CachedView query={{ ...query, data: liveData, updatedAt: null }}>{() => null}</CachedView>
-    </Screen>
-  );
+  return <QueryFallbackScreen title={title} query={{ ...query, data: liveData, updatedAt: null }} />;
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useIdentity } from '@/lib/session/useIdentity';
 
-/** Leads a district administrator who follows a link to a state-only screen to the admin home. */
+/** Redirects a district administrator from a state-only route to the admin home. */
 export function StateAdminGuard({ children }: { children: ReactElement }): ReactElement {
   return useIdentity().role === 'smd' ? children : <Redirect href="/admin" />;
 }

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { joinDetails } from '@/components/ui/joinDetails';
 import { ListRow } from '@/components/ui/ListRow';
 
 interface RecordCardProps {
@@ -18,7 +19,7 @@ interface RecordCardProps {
 
 export function RecordCard(props: RecordCardProps): ReactElement {
   const { icon, title, details, areaLabel, isArchived, onPress, children } = props;
-  const lines = [details.filter(Boolean).join(' · '), areaLabel];
+  const lines = [joinDetails(details), areaLabel];
 
   return (
     <Card onPress={onPress}>

@@ -8,7 +8,7 @@ import { useReadiness } from '@/lib/admin/useReadiness';
 import { compareAreaNames } from '@/lib/areas/compareAreaNames';
 import { useFormat } from '@/lib/i18n/useFormat';
 
-import { NoGpsNotice } from './HomeReadiness';
+import { NoGpsNotice } from './NoGpsNotice';
 import { ReadinessCard } from './ReadinessCard';
 import { RequirementsCard } from './RequirementsCard';
 

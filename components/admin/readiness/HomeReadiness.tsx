@@ -7,6 +7,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { sumGpCounts, type Readiness } from '@/domain/admin/readiness';
 import type { CachedQuery } from '@/lib/cache/useCachedQuery';
 
+import { NoGpsNotice } from './NoGpsNotice';
 import { ReadinessCard } from './ReadinessCard';
 
 /** Keeps to one card in every state, so that the links below it stay in reach. */
@@ -33,19 +34,6 @@ export function HomeReadiness({ districts }: { districts: CachedQuery<Readiness[
       title={t('adminReadiness.title')}
       gpCounts={gpCounts}
       onPress={() => router.push('/admin/readiness')}
-    />
-  );
-}
-
-export function NoGpsNotice(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Notice
-      tone="info"
-      icon="map-plus"
-      title={t('adminReadiness.noGpsTitle')}
-      message={t('adminReadiness.noGpsMessage')}
-      onPress={() => router.push('/admin/import')}
     />
   );
 }

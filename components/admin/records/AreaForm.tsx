@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { joinDetails } from '@/components/ui/joinDetails';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { saveAreaSchema } from '@/domain/admin/requests';
@@ -41,7 +42,7 @@ export function AreaForm({ area }: { area?: Area }): ReactElement {
         <ListRow
           icon={RECORD_ICONS.area}
           title={t(`areaTypes.${type}`)}
-          description={[parentLabel, area && t('location.code', { code: area.code })].filter(Boolean).join(' · ')}
+          description={joinDetails([parentLabel, area && t('location.code', { code: area.code })])}
         />
         {!area && (
           <FormTextField

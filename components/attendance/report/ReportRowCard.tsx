@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { joinDetails } from '@/components/ui/joinDetails';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
 import type { AttendanceReportRequest, ReportRow } from '@/domain/attendance/report';
@@ -34,7 +35,7 @@ export function ReportRowCard({ row, request }: ReportRowProps): ReactElement {
           <Text variant="label">{row.name}</Text>
           <DayStatusChip status={row.status} />
         </View>
-        <Text variant="caption">{captionParts.filter(Boolean).join(' · ')}</Text>
+        <Text variant="caption">{joinDetails(captionParts)}</Text>
         {rejectedScanCount + lateScanCount > 0 && (
           <View style={layout.wrappingRow}>
             {rejectedScanCount > 0 && (

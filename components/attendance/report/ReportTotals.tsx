@@ -8,7 +8,7 @@ import { useFormat } from '@/lib/i18n/useFormat';
 
 import { AttendanceBar } from '../AttendanceBar';
 
-interface Group {
+interface SupervisorGroup {
   id: string | null;
   title: string;
   counts: ReportCounts;
@@ -51,7 +51,7 @@ function TotalsCard({
 }: {
   title: string;
   report: AttendanceReport;
-  groups: Group[];
+  groups: SupervisorGroup[];
 }): ReactElement {
   const { t } = useTranslation();
   const bars = groups.map(({ counts, ...group }) => ({

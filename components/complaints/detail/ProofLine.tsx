@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { IconText } from '@/components/ui/IconText';
 import { Notice } from '@/components/ui/Notice';
-import { StatusChip } from '@/components/ui/StatusChip';
 import type { Complaint } from '@/domain/complaints/complaint';
 import { useFormat } from '@/lib/i18n/useFormat';
 
-/** Where the after photo was taken, as a warning when that casts doubt on it. */
+/** The distance of the after photo from the complaint, as a warning when `proofFlag` is set. */
 export function ProofLine({ complaint: { proofDistanceM, proofFlag } }: { complaint: Complaint }): ReactElement | null {
   const { t } = useTranslation();
   const { formatDistance } = useFormat();
@@ -24,10 +23,4 @@ export function ProofLine({ complaint: { proofDistanceM, proofFlag } }: { compla
       />
     );
   return distanceText ? <IconText icon="map-marker-check-outline" text={distanceText} /> : null;
-}
-
-export function ProofChip({ complaint }: { complaint: Complaint }): ReactElement | null {
-  const { t } = useTranslation();
-  if (!complaint.resolvedAt || !complaint.proofFlag) return null;
-  return <StatusChip tone="warning" icon="map-marker-alert-outline" label={t('proof.check')} />;
 }

@@ -53,7 +53,7 @@ function TimelineRow({ event, isLast, showsPhoto }: TimelineRowProps): ReactElem
 
   return (
     <View role="listitem" style={styles.row}>
-      <View style={styles.rail}>
+      <View style={styles.iconColumn}>
         {event.isPending ? (
           <IconTile icon="cloud-upload-outline" tone="pending" size={28} isRound />
         ) : (
@@ -79,7 +79,7 @@ function TimelineRow({ event, isLast, showsPhoto }: TimelineRowProps): ReactElem
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
-  rail: { alignItems: 'center' },
+  iconColumn: { alignItems: 'center' },
   connector: { flex: 1, width: 2, backgroundColor: colors.border },
   heading: { flexDirection: 'row', gap: spacing.sm, paddingTop: 2 },
   spaced: { paddingBottom: spacing.lg },

@@ -14,22 +14,22 @@ import { StepBar } from './StepBar';
 
 // Views are rebuilt on each change of the queue or the list, so they are compared by value.
 export const CitizenComplaintCard = memo(
-  CardContent,
+  UnmemoizedCard,
   (previous, next) => JSON.stringify(previous) === JSON.stringify(next),
 );
 
-function CardContent({ complaint }: { complaint: ComplaintView }): ReactElement {
+function UnmemoizedCard({ complaint }: { complaint: ComplaintView }): ReactElement {
   const { t } = useTranslation();
   const { formatAge, formatDate } = useFormat();
   // Renders again when the app returns to the foreground, which renews the age and the overdue state.
   useStore(useServices().connection.store, (state) => state.isForeground);
   const isSent = complaint.submissionStatus === 'sent';
-  const isLate = isSent && isOverdue(complaint, new Date());
+  const isPastDue = isSent && isOverdue(complaint, new Date());
 
   function getCaption(): string {
     if (!isSent) return t('complaints.savedOnPhone', { age: formatAge(complaint.createdAt) });
     if (complaint.status === 'resolved') return t('complaints.askIfFixed');
-    if (OPEN_STATUSES.includes(complaint.status) && !isLate)
+    if (OPEN_STATUSES.includes(complaint.status) && !isPastDue)
       return t('complaints.dueBy', { date: formatDate(complaint.dueAt) });
     return complaint.rejectReason ?? formatAge(complaint.createdAt);
   }
@@ -37,7 +37,7 @@ function CardContent({ complaint }: { complaint: ComplaintView }): ReactElement 
   const chips = (
     <>
       <ProgressChips complaint={complaint} />
-      {isLate && <DueChip complaint={complaint} />}
+      {isPastDue && <DueChip complaint={complaint} />}
     </>
   );
   return (

@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { joinDetails } from '@/components/ui/joinDetails';
 import { ASSIGNED_STATUSES } from '@/domain/complaints/complaint';
 import type { ComplaintView } from '@/lib/complaints/complaintView';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { useIdentity } from '@/lib/session/useIdentity';
 
 import { ComplaintActions } from '../actions/ComplaintActions';
-import { AlertChips, ProgressChips } from '../ComplaintChips';
-import { ProofChip } from '../detail/ProofLine';
+import { AlertChips, ProgressChips, ProofChip } from '../ComplaintChips';
 import { ComplaintCard } from './ComplaintCard';
 
 interface OfficerComplaintCardProps {
@@ -28,7 +28,7 @@ export function OfficerComplaintCard({ complaint, extraChips }: OfficerComplaint
   return (
     <ComplaintCard
       complaint={complaint}
-      caption={captionParts.filter(Boolean).join(' · ')}
+      caption={joinDetails(captionParts)}
       chips={
         <>
           <ProgressChips complaint={complaint} />

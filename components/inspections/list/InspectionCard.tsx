@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { joinDetails } from '@/components/ui/joinDetails';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
 import { DeliveryChip } from '@/components/uploads/DeliveryChip';
@@ -35,7 +36,7 @@ export function InspectionCard({ inspection }: { inspection: InspectionView }): 
       <ScoreRing score={inspection.score} size="small" />
       <View style={layout.fill}>
         <Text variant="title">{inspection.siteName}</Text>
-        <Text variant="caption">{captionParts.filter(Boolean).join(' · ')}</Text>
+        <Text variant="caption">{joinDetails(captionParts)}</Text>
         <View style={[layout.wrappingRow, styles.chips]}>
           <ScoreBandChip band={inspection.scoreBand} />
           {isPositionSuspect(inspection) && (

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryFallback } from '@/components/data/QueryFallback';
+import { joinDetails } from '@/components/ui/joinDetails';
 import { ListRow } from '@/components/ui/ListRow';
 import { MessageState } from '@/components/ui/MessageState';
 import { Sheet } from '@/components/ui/Sheet';
@@ -37,7 +38,7 @@ function SiteRows({ onSelect }: Pick<SitePickerSheetProps, 'onSelect'>): ReactEl
       t('inspectionLog.questionCount', { count: listQuestions(listSiteSections(checklist, site)).length }),
       position && t('complaints.distanceAway', { distance: formatDistance(getDistanceM(position, site)) }),
     ];
-    return parts.filter(Boolean).join(' · ');
+    return joinDetails(parts);
   }
 
   if (!setup.data) return <QueryFallback query={setup} />;

@@ -22,18 +22,18 @@ import { ProblemRow } from './ProblemRow';
 
 export function InspectionReport({ inspection }: { inspection: InspectionView }): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
+  const formatter = useFormat();
   const { items, remarks, unsentStatus } = inspection;
   const failedItems = listFailedItems(items);
-  const positionText = describePosition(inspection, format);
+  const positionText = describePosition(inspection, formatter);
   const isSuspect = isPositionSuspect(inspection);
 
   return (
     <>
       <Card>
         <ScoreSummary items={items}>{unsentStatus && <DeliveryChip status={unsentStatus} />}</ScoreSummary>
-        <View style={[styles.divided, styles.facts]}>
-          <IconText icon="calendar-outline" text={format.formatDateTime(inspection.capturedAt)} />
+        <View style={[styles.divided, styles.metadata]}>
+          <IconText icon="calendar-outline" text={formatter.formatDateTime(inspection.capturedAt)} />
           <IconText icon="account-outline" text={inspection.officerName} />
           {!isSuspect && <IconText icon="map-marker-outline" text={positionText} />}
         </View>
@@ -64,7 +64,7 @@ export function InspectionReport({ inspection }: { inspection: InspectionView })
         </Card>
       )}
       {groupItemsBySection(items).map((section, index) => (
-        <Card key={index} title={section.title[format.language]}>
+        <Card key={index} title={section.title[formatter.language]}>
           {section.items.map((item) => (
             <AnswerRow key={item.questionId} item={item} />
           ))}
@@ -92,5 +92,5 @@ function AnswerRow({ item }: { item: InspectionItem }): ReactElement {
 
 const styles = StyleSheet.create({
   divided: { paddingTop: spacing.md, borderTopWidth: 1, borderColor: colors.border },
-  facts: { gap: spacing.xs },
+  metadata: { gap: spacing.xs },
 });

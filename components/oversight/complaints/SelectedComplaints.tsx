@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { OfficerComplaintCard } from '@/components/complaints/list/OfficerComplaintCard';
 import { CachedList } from '@/components/data/CachedList';
+import { joinDetails } from '@/components/ui/joinDetails';
 import { EmptyState } from '@/components/ui/MessageState';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -26,7 +27,7 @@ export function SelectedComplaints({ selection }: { selection: ComplaintSelectio
   return (
     <Screen
       title={type ? t(`complaintTypes.${type}`) : t(`dashboardLists.${metric}.title`)}
-      subtitle={[areaLabel, isMonthly && formatMonth(month)].filter(Boolean).join(' · ')}
+      subtitle={joinDetails([areaLabel, isMonthly && formatMonth(month)])}
     >
       <CachedList
         query={complaints}

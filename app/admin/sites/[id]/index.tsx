@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ArchivedNotice } from '@/components/admin/form/RecordFormScreen';
+import { ArchivedNotice } from '@/components/admin/form/ArchivedNotice';
 import { SiteCodeCard } from '@/components/admin/sites/SiteCodeCard';
 import { CachedView } from '@/components/data/CachedView';
 import { AppBarAction } from '@/components/ui/AppBar';
