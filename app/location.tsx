@@ -31,7 +31,7 @@ export default function LocationScreen(): ReactElement {
       footer={<Button icon="arrow-right" label={t('common.continue')} isDisabled={!gp} onPress={save.run} />}
     >
       <ScrollContent>
-        <MyLocationButton onFound={setSelection} />
+        <MyLocationButton isPrimary={!gp} onFound={setSelection} />
         <LocationFields value={selection} onChange={setSelection} />
       </ScrollContent>
     </Screen>

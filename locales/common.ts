@@ -41,6 +41,7 @@ const en = {
     tooLarge: 'Must be at most {{limit}}.',
   },
   time: {
+    shortMonthPattern: 'MMM',
     justNow: 'Just now',
     minutesAgo_one: '{{count}} minute ago',
     minutesAgo_other: '{{count}} minutes ago',
@@ -118,6 +119,8 @@ const hi: typeof en = {
     tooLarge: 'ज़्यादा से ज़्यादा {{limit}} हो सकता है।',
   },
   time: {
+    // Abbreviated Hindi month names are unfamiliar, and "जन" is another word.
+    shortMonthPattern: 'MMMM',
     justNow: 'अभी',
     minutesAgo_one: '{{count}} मिनट पहले',
     minutesAgo_other: '{{count}} मिनट पहले',

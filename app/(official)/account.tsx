@@ -10,6 +10,7 @@ import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
 import { useHomeAreaLabel } from '@/lib/areas/useAreaLabel';
+import { NO_VALUE } from '@/lib/i18n/formatFigures';
 import { useOfficial } from '@/lib/session/useIdentity';
 
 export default function AccountScreen(): ReactElement {
@@ -22,8 +23,8 @@ export default function AccountScreen(): ReactElement {
       <ScrollContent>
         <Card>
           <ListRow icon="account-outline" title={official.name} description={t(`roles.${official.role}`)} />
-          <ListRow icon="badge-account-outline" title={t('login.officialId')} description={official.officialId} />
-          <ListRow icon="map-marker-outline" title={t('account.area')} description={areaLabel} />
+          <ListRow icon="badge-account-outline" title={official.officialId} description={t('login.officialId')} />
+          <ListRow icon="map-marker-outline" title={areaLabel ?? NO_VALUE} description={t('account.area')} />
           {official.isAdmin && (
             <Button icon="shield-account" label={t('profile.openAdmin')} onPress={() => router.push('/admin')} />
           )}

@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { ListRow } from '@/components/ui/ListRow';
 import { MessageState } from '@/components/ui/MessageState';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
 import { useServices } from '@/context/services';
@@ -59,11 +61,14 @@ export function PasswordResetForm(): ReactElement {
       }
     >
       <ScrollContent>
+        <Card>
+          <ListRow icon="lock-reset" title={t('login.forgotPassword')} description={t('passwordReset.explanation')} />
+        </Card>
         <FormTextField
           control={control}
           name="officialId"
           label={t('login.officialId')}
-          hint={t('passwordReset.explanation')}
+
           autoCapitalize="none"
           autoCorrect={false}
         />

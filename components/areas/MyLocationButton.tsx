@@ -9,8 +9,14 @@ import { useAction } from '@/lib/ui/useAction';
 
 import { PositionNotice } from './PositionNotice';
 
+interface MyLocationButtonProps {
+  /** Whether this is the screen's main action, as it is until a GP is selected. */
+  isPrimary: boolean;
+  onFound: (location: CitizenLocation) => void;
+}
+
 /** Suggests the nearest GP, and says why when it cannot. */
-export function MyLocationButton({ onFound }: { onFound: (location: CitizenLocation) => void }): ReactElement {
+export function MyLocationButton({ isPrimary, onFound }: MyLocationButtonProps): ReactElement {
   const { t } = useTranslation();
   const suggestLocation = useLocationSuggestion();
   const [status, setStatus] = useState<LocationSuggestion['status'] | null>(null);
@@ -24,7 +30,7 @@ export function MyLocationButton({ onFound }: { onFound: (location: CitizenLocat
   return (
     <>
       <Button
-        variant="outlined"
+        variant={isPrimary ? 'filled' : 'outlined'}
         icon="crosshairs-gps"
         label={t('location.useMyLocation')}
         isLoading={suggest.isRunning}

@@ -24,10 +24,21 @@ export function QueryFallback({ query }: { query: CachedQuery<unknown> }): React
       </MessageState>
     );
   }
-  if (query.status === 'error') {
-    const message = getRefusal(query.error) ? t('sync.deniedMessage') : t('sync.errorMessage');
+  if (query.status === 'error' && getRefusal(query.error)) {
     return (
-      <MessageState icon="alert-circle-outline" tone="danger" title={t('sync.errorTitle')} message={message}>
+      <MessageState icon="lock-outline" tone="neutral" title={t('sync.errorTitle')} message={t('sync.deniedMessage')}>
+        {retryButton}
+      </MessageState>
+    );
+  }
+  if (query.status === 'error') {
+    return (
+      <MessageState
+        icon="alert-circle-outline"
+        tone="danger"
+        title={t('sync.errorTitle')}
+        message={t('sync.errorMessage')}
+      >
         {retryButton}
       </MessageState>
     );

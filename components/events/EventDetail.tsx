@@ -1,30 +1,22 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
-import { useServices } from '@/context/services';
 import type { LocalEvent } from '@/domain/events/event';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { useCitizenLocation } from '@/lib/session/useIdentity';
-import { useAction } from '@/lib/ui/useAction';
 
-import { describeEvent, describeEventDay, describeUnavailability } from './describeEvent';
+import { describeEventDay, describeUnavailability } from './describeEvent';
 import { EventSummary } from './EventSummary';
 
 export function EventDetail({ event }: { event: LocalEvent }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormat();
   const { language, formatAreaLabel, formatDate, formatTime } = formatter;
-  const { sharing } = useServices().device;
   const area = Object.values(useCitizenLocation()).find(({ id }) => id === event.areaId);
   const unavailability = describeUnavailability(event);
-  const share = useAction(
-    () => sharing.shareText(describeEvent(event, formatter)),
-    () => t('events.shareFailed'),
-  );
 
   return (
     <>
@@ -44,7 +36,6 @@ export function EventDetail({ event }: { event: LocalEvent }): ReactElement {
           <ListRow icon="home-group" title={formatAreaLabel(area.type, area)} description={t('events.audience')} />
         )}
       </Card>
-      {unavailability === null && <Button icon="share-variant" label={t('events.share')} onPress={share.run} />}
     </>
   );
 }

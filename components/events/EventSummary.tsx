@@ -34,7 +34,7 @@ export function EventSummary({ event }: { event: LocalEvent }): ReactElement {
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={[styles.month, { backgroundColor: primary }]}
         >
-          {formatPattern(event.startsAt, t('events.monthPattern'))}
+          {formatPattern(event.startsAt, t('time.shortMonthPattern'))}
         </Text>
         <Text variant="metric" align="center" color={primary} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {formatPattern(event.startsAt, 'd')}

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { DateRangeFields } from '@/components/ui/DateRangeFields';
 import { IconText } from '@/components/ui/IconText';
 import { ListRow } from '@/components/ui/ListRow';
 import { ScrollContent, type ScreenProps } from '@/components/ui/Screen';
 import { useHomeAreaLabel } from '@/lib/areas/useAreaLabel';
 import { useRecordExport } from '@/lib/exports/useRecordExport';
 
-import { DateRangeCard } from './DateRangeCard';
 import { ExportNotice } from './ExportNotice';
 
 /** Exports the official's own area. `ScreenComponent` is TabScreen in a tab and Screen on a pushed route. */
@@ -35,7 +35,9 @@ export function ExportScreen({ ScreenComponent }: { ScreenComponent: ComponentTy
   return (
     <ScreenComponent title={t('tabs.export')} subtitle={areaLabel} footer={footer}>
       <ScrollContent>
-        <DateRangeCard range={range} error={rangeError} onChange={setRange} />
+        <Card title={t('recordExport.period')}>
+          <DateRangeFields range={range} error={rangeError} onChange={setRange} />
+        </Card>
         <Card title={t('recordExport.contents')}>
           <ListRow
             icon="file-table-outline"

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { Text } from '@/components/ui/Text';
-import { colors, MAX_BAR_FONT_SCALE, spacing } from '@/styles/tokens';
+import { TopTabLabel } from '@/components/ui/TopTabLabel';
+import { colors, spacing } from '@/styles/tokens';
 
 const TopTabNavigator = withLayoutContext(createMaterialTopTabNavigator().Navigator);
 
@@ -27,7 +27,7 @@ export function TopTabs({ tabs }: { tabs: TopTab[] }): ReactElement {
         tabBarStyle: { backgroundColor: primary },
         tabBarItemStyle: styles.item,
         tabBarIndicatorStyle: styles.indicator,
-        tabBarLabel: renderLabel,
+        tabBarLabel: ({ focused, children }) => <TopTabLabel text={children} isSelected={focused} />,
       }}
     >
       {tabs.map(({ name, title }) => (
@@ -37,23 +37,8 @@ export function TopTabs({ tabs }: { tabs: TopTab[] }): ReactElement {
   );
 }
 
-function renderLabel({ focused, children }: { focused: boolean; children: string }): ReactElement {
-  return (
-    <Text
-      variant="label"
-      color={colors.onPrimary}
-      align="center"
-      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-      style={!focused && styles.inactiveLabel}
-    >
-      {children}
-    </Text>
-  );
-}
-
 const styles = StyleSheet.create({
   scene: { backgroundColor: colors.background },
   item: { paddingHorizontal: 0, paddingVertical: spacing.xs },
   indicator: { height: 3, backgroundColor: colors.onPrimary },
-  inactiveLabel: { opacity: 0.9 },
 });

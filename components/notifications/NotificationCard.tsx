@@ -13,6 +13,9 @@ import { logError } from '@/lib/logError';
 import { getNotificationPath } from '@/lib/notifications/getNotificationPath';
 import { useMarkRead } from '@/lib/notifications/useNotifications';
 import { layout } from '@/styles/layout';
+import { colors } from '@/styles/tokens';
+
+import { getNotificationAppearance } from './appearance';
 
 interface NotificationCardProps {
   notification: UserNotification;
@@ -34,10 +37,12 @@ export function NotificationCard({ notification, onOpen }: NotificationCardProps
 
   return (
     <Card onPress={openRecord} style={layout.row}>
-      <IconTile icon={notification.data.eventId ? 'calendar-star' : 'clipboard-text-outline'} isFilled={isUnread} />
+      <IconTile {...getNotificationAppearance(notification.data.kind)} isFilled={isUnread} />
       <View style={layout.fill}>
-        <Text variant="label">{notification.title}</Text>
-        <Text>{notification.body}</Text>
+        <Text variant="title">{notification.title}</Text>
+        <Text variant="caption" color={colors.text}>
+          {notification.body}
+        </Text>
         <View style={layout.spreadRow}>
           <Text variant="caption">{formatAge(notification.createdAt)}</Text>
           {isUnread && <StatusChip tone="pending" icon="bell-ring-outline" label={t('notifications.unread')} />}

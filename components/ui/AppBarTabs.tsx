@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { layout } from '@/styles/layout';
-import { colors, MAX_BAR_FONT_SCALE, TOUCH_TARGET_DP } from '@/styles/tokens';
+import { colors, TOUCH_TARGET_DP } from '@/styles/tokens';
 
-import { Text } from './Text';
+import { TopTabLabel } from './TopTabLabel';
 import { Touchable } from './Touchable';
 
 interface AppBarTabsProps<Value> {
@@ -30,14 +30,7 @@ export function AppBarTabs<Value>({ options, value, onChange }: AppBarTabsProps<
             onPress={() => onChange(option.value)}
             style={[layout.center, styles.tab, { borderColor: isSelected ? colors.onPrimary : primary }]}
           >
-            <Text
-              variant={isSelected ? 'label' : 'body'}
-              color={colors.onPrimary}
-              align="center"
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            >
-              {option.label}
-            </Text>
+            <TopTabLabel text={option.label} isSelected={isSelected} />
           </Touchable>
         );
       })}

@@ -15,6 +15,7 @@ export type ButtonVariant = 'filled' | 'tonal' | 'outlined' | 'text' | 'danger';
 
 interface ButtonProps {
   label: string;
+  'aria-label'?: string;
   onPress: () => void;
   variant?: ButtonVariant;
   icon?: IconName;
@@ -33,12 +34,14 @@ export function Button(props: ButtonProps): ReactElement {
     outlined: { color: primary, backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.outline },
     text: { color: primary },
     danger: { color: colors.onPrimary, backgroundColor: colors.danger },
-  }[variant];
+    disabled: { color: colors.secondaryText, backgroundColor: colors.border },
+  }[isDisabled && !isLoading ? 'disabled' : variant];
 
   return (
     <Touchable
       onPress={() => onPress()}
       disabled={isDisabled || isLoading}
+      aria-label={props['aria-label']}
       aria-busy={isLoading}
       style={[styles.button, surface, style]}
     >

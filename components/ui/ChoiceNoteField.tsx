@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MAX_NOTE_LENGTH } from '@/domain/limits';
 
 import { Chip, ChipGroup } from './Chips';
-import { Field, type FieldProps } from './Field';
+import { Field, FieldError, type FieldProps } from './Field';
 import { Input } from './TextField';
 
 interface ChoiceNoteFieldProps extends FieldProps {
@@ -14,7 +14,7 @@ interface ChoiceNoteFieldProps extends FieldProps {
 }
 
 /** A note that one tap on a common wording fills in, and that can also be typed. */
-export function ChoiceNoteField({ choices, value, onChange, ...field }: ChoiceNoteFieldProps): ReactElement {
+export function ChoiceNoteField({ choices, value, onChange, error, ...field }: ChoiceNoteFieldProps): ReactElement {
   const { t } = useTranslation();
 
   function selectChoice(choice: string): void {
@@ -24,6 +24,8 @@ export function ChoiceNoteField({ choices, value, onChange, ...field }: ChoiceNo
 
   return (
     <Field {...field}>
+      {/* Above the choices, because on a small screen the input is below the viewport. */}
+      {error !== undefined && <FieldError message={error} />}
       <ChipGroup>
         {choices.map((choice) => (
           <Chip
@@ -40,7 +42,7 @@ export function ChoiceNoteField({ choices, value, onChange, ...field }: ChoiceNo
         aria-label={field.label}
         placeholder={t('reason.placeholder')}
         maxLength={MAX_NOTE_LENGTH}
-        isInvalid={field.error !== undefined}
+        isInvalid={error !== undefined}
         value={value}
         onChangeText={onChange}
       />

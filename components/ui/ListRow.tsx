@@ -17,15 +17,18 @@ interface ListRowProps {
   /** Defaults to a chevron on a pressable row. */
   trailing?: ReactNode;
   onPress?: () => void;
+  /** Below the description. */
+  children?: ReactNode;
 }
 
-export function ListRow({ title, description, icon, tone, trailing, onPress }: ListRowProps): ReactElement {
+export function ListRow({ title, description, icon, tone, trailing, onPress, children }: ListRowProps): ReactElement {
   const content = (
     <View style={[layout.row, styles.row]}>
       {icon && <IconTile icon={icon} tone={tone} size={44} />}
       <View style={layout.fill}>
         <Text variant="label">{title}</Text>
         {Boolean(description) && <Text variant="caption">{description}</Text>}
+        {children}
       </View>
       {trailing ?? (onPress && <Icon name="chevron-right" />)}
     </View>

@@ -7,6 +7,7 @@ import { useBottomInset } from '@/lib/ui/useBottomInset';
 import { layout } from '@/styles/layout';
 import { colors, radius, spacing } from '@/styles/tokens';
 
+import { Footer } from './Footer';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
@@ -48,13 +49,13 @@ export function Sheet({ title, onClose, children, footer, isScrollable = true }:
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </View>
           {isScrollable ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
               {children}
             </ScrollView>
           ) : (
             children
           )}
-          {footer !== undefined && <View style={styles.content}>{footer}</View>}
+          {footer !== undefined && <Footer>{footer}</Footer>}
         </View>
         {/* A modal is a window of its own, which would hide the root's toast. */}
         <ToastHost />

@@ -1,8 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { layout } from '@/styles/layout';
-
 import { IconButton } from './IconButton';
 
 interface StepperProps {
@@ -19,7 +17,7 @@ export function Stepper({ previousLabel, nextLabel, hasNext, onStep, children }:
   return (
     <View style={styles.row}>
       <IconButton icon="chevron-left" label={previousLabel} onPress={() => onStep(-1)} />
-      <View aria-live="polite" style={layout.fill}>
+      <View aria-live="polite" style={styles.value}>
         {children}
       </View>
       <IconButton icon="chevron-right" label={nextLabel} isDisabled={!hasNext} onPress={() => onStep(1)} />
@@ -29,4 +27,5 @@ export function Stepper({ previousLabel, nextLabel, hasNext, onStep, children }:
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
+  value: { flexGrow: 1, flexShrink: 1 },
 });

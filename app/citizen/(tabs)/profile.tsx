@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { HelpCard } from '@/components/account/HelpCard';
 import { SettingsCard } from '@/components/account/SettingsCard';
 import { TabScreen } from '@/components/navigation/TabScreen';
+import { ScorecardLink } from '@/components/oversight/scorecard/ScorecardLink';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
@@ -36,12 +37,7 @@ export default function ProfileScreen(): ReactElement {
             description={t('eligibility.answeredCount', { count: countAnswers(eligibility), total: QUESTION_COUNT })}
             onPress={() => router.push('/citizen/eligibility')}
           />
-          <ListRow
-            icon="chart-box-outline"
-            title={t('scorecard.title')}
-            description={t('profile.scorecardHint')}
-            onPress={() => router.push('/citizen/scorecard')}
-          />
+          <ScorecardLink />
         </Card>
         <SettingsCard />
         <HelpCard />

@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CachedView } from '@/components/data/CachedView';
-import { describeEvent } from '@/components/events/describeEvent';
+import { describeEvent, describeUnavailability } from '@/components/events/describeEvent';
 import { EventDetail } from '@/components/events/EventDetail';
+import { ShareEventButton } from '@/components/events/ShareEventButton';
 import { Screen } from '@/components/ui/Screen';
 import { SpeakerAction } from '@/components/voice/SpeakerAction';
 import { useEvent } from '@/lib/events/useEvents';
@@ -19,6 +20,7 @@ export default function EventScreen(): ReactElement {
     <Screen
       title={t('events.event')}
       actions={query.data && <SpeakerAction text={describeEvent(query.data, formatter)} />}
+      footer={query.data && describeUnavailability(query.data) === null && <ShareEventButton event={query.data} />}
     >
       <CachedView query={query}>{(event) => <EventDetail event={event} />}</CachedView>
     </Screen>

@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { CachedList } from '@/components/data/CachedList';
-import { Button } from '@/components/ui/Button';
+import { Button, ButtonRow } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { MessageState } from '@/components/ui/MessageState';
@@ -16,7 +15,6 @@ import type { AreaName } from '@/domain/areas/area';
 import { matchesSearch } from '@/domain/search';
 import { useReadiness } from '@/lib/admin/useReadiness';
 import { useFormat } from '@/lib/i18n/useFormat';
-import { layout } from '@/styles/layout';
 
 import { RequirementsCard } from './RequirementsCard';
 
@@ -81,17 +79,16 @@ function UnreadyGpCard({ gp, block }: { gp: UnreadyGp; block: AreaName }): React
         title={formatAreaName(gp)}
         description={`${formatAreaLabel('block', block)} · ${t('location.code', { code: gp.code })}`}
       />
-      <View style={layout.wrappingRow}>
+      <ButtonRow>
         {gp.missingRequirements.map((requirement) => (
           <Button
             key={requirement}
             variant="tonal"
             label={t(`adminReadiness.add.${requirement}`)}
             onPress={() => router.push(getFormPath(requirement, gp.id))}
-            style={layout.shrink}
           />
         ))}
-      </View>
+      </ButtonRow>
     </Card>
   );
 }

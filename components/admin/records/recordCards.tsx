@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SCHEME_ICONS } from '@/components/schemes/appearance';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import type { Holiday } from '@/domain/attendance/holiday';
 import type { Contractor, Project } from '@/domain/contractors/contractor';
@@ -20,7 +21,7 @@ export function SchemeRecordCard({ scheme }: { scheme: Scheme }): ReactElement {
   const { language } = useFormat();
   return (
     <RecordCard
-      icon={RECORD_ICONS.scheme}
+      icon={SCHEME_ICONS[scheme.category]}
       title={scheme.title[language]}
       details={[t(`schemeLevels.${scheme.level}`), t(`schemeCategories.${scheme.category}`)]}
       isArchived={scheme.isArchived}

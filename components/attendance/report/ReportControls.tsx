@@ -3,14 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AreaPickerSheet } from '@/components/areas/AreaPickerSheet';
-import { Chip, ChipGroup } from '@/components/ui/Chips';
-import { DateField } from '@/components/ui/DateField';
-import { IconButton } from '@/components/ui/IconButton';
+import { Button } from '@/components/ui/Button';
+import { DateSheet } from '@/components/ui/DateSheet';
+import { FilterChip } from '@/components/ui/FilterChip';
+import { Stepper } from '@/components/ui/Stepper';
 import type { AttendanceReportRequest } from '@/domain/attendance/report';
 import { addCalendarDays, getCalendarDate } from '@/domain/time';
 import { useAreaLabel } from '@/lib/areas/useAreaLabel';
+import { useFormat } from '@/lib/i18n/useFormat';
 import { layout } from '@/styles/layout';
-import { spacing } from '@/styles/tokens';
 
 interface ReportControlsProps {
   request: AttendanceReportRequest;
@@ -21,49 +22,46 @@ interface ReportControlsProps {
 export function ReportControls({ request, onChangeDate, onChangeBlock }: ReportControlsProps): ReactElement {
   const { districtId, blockId = null, date } = request;
   const { t } = useTranslation();
-  const blockLabel = useAreaLabel(blockId);
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { formatDate } = useFormat();
+  const blockLabel = useAreaLabel(blockId) ?? t('common.loading');
+  const [openSheet, setOpenSheet] = useState<'date' | 'block' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
 
   return (
-    <View style={styles.controls}>
-      <View style={styles.dateRow}>
-        <View style={layout.fill}>
-          <DateField label={t('attendanceReport.date')} value={date} onChange={onChangeDate} />
-        </View>
-        <IconButton
-          icon="chevron-left"
-          label={t('attendanceReport.previousDay')}
-          onPress={() => onChangeDate(addCalendarDays(date, -1))}
-        />
-        <IconButton
-          icon="chevron-right"
-          label={t('attendanceReport.nextDay')}
-          isDisabled={date >= getCalendarDate(new Date())}
-          onPress={() => onChangeDate(addCalendarDays(date, 1))}
-        />
+    <View style={layout.wrappingRow}>
+      <View style={styles.stepper}>
+        <Stepper
+          previousLabel={t('attendanceReport.previousDay')}
+          nextLabel={t('attendanceReport.nextDay')}
+          hasNext={date < getCalendarDate(new Date())}
+          onStep={(offset) => onChangeDate(addCalendarDays(date, offset))}
+        >
+          <Button
+            variant="tonal"
+            label={formatDate(date)}
+            aria-label={`${t('attendanceReport.date')}: ${formatDate(date)}`}
+            onPress={() => setOpenSheet('date')}
+          />
+        </Stepper>
       </View>
-      <ChipGroup>
-        <Chip
-          label={t('attendanceReport.allBlocks')}
-          isSelected={blockId === null}
-          onPress={() => onChangeBlock(null)}
-        />
-        <Chip
-          icon="filter-variant"
-          label={(blockId && blockLabel) ?? t('location.choose.block')}
-          isSelected={blockId !== null}
-          onPress={() => setIsPickerOpen(true)}
-        />
-      </ChipGroup>
-      {isPickerOpen && (
+      <FilterChip
+        label={t('areaTypes.block')}
+        valueLabel={blockId && blockLabel}
+        onOpen={() => setOpenSheet('block')}
+        onClear={() => onChangeBlock(null)}
+      />
+      {openSheet === 'date' && (
+        <DateSheet title={t('attendanceReport.date')} value={date} onChange={onChangeDate} onClose={closeSheet} />
+      )}
+      {openSheet === 'block' && (
         <AreaPickerSheet
           title={t('location.choose.block')}
           parentId={districtId}
           onSelect={(block) => {
             onChangeBlock(block.id);
-            setIsPickerOpen(false);
+            closeSheet();
           }}
-          onClose={() => setIsPickerOpen(false)}
+          onClose={closeSheet}
         />
       )}
     </View>
@@ -71,6 +69,5 @@ export function ReportControls({ request, onChangeDate, onChangeBlock }: ReportC
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: spacing.xs },
-  dateRow: { flexDirection: 'row', alignItems: 'flex-end' },
+  stepper: { flexGrow: 1, flexShrink: 1 },
 });

@@ -43,9 +43,11 @@ export function AssignSheet({ complaint, onSelect, onClose }: AssignSheetProps):
               icon="account-hard-hat-outline"
               title={supervisor.name}
               description={t('assign.openCount', { count: supervisor.openComplaintCount })}
-              trailing={isAssignee ? assigneeChip : undefined}
+
               onPress={isAssignee && isAssigned ? undefined : () => onSelect(supervisor)}
-            />
+            >
+              {isAssignee && assigneeChip}
+            </ListRow>
           </Card>
         );
       })}

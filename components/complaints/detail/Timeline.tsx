@@ -62,11 +62,12 @@ function TimelineRow({ event, isLast, showsPhoto }: TimelineRowProps): ReactElem
         {!isLast && <View style={styles.connector} />}
       </View>
       <View style={[layout.fill, !isLast && styles.spaced]}>
-        <View style={styles.heading}>
-          <Text variant="label" style={layout.fill}>
+        <View style={[layout.spreadRow, styles.heading]}>
+          {' '}
+          <Text variant="label" style={layout.shrink}>
             {title}
           </Text>
-          <Text variant="caption">{formatPattern(event.at, 'd MMM')}</Text>
+          <Text variant="caption">{formatPattern(event.at, `d ${t('time.shortMonthPattern')}`)}</Text>
         </View>
         {event.note !== null && <Text variant="caption">{event.note}</Text>}
         {showsPhoto && event.photoUrl !== null && (
@@ -81,7 +82,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
   iconColumn: { alignItems: 'center' },
   connector: { flex: 1, width: 2, backgroundColor: colors.border },
-  heading: { flexDirection: 'row', gap: spacing.sm, paddingTop: 2 },
+  heading: { paddingTop: 2 },
   spaced: { paddingBottom: spacing.lg },
   photo: { width: 72, height: 72, marginTop: spacing.xs },
 });

@@ -1,5 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 
 import { DraftScreen } from '@/components/drafts/DraftScreen';
 import { Field, FieldError } from '@/components/ui/Field';
@@ -13,6 +14,7 @@ import { useHomeAreaLabel } from '@/lib/areas/useAreaLabel';
 import type { ComplaintDraft } from '@/lib/complaints/useComplaintDraft';
 import type { PhotoPosition } from '@/lib/location/usePhotoPosition';
 import { useVoiceRecorder } from '@/lib/voice/useVoiceRecorder';
+import { spacing } from '@/styles/tokens';
 
 import { NearbyComplaintCard } from '../shared/NearbyComplaintCard';
 import { PhotoStrip } from './PhotoStrip';
@@ -29,6 +31,7 @@ interface ComplaintFormProps {
 export function ComplaintForm({ draft, photoPosition, onAddPhoto }: ComplaintFormProps): ReactElement {
   const { t } = useTranslation();
   const areaLabel = useHomeAreaLabel();
+  const scrollRef = useRef<ScrollView>(null);
   const [showsErrors, setShowsErrors] = useState(false);
   const { photoUrls, type, note, voiceNoteUrl } = draft.values;
   const recorder = useVoiceRecorder((url) => draft.update({ voiceNoteUrl: url }));
@@ -50,14 +53,18 @@ export function ComplaintForm({ draft, photoPosition, onAddPhoto }: ComplaintFor
         />
       }
     >
-      <ScrollContent>
+      <ScrollContent ref={scrollRef}>
         <PhotoStrip urls={photoUrls} onAdd={onAddPhoto} onChange={(urls) => draft.update({ photoUrls: urls })} />
         {showsErrors && photoUrls.length === 0 && <FieldError message={t('filing.photoRequired')} />}
         <Field label={t('filing.chooseType')}>
           {showsErrors && !type && <FieldError message={t('filing.typeRequired')} />}
           <TypeTiles value={type} onChange={(selectedType) => draft.update({ type: selectedType })} />
         </Field>
-        <NearbyComplaintCard draft={draft} />
+        {/* On a small screen the card appears below the viewport. */}
+        <NearbyComplaintCard
+          draft={draft}
+          onShow={(offsetDp) => scrollRef.current?.scrollTo({ y: offsetDp - spacing.lg })}
+        />
         <VoiceNoteField recorder={recorder} url={voiceNoteUrl} onRemove={() => draft.update({ voiceNoteUrl: null })} />
         <TextField
           label={t('filing.note')}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -14,8 +15,14 @@ import { navigateBack } from '@/lib/ui/navigateBack';
 import { showToast } from '@/lib/ui/toast';
 import { useAction } from '@/lib/ui/useAction';
 
+interface NearbyComplaintCardProps {
+  draft: ComplaintDraft;
+  /** Receives the card's vertical offset in the form. */
+  onShow: (offsetDp: number) => void;
+}
+
 /** Offers to join a neighbour's open complaint of the draft's type. Without one, or without signal, it shows nothing. */
-export function NearbyComplaintCard({ draft }: { draft: ComplaintDraft }): ReactElement | null {
+export function NearbyComplaintCard({ draft, onShow }: NearbyComplaintCardProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatAge } = useFormat();
   const enqueue = useEnqueue();
@@ -33,15 +40,17 @@ export function NearbyComplaintCard({ draft }: { draft: ComplaintDraft }): React
     age: formatAge(summary.createdAt),
   });
   return (
-    <Card>
-      <ListRow icon="home-group" title={t('support.nearbyTitle')} description={description} />
-      <Button
-        variant="tonal"
-        icon="hand-back-right-outline"
-        label={t('support.join')}
-        onPress={() => support.run(summary)}
-      />
-      <Text variant="caption">{t('support.joinHint')}</Text>
-    </Card>
+    <View onLayout={({ nativeEvent }) => onShow(nativeEvent.layout.y)}>
+      <Card>
+        <ListRow icon="home-group" title={t('support.nearbyTitle')} description={description} />
+        <Button
+          variant="tonal"
+          icon="hand-back-right-outline"
+          label={t('support.join')}
+          onPress={() => support.run(summary)}
+        />
+        <Text variant="caption">{t('support.joinHint')}</Text>
+      </Card>
+    </View>
   );
 }

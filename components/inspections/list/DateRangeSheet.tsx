@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DateRangeCard } from '@/components/exports/DateRangeCard';
 import { Button } from '@/components/ui/Button';
+import { DateRangeFields } from '@/components/ui/DateRangeFields';
 import { Sheet } from '@/components/ui/Sheet';
 import { countRangeDays, getPresetRange, type DateRange } from '@/domain/exports/dateRange';
 
@@ -22,7 +22,7 @@ export function DateRangeSheet({ onApply, onClose }: DateRangeSheetProps): React
       onClose={onClose}
       footer={<Button label={t('inspectionFilters.apply')} isDisabled={isReversed} onPress={() => onApply(range)} />}
     >
-      <DateRangeCard
+      <DateRangeFields
         range={range}
         error={isReversed ? t('recordExport.reversedRange') : undefined}
         onChange={setRange}

@@ -2,7 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AreaPickerSheet } from '@/components/areas/AreaPickerSheet';
-import { Chip, ChipGroup } from '@/components/ui/Chips';
+import { ChipGroup } from '@/components/ui/Chips';
+import { FilterChip } from '@/components/ui/FilterChip';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import type { Area } from '@/domain/areas/area';
@@ -22,7 +23,6 @@ interface InspectionFilterBarProps {
   onChange: (filter: InspectionFilter) => void;
 }
 
-/** One chip per filter: an unset one opens its sheet, and a set one shows its value and clears it. */
 export function InspectionFilterBar({ filter, onChange }: InspectionFilterBarProps): ReactElement {
   const { t } = useTranslation();
   const { formatAreaName, formatDate } = useFormat();
@@ -38,9 +38,14 @@ export function InspectionFilterBar({ filter, onChange }: InspectionFilterBarPro
   }
 
   function renderChip(name: FilterName, label: string, valueLabel: string | null | undefined): ReactElement {
-    if (!valueLabel)
-      return <Chip icon="chevron-down" label={label} isSelected={false} onPress={() => setOpenName(name)} />;
-    return <Chip icon="close" label={valueLabel} isSelected onPress={() => applyChange({ [name]: undefined })} />;
+    return (
+      <FilterChip
+        label={label}
+        valueLabel={valueLabel}
+        onOpen={() => setOpenName(name)}
+        onClear={() => applyChange({ [name]: undefined })}
+      />
+    );
   }
 
   return (

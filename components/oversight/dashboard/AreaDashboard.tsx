@@ -3,15 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { ComplaintSearchAction } from '@/components/complaints/list/ComplaintSearchAction';
 import { CachedView } from '@/components/data/CachedView';
+import { Text } from '@/components/ui/Text';
 import { getChildAreaType } from '@/domain/areas/area';
 import { useAreaLabel } from '@/lib/areas/useAreaLabel';
+import { useFormat } from '@/lib/i18n/useFormat';
 import { openAreaDashboard, openSelectedComplaints } from '@/lib/oversight/navigation';
 import { useDashboard } from '@/lib/oversight/useDashboard';
 
 import { MonthScreen } from '../MonthScreen';
 import { ChildAreaTable } from './ChildAreaTable';
 import { DashboardLinks } from './DashboardLinks';
-import { DashboardMetrics } from './DashboardMetrics';
+import { PrimaryMetrics, SecondaryMetrics } from './DashboardMetrics';
 import { RatingCard } from './RatingCard';
 import { TrendCard } from './TrendCard';
 import { TypeCard } from './TypeCard';
@@ -35,17 +37,15 @@ export function AreaDashboard({ areaId, isTopLevel = false }: AreaDashboardProps
 }
 
 function DashboardContent({ areaId, month }: { areaId: string | null; month: string }): ReactElement {
+  const { t } = useTranslation();
+  const { formatRecentTime } = useFormat();
   const query = useDashboard(areaId, month);
 
   return (
     <CachedView query={query}>
       {({ area, totals, trend, childAreas }) => (
         <>
-          <DashboardMetrics
-            totals={totals}
-            updatedAt={query.updatedAt}
-            onSelect={(metric) => openSelectedComplaints({ ...area, month, metric })}
-          />
+          <PrimaryMetrics totals={totals} onSelect={(metric) => openSelectedComplaints({ ...area, month, metric })} />
           <DashboardLinks area={area} month={month} />
           <TrendCard
             trend={trend}
@@ -57,6 +57,10 @@ function DashboardContent({ areaId, month }: { areaId: string | null; month: str
               rows={childAreas}
               onSelect={(childAreaId) => openAreaDashboard(childAreaId, month)}
             />
+          )}
+          <SecondaryMetrics totals={totals} onSelect={(metric) => openSelectedComplaints({ ...area, month, metric })} />
+          {query.updatedAt !== null && (
+            <Text variant="caption">{t('dashboard.scope', { time: formatRecentTime(query.updatedAt) })}</Text>
           )}
           <TypeCard
             totals={totals}

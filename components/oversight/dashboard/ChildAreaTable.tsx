@@ -138,6 +138,6 @@ function getHighlightColor(row: ChildAreaRow, column: NumericColumn): string | u
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: 0 },
-  heading: { paddingVertical: spacing.xs },
+  heading: { paddingTop: spacing.xs },
   name: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.xs },
 });

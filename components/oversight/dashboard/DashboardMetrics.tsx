@@ -3,39 +3,44 @@ import { useTranslation } from 'react-i18next';
 
 import { MetricCard, MetricRow } from '@/components/ui/MetricCard';
 import { Notice } from '@/components/ui/Notice';
-import { Text } from '@/components/ui/Text';
 import type { Totals } from '@/domain/stats/dashboard';
 import { formatRate } from '@/lib/i18n/formatFigures';
 import { useFormat } from '@/lib/i18n/useFormat';
 import type { Metric } from '@/lib/oversight/complaintSelection';
 import { useIdentity } from '@/lib/session/useIdentity';
-import type { Tone } from '@/styles/tokens';
 
 import { getRateTone } from '../getRateTone';
 
-interface DashboardMetricsProps {
+interface MetricsProps {
   totals: Totals;
-  updatedAt: string | null;
   onSelect: (metric: Metric) => void;
 }
 
-export function DashboardMetrics({ totals, updatedAt, onSelect }: DashboardMetricsProps): ReactElement {
+export function PrimaryMetrics({ totals, onSelect }: MetricsProps): ReactElement {
   const { t } = useTranslation();
-  const { formatNumber, formatRecentTime } = useFormat();
+  const { formatNumber } = useFormat();
   const { role } = useIdentity();
-
-  function renderMetric(metric: Exclude<Metric, 'attention' | 'rated'>, value: string, tone?: Tone): ReactElement {
-    return (
-      <MetricCard label={t(`dashboard.metrics.${metric}`)} value={value} tone={tone} onPress={() => onSelect(metric)} />
-    );
-  }
 
   return (
     <>
       <MetricRow>
-        {renderMetric('received', formatNumber(totals.receivedCount))}
-        {renderMetric('resolved', formatRate(totals.resolutionRate), getRateTone(totals.resolutionRate))}
-        {renderMetric('overdue', formatNumber(totals.overdueCount), totals.overdueCount > 0 ? 'danger' : undefined)}
+        <MetricCard
+          label={t('dashboard.metrics.received')}
+          value={formatNumber(totals.receivedCount)}
+          onPress={() => onSelect('received')}
+        />
+        <MetricCard
+          label={t('dashboard.metrics.resolved')}
+          value={formatRate(totals.resolutionRate)}
+          tone={getRateTone(totals.resolutionRate)}
+          onPress={() => onSelect('resolved')}
+        />
+        <MetricCard
+          label={t('dashboard.metrics.overdue')}
+          value={formatNumber(totals.overdueCount)}
+          tone={totals.overdueCount > 0 ? 'danger' : undefined}
+          onPress={() => onSelect('overdue')}
+        />
       </MetricRow>
       {totals.attentionCount > 0 && (
         <Notice
@@ -45,14 +50,31 @@ export function DashboardMetrics({ totals, updatedAt, onSelect }: DashboardMetri
           onPress={() => onSelect('attention')}
         />
       )}
-      <MetricRow>
-        {renderMetric('open', formatNumber(totals.openCount))}
-        {renderMetric('reopened', formatRate(totals.reopeningRate))}
-        {renderMetric('rejected', formatRate(totals.rejectionRate))}
-      </MetricRow>
-      {updatedAt !== null && (
-        <Text variant="caption">{t('dashboard.scope', { time: formatRecentTime(updatedAt) })}</Text>
-      )}
     </>
+  );
+}
+
+export function SecondaryMetrics({ totals, onSelect }: MetricsProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormat();
+
+  return (
+    <MetricRow>
+      <MetricCard
+        label={t('dashboard.metrics.open')}
+        value={formatNumber(totals.openCount)}
+        onPress={() => onSelect('open')}
+      />
+      <MetricCard
+        label={t('dashboard.metrics.reopened')}
+        value={formatRate(totals.reopeningRate)}
+        onPress={() => onSelect('reopened')}
+      />
+      <MetricCard
+        label={t('dashboard.metrics.rejected')}
+        value={formatRate(totals.rejectionRate)}
+        onPress={() => onSelect('rejected')}
+      />
+    </MetricRow>
   );
 }

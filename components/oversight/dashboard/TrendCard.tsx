@@ -17,7 +17,7 @@ import { Legend } from '../Legend';
 import { CHART_THEME } from './chartTheme';
 import { TrendTable, type TrendProps } from './TrendTable';
 
-const CHART_HEIGHT_DP = 170;
+const CHART_HEIGHT_DP = 150;
 /** The screen's padding and the card's padding and border, on both sides. */
 const HORIZONTAL_INSET_DP = 2 * (spacing.lg + spacing.md + 1);
 /** The chart divides its axis into four steps, and a count has no fractions. */

@@ -1,22 +1,22 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/components/ui/Card';
-import { Chip, ChipGroup } from '@/components/ui/Chips';
-import { DateField } from '@/components/ui/DateField';
 import { countRangeDays, getPresetRange, RANGE_PRESETS, type DateRange } from '@/domain/exports/dateRange';
 
-interface DateRangeCardProps {
+import { Chip, ChipGroup } from './Chips';
+import { DateField } from './DateField';
+
+interface DateRangeFieldsProps {
   range: DateRange;
   error: string | undefined;
   onChange: (range: DateRange) => void;
 }
 
-export function DateRangeCard({ range, error, onChange }: DateRangeCardProps): ReactElement {
+export function DateRangeFields({ range, error, onChange }: DateRangeFieldsProps): ReactElement {
   const { t } = useTranslation();
 
   return (
-    <Card title={t('recordExport.period')}>
+    <>
       <ChipGroup>
         {RANGE_PRESETS.map((preset) => {
           const presetRange = getPresetRange(preset, new Date());
@@ -42,6 +42,6 @@ export function DateRangeCard({ range, error, onChange }: DateRangeCardProps): R
         error={error}
         onChange={(toDate) => onChange({ ...range, toDate })}
       />
-    </Card>
+    </>
   );
 }
