@@ -4,6 +4,7 @@ import { prepareZXingModule } from 'barcode-detector';
 import { registerRootComponent } from 'expo';
 import { Asset } from 'expo-asset';
 import { browserLocalPersistence } from 'firebase/auth';
+import { disableNetwork } from 'firebase/firestore';
 import decoderAsset from 'zxing-wasm/reader/zxing_reader.wasm';
 
 import { AppRoot } from '@/AppRoot';
@@ -17,10 +18,13 @@ import { browserDevice } from './browserDevice';
 const decoderUri = Asset.fromModule(decoderAsset).uri;
 prepareZXingModule({ overrides: { locateFile: () => decoderUri } });
 
-const services = createServices({
-  config: devConfig,
-  device: browserDevice,
-  backends: createEmulatorBackends(window.location.hostname, browserLocalPersistence),
+const backends = createEmulatorBackends(window.location.hostname, browserLocalPersistence);
+const services = createServices({ config: devConfig, device: browserDevice, backends });
+
+// The emulator keeps the listeners of an unloaded page, and each one slows every later write.
+window.addEventListener('pagehide', ({ persisted }) => {
+  if (persisted) return;
+  for (const { firestore } of [backends.citizen, backends.official]) void disableNetwork(firestore);
 });
 
 registerRootComponent(() => <AppRoot services={services} />);

@@ -1,16 +1,12 @@
-import { expect, type Locator } from '@playwright/test';
+import { expect } from '@playwright/test';
 
+import { MOHI_COORDINATES } from '@/dev/seed/sampleAreas';
 import { TEST_LOGINS } from '@/dev/testLogins';
 import { createRemoteGp } from '@/tests/e2e/support/remoteGp';
 import { createSite } from '@/tests/support/sites';
-import { MOHI_COORDINATES } from '@/dev/seed/sampleAreas';
 
-import { defineTour } from './capture';
+import { defineTour, scrollToTop } from './capture';
 import { capturePdf } from './capturePdf';
-
-function scrollToTop(locator: Locator) {
-  return locator.evaluate((element) => element.parentElement.scrollIntoView());
-}
 
 defineTour('making an inspection', async (app, capture) => {
   const { t, page, pressButton, getControl, getText, openTab } = app;
@@ -94,6 +90,9 @@ defineTour('BDO inspections', async (app, capture) => {
   await openTab(t('tabs.inspections'));
   await expect(getText('Bus stand toilet')).toBeVisible();
   await capture('bdo-inspections');
+  await getText('Bus stand toilet').click();
+  await capture('bdo-inspection');
+  await pressButton(t('common.back'));
 
   await getControl('checkbox', t('inspectionFilters.dates')).click();
   await capture('bdo-inspections-dates');

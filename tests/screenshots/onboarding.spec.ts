@@ -5,6 +5,9 @@ import { defineTour } from './capture';
 defineTour('onboarding', async ({ t, page, pressButton, getText, fillField }, capture) => {
   await expect(getText(t('common.appName'))).toBeVisible();
   await capture('welcome');
+  await pressButton(t('welcome.privacy'));
+  await capture('privacy');
+  await pressButton(t('common.back'));
 
   await pressButton(t('welcome.continueAsCitizen'));
   await capture('location');
@@ -24,4 +27,8 @@ defineTour('onboarding', async ({ t, page, pressButton, getText, fillField }, ca
   await capture('login-unreachable');
   await pressButton(t('login.forgotPassword'));
   await capture('reset-password');
+  await page.context().setOffline(false);
+  await pressButton(t('passwordReset.send'));
+  await expect(getText(t('passwordReset.sentTitle'))).toBeVisible();
+  await capture('reset-password-sent');
 });

@@ -1,27 +1,14 @@
-import { expect, type Locator } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { MOHI_GP_ID } from '@/dev/seed/sampleAreas';
+import { SAMPLE_CONTRACTORS } from '@/dev/seed/sampleContractors';
 import { TEST_LOGINS } from '@/dev/testLogins';
 import { addCalendarMonths, getCalendarMonth } from '@/domain/time';
-import type { AppPage } from '@/tests/e2e/support/appPage';
 
-import { defineTour } from './capture';
+import { defineTour, scrollToTop } from './capture';
 
 const currentMonth = getCalendarMonth(new Date());
 const previousMonth = addCalendarMonths(currentMonth, -1);
-
-function scrollToTop(locator: Locator): Promise<void> {
-  return locator.evaluate((element) => {
-    element.style.scrollMarginTop = '28px';
-    element.scrollIntoView();
-  });
-}
-
-async function followLink({ t, pressButton, getControl }: AppPage, title: string): Promise<void> {
-  await pressButton(title);
-  await expect(getControl('heading', title)).toBeVisible();
-  await pressButton(t('common.back'));
-}
 
 defineTour('block dashboard', async (app, capture) => {
   const { t, page, pressButton, getControl, getText } = app;
@@ -67,7 +54,15 @@ defineTour('state dashboard', async (app, capture) => {
   await expect(getControl('button', t('tabs.rankings'))).toBeVisible();
   await capture('dashboard-state-district');
 
-  for (const title of [t('tabs.attendance'), t('tabs.contractors'), t('tabs.rankings')]) await followLink(app, title);
+  for (const name of ['attendance', 'rankings']) {
+    await pressButton(t(`tabs.${name}`));
+    await capture(`smd-${name}`);
+    await pressButton(t('common.back'));
+  }
+  await pressButton(t('tabs.contractors'));
+  await capture('smd-contractors');
+  await getText(SAMPLE_CONTRACTORS[0].name).click();
+  await capture('smd-contractor');
 });
 
 defineTour('district dashboard and rankings', async (app, capture) => {
@@ -75,7 +70,11 @@ defineTour('district dashboard and rankings', async (app, capture) => {
   await app.signIn(TEST_LOGINS.ceo);
   await expect(getText(t('dashboard.trend'))).toBeVisible();
   await capture('dashboard-district');
-  for (const title of [t('tabs.export'), t('admin.title')]) await followLink(app, title);
+  await pressButton(t('tabs.export'));
+  await capture('ceo-export');
+  await pressButton(t('common.back'));
+  await pressButton(/^(Khamnor|खमनोर)/);
+  await capture('dashboard-district-block');
 
   await page.goto(`/ceo/rankings?month=${previousMonth}`);
   await expect(getText(t('rankings.parts.inspectionScore.label'))).toBeVisible();

@@ -18,7 +18,7 @@ defineTour("joining a neighbour's complaint", async (app, capture) => {
   await capture('citizen-recording');
   await pressButton(t('voice.stopRecording'));
   await getControl('radio', t('complaintTypes.drainage')).click();
-  await getText(t('support.joinHint')).scrollIntoViewIfNeeded();
+  await expect(getText(t('support.joinHint'))).toBeInViewport();
   await capture('citizen-nearby-complaint');
 
   await pressButton(t('support.join'));

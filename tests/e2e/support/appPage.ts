@@ -72,7 +72,7 @@ export async function openAppPage(browser: Browser, options: AppOptions = {}) {
       const registration = page.waitForResponse('**/registerCitizen');
       await pressButton(t('common.continue'));
       await registration;
-      return page.evaluate(() => JSON.parse(localStorage.getItem('ujla-gaon/session/citizenUid') ?? '').value);
+      return readSessionValue(page, 'citizenUid');
     },
 
     async signIn({ officialId, password = TEST_PASSWORD }: { officialId: string; password?: string }): Promise<void> {
@@ -83,6 +83,10 @@ export async function openAppPage(browser: Browser, options: AppOptions = {}) {
       await expect(getControl('button', t('account.title'))).toBeVisible();
     },
   };
+}
+
+export function readSessionValue(page: Page, key: string) {
+  return page.evaluate((storageKey) => JSON.parse(localStorage.getItem(storageKey))?.value, `ujla-gaon/session/${key}`);
 }
 
 function collectErrors(page: Page): string[] {

@@ -21,7 +21,12 @@ export const test = baseTest.extend<{ openApp: (options?: AppOptions) => Promise
     });
 
     const errors = apps.flatMap((app) => app.errors);
-    await Promise.all(apps.map((app) => app.page.context().close()));
+    for (const { page } of apps) {
+      // Closing a context fires no pagehide event, on which the preview removes its Firestore listeners.
+      await page.context().setOffline(false);
+      await page.goto('about:blank');
+      await page.context().close();
+    }
     expect(errors).toEqual([]);
   },
 });
