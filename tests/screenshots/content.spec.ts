@@ -85,7 +85,7 @@ defineTour(
 );
 
 defineTour('CEO contractors', async (app, capture) => {
-  const { t, language, pressButton, getControl, getText, openTab } = app;
+  const { t, language, getControl, getText, openTab } = app;
   const [overdueProject, completedProject] = SAMPLE_PROJECTS;
   await app.signIn(TEST_LOGINS.ceo);
   await openTab(t('tabs.contractors'));
