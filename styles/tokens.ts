@@ -36,3 +36,6 @@ export const TOUCH_TARGET_DP = 48;
 
 /** Bars and tabs have a fixed share of the screen, so their text grows less than the content's. */
 export const MAX_BAR_FONT_SCALE = 1.3;
+
+/** For footers and banners, which do not scroll and must leave room for the content and the keyboard. */
+export const MAX_FIXED_AREA_FONT_SCALE = 1.5;

@@ -13,3 +13,6 @@ export const textVariants = {
   tab: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 22 },
 } as const;
 export type TextVariant = keyof typeof textVariants;
+
+/** Large text grows less than body text, as in Android's and iOS's own type scales. */
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.3, metric: 1.5, heading: 1.75 };

@@ -27,13 +27,15 @@ export function Welcome(): ReactElement {
   const { signOutReason } = useSessionState();
   const { primary } = useTheme().colors;
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
+  // The scene gives its space to large text, so that the first button stays in view.
+  const sceneHeightDp = (height * SCENE_HEIGHT_FRACTION) / Math.max(1, fontScale);
   const isFocused = useIsFocused();
 
   return (
     <ScrollView style={styles.screen} contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}>
       {isFocused && <StatusBar style="dark" />}
-      <View style={{ height: height * SCENE_HEIGHT_FRACTION }}>
+      <View style={{ height: sceneHeightDp }}>
         <VillageScene />
         <View style={[styles.language, { top: insets.top + spacing.lg }]}>
           <LanguageToggle />

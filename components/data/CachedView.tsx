@@ -2,8 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
 import { MessageState } from '@/components/ui/MessageState';
 import type { CachedQuery } from '@/lib/cache/useCachedQuery';
+import { navigateBack } from '@/lib/ui/navigateBack';
 import { layout } from '@/styles/layout';
 
 import { QueryFallback } from './QueryFallback';
@@ -31,7 +33,9 @@ export function CachedView<Data>({ query, children, header }: CachedViewProps<Da
         tone="neutral"
         title={t('sync.missingTitle')}
         message={t('refusals.notFound')}
-      />
+      >
+        <Button variant="tonal" icon="arrow-left" label={t('common.previousScreen')} onPress={navigateBack} />
+      </MessageState>
     );
   }
 

@@ -11,7 +11,7 @@ import type { CachedQuery } from '@/lib/cache/useCachedQuery';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { useUnsentCounts } from '@/lib/queue/useUnsentCounts';
 import { layout } from '@/styles/layout';
-import { spacing, tones, TOUCH_TARGET_DP } from '@/styles/tokens';
+import { MAX_FIXED_AREA_FONT_SCALE, spacing, tones, TOUCH_TARGET_DP } from '@/styles/tokens';
 
 /** Says when the screen's data is not current or work is unsent, and leads to the Uploads screen. */
 export function SyncBanner({ query }: { query: CachedQuery<unknown> }): ReactElement {
@@ -52,7 +52,7 @@ function BannerRow({ tone, icon, text }: StatusAppearance & { text: string }): R
       style={[layout.row, styles.banner, { backgroundColor: background }]}
     >
       <Icon name={icon} size={20} color={color} />
-      <Text variant="caption" color={color} style={layout.fill}>
+      <Text variant="caption" color={color} maxFontSizeMultiplier={MAX_FIXED_AREA_FONT_SCALE} style={layout.fill}>
         {text}
       </Text>
       <Icon name="chevron-right" size={20} color={color} />

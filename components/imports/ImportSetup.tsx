@@ -1,6 +1,6 @@
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { RECORD_ICONS } from '@/components/admin/recordIcons';
@@ -85,7 +85,9 @@ function ColumnGuide({ kind }: { kind: ImportKind }): ReactElement {
           <Divider />
           <View>
             <View style={layout.spreadRow}>
-              <Text variant="captionLabel">{column}</Text>
+              <Text variant="captionLabel" style={styles.columnName}>
+                {column}
+              </Text>
               <Text variant="caption" color={colors.text}>
                 {example}
               </Text>
@@ -97,3 +99,7 @@ function ColumnGuide({ kind }: { kind: ImportKind }): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  columnName: { maxWidth: '100%' },
+});

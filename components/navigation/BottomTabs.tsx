@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { Tabs } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -13,6 +13,9 @@ import type { strings } from '@/locales';
 import { layout } from '@/styles/layout';
 import { colors, MAX_BAR_FONT_SCALE, spacing } from '@/styles/tokens';
 import { fonts } from '@/styles/typography';
+
+/** The average width that a label and its gap need at the default font scale. */
+const TAB_WIDTH_DP = 68;
 
 interface BottomTab {
   /** The route's name in the layout's directory, and the key of its label. */
@@ -39,6 +42,8 @@ function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & { tabs:
   const { primary, primaryContainer } = useTheme().colors;
   // The bar grows behind an open keyboard, so the tab's screen ends above the keyboard.
   const minHeight = useBottomInset();
+  const fittingFontScale = useWindowDimensions().width / (tabs.length * TAB_WIDTH_DP);
+  const maxFontScale = Math.max(1, Math.min(fittingFontScale, MAX_BAR_FONT_SCALE));
 
   return (
     <View role="tablist" style={[styles.bar, { minHeight, paddingBottom: insets.bottom }]}>
@@ -69,7 +74,7 @@ function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & { tabs:
               // A word shrinks to fit, and is never broken across lines.
               numberOfLines={title.split(' ').length}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              maxFontSizeMultiplier={maxFontScale}
               style={isActive && styles.activeLabel}
             >
               {title}

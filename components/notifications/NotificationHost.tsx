@@ -3,10 +3,11 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MaxFontScaleContext } from '@/components/ui/Text';
 import { useServices } from '@/context/services';
 import { getNotificationPath } from '@/lib/notifications/getNotificationPath';
 import { useNotificationAnnouncer } from '@/lib/notifications/useNotificationAnnouncer';
-import { radius, spacing } from '@/styles/tokens';
+import { MAX_FIXED_AREA_FONT_SCALE, radius, spacing } from '@/styles/tokens';
 
 import { NotificationCard } from './NotificationCard';
 
@@ -28,7 +29,9 @@ export function NotificationHost(): ReactElement | null {
   if (!banner) return null;
   return (
     <View role="alert" style={[styles.banner, { top: insets.top + TOP_OFFSET_DP }]}>
-      <NotificationCard notification={banner} onOpen={dismissBanner} />
+      <MaxFontScaleContext value={MAX_FIXED_AREA_FONT_SCALE}>
+        <NotificationCard notification={banner} onOpen={dismissBanner} />
+      </MaxFontScaleContext>
     </View>
   );
 }

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { IconTile } from '@/components/ui/IconTile';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
 import type { EligibilityAssessment } from '@/domain/schemes/assessEligibility';
@@ -13,8 +12,9 @@ import { useFormat } from '@/lib/i18n/useFormat';
 import { layout } from '@/styles/layout';
 import { spacing } from '@/styles/tokens';
 
-import { ELIGIBILITY_APPEARANCES, SCHEME_ICONS } from './appearance';
-import { describeReason, describeSchemeKind } from './describeScheme';
+import { ELIGIBILITY_APPEARANCES } from './appearance';
+import { describeReason } from './describeScheme';
+import { SchemeHeading } from './SchemeHeading';
 import { StarButton } from './StarButton';
 
 interface SchemeCardProps {
@@ -32,13 +32,7 @@ export function SchemeCard({ scheme, assessment, isSaved, showsReason }: SchemeC
   return (
     <View>
       <Card onPress={() => router.push(`/citizen/scheme/${scheme.id}`)} style={styles.card}>
-        <View style={[layout.row, styles.heading]}>
-          <IconTile icon={SCHEME_ICONS[scheme.category]} />
-          <View style={layout.fill}>
-            <Text variant="title">{scheme.title[language]}</Text>
-            <Text variant="caption">{describeSchemeKind(scheme)}</Text>
-          </View>
-        </View>
+        <SchemeHeading scheme={scheme} />
         <View style={layout.spreadRow}>
           <Text variant="title" style={layout.shrink}>
             {scheme.highlight[language]}
@@ -48,15 +42,11 @@ export function SchemeCard({ scheme, assessment, isSaved, showsReason }: SchemeC
         {showsReason && <Text variant="caption">{describeReason(assessment)}</Text>}
       </Card>
       {/* A sibling of the card, because a screen reader cannot reach a button inside another. */}
-      <View style={styles.star}>
-        <StarButton scheme={scheme} isSaved={isSaved} />
-      </View>
+      <StarButton scheme={scheme} isSaved={isSaved} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  heading: { paddingRight: spacing.xxl + spacing.xs },
-  star: { position: 'absolute', top: spacing.md, right: spacing.xs },
 });

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { Card } from '@/components/ui/Card';
-import { IconTile } from '@/components/ui/IconTile';
 import { Notice } from '@/components/ui/Notice';
 import { PointList } from '@/components/ui/PointList';
 import { Text } from '@/components/ui/Text';
@@ -14,11 +13,11 @@ import { getCalendarMonth } from '@/domain/time';
 import { useProfile } from '@/lib/account/useProfile';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { useSavedSchemeIds } from '@/lib/schemes/useSavedSchemes';
-import { layout } from '@/styles/layout';
 
-import { ELIGIBILITY_APPEARANCES, SCHEME_ICONS } from './appearance';
-import { describeReason, describeSchemeKind, splitLines } from './describeScheme';
+import { ELIGIBILITY_APPEARANCES } from './appearance';
+import { describeReason, splitLines } from './describeScheme';
 import { SchemeConditions } from './SchemeConditions';
+import { SchemeHeading } from './SchemeHeading';
 import { StarButton } from './StarButton';
 
 export function SchemeDetail({ scheme }: { scheme: Scheme }): ReactElement {
@@ -33,16 +32,8 @@ export function SchemeDetail({ scheme }: { scheme: Scheme }): ReactElement {
   return (
     <>
       <Card>
-        <View style={layout.row}>
-          <IconTile icon={SCHEME_ICONS[scheme.category]} />
-          <View style={layout.fill}>
-            <Text variant="title" role="heading">
-              {scheme.title[language]}
-            </Text>
-            <Text variant="caption">{describeSchemeKind(scheme)}</Text>
-          </View>
-          <StarButton scheme={scheme} isSaved={isSaved} />
-        </View>
+        <SchemeHeading scheme={scheme} />
+        <StarButton scheme={scheme} isSaved={isSaved} />
         <View>
           <Text variant="metric" color={primary}>
             {scheme.highlight[language]}

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { MAX_NOTE_LENGTH } from '@/domain/limits';
 
-import { Chip, ChipGroup } from './Chips';
+import { Chip } from './Chips';
 import { Field, FieldError, type FieldProps } from './Field';
 import { Input } from './TextField';
 
@@ -26,7 +27,8 @@ export function ChoiceNoteField({ choices, value, onChange, error, ...field }: C
     <Field {...field}>
       {/* Above the choices, because on a small screen the input is below the viewport. */}
       {error !== undefined && <FieldError message={error} />}
-      <ChipGroup>
+      {/* One per line: wrapped chips would move under the finger when a check mark widens one. */}
+      <View>
         {choices.map((choice) => (
           <Chip
             key={choice}
@@ -36,7 +38,7 @@ export function ChoiceNoteField({ choices, value, onChange, error, ...field }: C
             onPress={() => selectChoice(choice)}
           />
         ))}
-      </ChipGroup>
+      </View>
       <Input
         multiline
         aria-label={field.label}

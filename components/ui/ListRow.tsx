@@ -8,6 +8,7 @@ import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from './useHasLargeText';
 
 interface ListRowProps {
   title: string;
@@ -22,9 +23,10 @@ interface ListRowProps {
 }
 
 export function ListRow({ title, description, icon, tone, trailing, onPress, children }: ListRowProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   const content = (
     <View style={[layout.row, styles.row]}>
-      {icon && <IconTile icon={icon} tone={tone} size={44} />}
+      {icon && !hasLargeText && <IconTile icon={icon} tone={tone} size={44} />}
       <View style={layout.fill}>
         <Text variant="label">{title}</Text>
         {Boolean(description) && <Text variant="caption">{description}</Text>}

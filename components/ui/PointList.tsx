@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { layout } from '@/styles/layout';
 import { spacing } from '@/styles/tokens';
+import { textVariants } from '@/styles/typography';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -17,12 +18,20 @@ interface PointListProps {
 
 export function PointList({ points, icon, iconColor }: PointListProps): ReactElement {
   const { primary, primaryContainer } = useTheme().colors;
+  const markerHeightDp = textVariants.body.lineHeight * useWindowDimensions().fontScale;
 
   return (
     <View style={styles.list}>
       {points.map((point, index) => (
         <View key={index} style={styles.point}>
-          <View style={[layout.center, styles.marker, !icon && { backgroundColor: primaryContainer }]}>
+          <View
+            style={[
+              layout.center,
+              styles.marker,
+              { minHeight: markerHeightDp },
+              !icon && { backgroundColor: primaryContainer },
+            ]}
+          >
             {icon ? (
               <Icon name={icon} size={20} color={iconColor ?? primary} />
             ) : (
@@ -41,5 +50,5 @@ export function PointList({ points, icon, iconColor }: PointListProps): ReactEle
 const styles = StyleSheet.create({
   list: { gap: spacing.sm },
   point: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  marker: { minWidth: 24, minHeight: 24, borderRadius: 12 },
+  marker: { minWidth: 24, borderRadius: 12 },
 });

@@ -8,6 +8,7 @@ import { colors, radius, spacing, tones, TOUCH_TARGET_DP, type Tone } from '@/st
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from './useHasLargeText';
 
 interface SegmentedControlProps<Value> {
   label: string;
@@ -23,9 +24,11 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const { primary, primaryContainer } = useTheme().colors;
+  const isVertical = useHasLargeText();
+  const dividerStyle = isVertical ? styles.topDivider : styles.leftDivider;
 
   return (
-    <View role="radiogroup" aria-label={label} style={styles.control}>
+    <View role="radiogroup" aria-label={label} style={[styles.control, !isVertical && styles.row]}>
       {options.map((option, index) => {
         const isSelected = option.value === value;
         const { text, background } = option.tone ? tones[option.tone] : { text: primary, background: primaryContainer };
@@ -35,7 +38,12 @@ export function SegmentedControl<Value>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, index > 0 && styles.divider, isSelected && { backgroundColor: background }]}
+            style={[
+              styles.segment,
+              !isVertical && layout.fill,
+              index > 0 && dividerStyle,
+              isSelected && { backgroundColor: background },
+            ]}
           >
             {isSelected && <Icon name="check" size={18} color={text} />}
             <Text variant={isSelected ? 'label' : 'body'} color={isSelected ? text : colors.text} style={layout.shrink}>
@@ -49,8 +57,8 @@ export function SegmentedControl<Value>({
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
   control: {
-    flexDirection: 'row',
     overflow: 'hidden',
     borderWidth: 1,
     borderColor: colors.outline,
@@ -58,7 +66,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   segment: {
-    flex: 1,
     minHeight: TOUCH_TARGET_DP,
     flexDirection: 'row',
     alignItems: 'center',
@@ -66,5 +73,6 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     padding: spacing.sm,
   },
-  divider: { borderLeftWidth: 1, borderColor: colors.outline },
+  topDivider: { borderTopWidth: 1, borderColor: colors.outline },
+  leftDivider: { borderLeftWidth: 1, borderColor: colors.outline },
 });

@@ -5,11 +5,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBottomInset } from '@/lib/ui/useBottomInset';
 import { layout } from '@/styles/layout';
-import { colors, radius, spacing } from '@/styles/tokens';
+import { colors, MAX_FIXED_AREA_FONT_SCALE, radius, spacing } from '@/styles/tokens';
 
 import { Footer } from './Footer';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { MaxFontScaleContext, Text } from './Text';
 import { ToastHost } from './ToastHost';
 
 interface SheetProps {
@@ -43,18 +43,26 @@ export function Sheet({ title, onClose, children, footer, isScrollable = true }:
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View style={[styles.sheet, !isScrollable && layout.fill, { paddingBottom: bottomInsetDp }]}>
           <View style={[layout.row, styles.header]}>
-            <Text variant="heading" role="heading" style={layout.fill}>
+            <Text
+              variant="heading"
+              role="heading"
+              maxFontSizeMultiplier={MAX_FIXED_AREA_FONT_SCALE}
+              style={layout.fill}
+            >
               {title}
             </Text>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </View>
-          {isScrollable ? (
-            <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-          ) : (
-            children
-          )}
+          {/* A sheet that a footer opens would inherit the footer's limit. */}
+          <MaxFontScaleContext value={undefined}>
+            {isScrollable ? (
+              <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                {children}
+              </ScrollView>
+            ) : (
+              children
+            )}
+          </MaxFontScaleContext>
           {footer !== undefined && <Footer>{footer}</Footer>}
         </View>
         {/* A modal is a window of its own, which would hide the root's toast. */}

@@ -1,8 +1,11 @@
-import type { ReactElement } from 'react';
+import { createContext, use, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 
 import { colors } from '@/styles/tokens';
-import { textVariants, type TextVariant } from '@/styles/typography';
+import { MAX_FONT_SCALES, textVariants, type TextVariant } from '@/styles/typography';
+
+/** Limits the font scale of every `Text` below it. */
+export const MaxFontScaleContext = createContext<number | undefined>(undefined);
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -13,7 +16,13 @@ interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', color, align, style, ...props }: TextProps): ReactElement {
   const defaultColor = variant === 'caption' ? colors.secondaryText : colors.text;
+  const maxFontScale = use(MaxFontScaleContext) ?? MAX_FONT_SCALES[variant];
+
   return (
-    <NativeText {...props} style={[textVariants[variant], { color: color ?? defaultColor, textAlign: align }, style]} />
+    <NativeText
+      maxFontSizeMultiplier={maxFontScale}
+      {...props}
+      style={[textVariants[variant], { color: color ?? defaultColor, textAlign: align }, style]}
+    />
   );
 }

@@ -33,7 +33,7 @@ export function SchematicMap({ markers }: MarkerMapProps): ReactElement {
         >
           <Icon name="map-marker" size={32} color={color} />
           {markers.length <= MAX_LABELLED_MARKER_COUNT && (
-            <Text variant="captionLabel" align="center">
+            <Text allowFontScaling={false} variant="captionLabel" align="center">
               {title}
             </Text>
           )}

@@ -68,7 +68,7 @@ defineTour('supervisor jobs', async (app, capture) => {
   await app.takePhoto();
   await pressButton(t('resolution.submit'));
   await capture('supervisor-resolve-invalid');
-  await getControl('checkbox', t('resolution.choices.1')).click();
+  await getControl('checkbox', t('resolution.choices.2')).click();
   await capture('supervisor-resolve');
 });
 

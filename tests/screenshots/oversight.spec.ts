@@ -93,7 +93,7 @@ defineTour('district dashboard and rankings', async (app, capture) => {
 
 defineTour('scorecard', async (app, capture) => {
   await app.continueAsCitizen();
-  await app.page.goto('/citizen/scorecard');
+  await app.getText(app.t('scorecard.title')).click();
   await expect(app.getText(app.t('scorecard.rating'))).toBeVisible();
   await capture('citizen-scorecard');
 });

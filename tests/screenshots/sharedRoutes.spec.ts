@@ -40,6 +40,8 @@ defineTour('shared routes as citizen', async (app, capture) => {
   await pressButton(t('common.back'));
   await pressButton(t('login.title'));
   await capture('citizen-login');
+  await pressButton(t('login.forgotPassword'));
+  await capture('citizen-reset-password');
 });
 
 defineTour('shared routes as supervisor', async (app, capture) => {

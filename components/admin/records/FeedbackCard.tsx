@@ -21,7 +21,8 @@ export function FeedbackCard({ feedback }: { feedback: Feedback }): ReactElement
     <RecordCard
       icon={role === 'citizen' ? 'account-outline' : 'badge-account-outline'}
       title={t(role === 'citizen' ? 'adminFeedback.citizen' : `roles.${role}`)}
-      details={[areaLabel, formatDateTime(createdAt)]}
+      details={[formatDateTime(createdAt)]}
+      areaLabel={areaLabel}
     >
       <Text selectable>{text}</Text>
       {screenshotUrl !== null && (

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SCHEME_ICONS } from '@/components/schemes/appearance';
+import { describeSchemeKind } from '@/components/schemes/describeScheme';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import type { Holiday } from '@/domain/attendance/holiday';
 import type { Contractor, Project } from '@/domain/contractors/contractor';
@@ -17,13 +18,12 @@ import { RecordCard } from '../list/RecordCard';
 import { RECORD_ICONS } from '../recordIcons';
 
 export function SchemeRecordCard({ scheme }: { scheme: Scheme }): ReactElement {
-  const { t } = useTranslation();
   const { language } = useFormat();
   return (
     <RecordCard
       icon={SCHEME_ICONS[scheme.category]}
       title={scheme.title[language]}
-      details={[t(`schemeLevels.${scheme.level}`), t(`schemeCategories.${scheme.category}`)]}
+      details={[describeSchemeKind(scheme)]}
       isArchived={scheme.isArchived}
       onPress={() => router.push(`/admin/schemes/${scheme.id}`)}
     />

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { CachedList } from '@/components/data/CachedList';
 import { EmptyState, MessageState } from '@/components/ui/MessageState';
@@ -34,15 +35,6 @@ export function DistrictAttendance({ districtId }: { districtId: string }): Reac
   const rows = query.data?.rows.filter((row) => view === 'table' && matchesReportFilter(row, filter));
 
   function renderOverview(report: AttendanceReport): ReactElement {
-    if (report.counts.all === 0) {
-      return (
-        <EmptyState
-          icon="account-off-outline"
-          title={t('attendance.noSupervisorsTitle')}
-          message={t('attendance.noSupervisorsMessage')}
-        />
-      );
-    }
     return (
       <>
         <ReportSummary report={report} />
@@ -65,29 +57,38 @@ export function DistrictAttendance({ districtId }: { districtId: string }): Reac
     setView('table');
   }
 
-  const hasEmptyTable = view === 'table' && query.data?.counts.all !== 0;
+  function renderEmptyState(): ReactElement {
+    if (query.data?.counts.all === 0) {
+      return (
+        <EmptyState
+          icon="account-off-outline"
+          title={t('attendance.noSupervisorsTitle')}
+          message={t('attendance.noSupervisorsMessage')}
+        />
+      );
+    }
+    if (view !== 'table') return <View />;
+    return (
+      <MessageState
+        icon="account-search-outline"
+        tone="neutral"
+        title={t('attendanceReport.noRowsTitle')}
+        message={t('attendanceReport.noRowsMessage')}
+      />
+    );
+  }
+
   return (
     <CachedList
       query={{ ...query, data: rows }}
       header={
         <>
           <ReportControls request={request} onChangeDate={setDate} onChangeBlock={setBlockId} />
-          {query.data && renderOverview(query.data)}
+          {query.data && query.data.counts.all > 0 && renderOverview(query.data)}
         </>
       }
       renderItem={(row) => <ReportRowCard row={row} request={request} />}
-      emptyState={
-        <>
-          {hasEmptyTable && (
-            <MessageState
-              icon="account-search-outline"
-              tone="neutral"
-              title={t('attendanceReport.noRowsTitle')}
-              message={t('attendanceReport.noRowsMessage')}
-            />
-          )}
-        </>
-      }
+      emptyState={renderEmptyState()}
     />
   );
 }

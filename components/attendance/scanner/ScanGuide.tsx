@@ -5,7 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { layout } from '@/styles/layout';
-import { colors, radius, spacing } from '@/styles/tokens';
+import { colors, MAX_BAR_FONT_SCALE, radius, spacing } from '@/styles/tokens';
 
 const CORNERS_PATH = 'M4 26V11q0-7 7-7h15M74 4h15q7 0 7 7v15M96 74v15q0 7-7 7H74M26 96H11q-7 0-7-7V74';
 
@@ -21,7 +21,7 @@ export function ScanGuide({ prompt, isBusy }: { prompt: string; isBusy: boolean 
       </View>
       <View aria-live="polite" style={[layout.row, styles.prompt]}>
         {isBusy ? <ActivityIndicator color={colors.text} aria-hidden /> : <Icon name="qrcode" color={colors.text} />}
-        <Text variant="label" style={layout.shrink}>
+        <Text variant="label" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={layout.shrink}>
           {prompt}
         </Text>
       </View>

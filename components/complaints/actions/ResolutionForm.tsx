@@ -1,5 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
 
 import { DraftScreen } from '@/components/drafts/DraftScreen';
 import { AddPhotoTile } from '@/components/media/AddPhotoTile';
@@ -28,11 +29,14 @@ export function ResolutionForm({ complaint }: { complaint: Complaint }): ReactEl
   const photoPosition = usePhotoPosition(position, (newPosition) => draft.update({ position: newPosition }));
   const [isCameraOpen, setIsCameraOpen] = useState(photoUrl === null);
   const [showsErrors, setShowsErrors] = useState(false);
+  const scrollRef = useRef<ScrollView>(null);
+  const noteOffsetDp = useRef(0);
   const hasNote = requiredNoteSchema.safeParse(note).success;
 
   const submit = useAction(async () => {
     if (!photoUrl || !hasNote) {
       playHaptic('error');
+      scrollRef.current?.scrollTo({ y: photoUrl ? noteOffsetDp.current : 0 });
       return setShowsErrors(true);
     }
     await draft.submit(photoUrl, await photoPosition.waitForPosition());
@@ -64,7 +68,7 @@ export function ResolutionForm({ complaint }: { complaint: Complaint }): ReactEl
       isEmpty={!photoUrl && !hasNote}
       footer={<Button icon="check" label={t('resolution.submit')} isLoading={submit.isRunning} onPress={submit.run} />}
     >
-      <ScrollContent>
+      <ScrollContent ref={scrollRef}>
         <Card>
           <BeforeAfter beforeUrls={complaint.photoUrls} afterUrl={photoUrl}>
             <AddPhotoTile label={t('resolution.takePhoto')} onPress={() => setIsCameraOpen(true)} style={layout.fill} />
@@ -82,13 +86,15 @@ export function ResolutionForm({ complaint }: { complaint: Complaint }): ReactEl
             </>
           )}
         </Card>
-        <ChoiceNoteField
-          label={t('resolution.note')}
-          choices={t('resolution.choices', { returnObjects: true })}
-          value={note}
-          onChange={(text) => draft.update({ note: text })}
-          error={showsErrors && !hasNote ? t('resolution.noteRequired') : undefined}
-        />
+        <View onLayout={({ nativeEvent }) => (noteOffsetDp.current = nativeEvent.layout.y)}>
+          <ChoiceNoteField
+            label={t('resolution.note')}
+            choices={t('resolution.choices', { returnObjects: true })}
+            value={note}
+            onChange={(text) => draft.update({ note: text })}
+            error={showsErrors && !hasNote ? t('resolution.noteRequired') : undefined}
+          />
+        </View>
       </ScrollContent>
     </DraftScreen>
   );

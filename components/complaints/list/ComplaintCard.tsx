@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Photo } from '@/components/media/Photo';
 import { Card } from '@/components/ui/Card';
@@ -10,6 +10,8 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { Complaint } from '@/domain/complaints/complaint';
 import { layout } from '@/styles/layout';
 import { spacing } from '@/styles/tokens';
+
+const CAPTION_LINE_COUNT = 2;
 
 interface ComplaintCardProps {
   complaint: Complaint;
@@ -22,6 +24,7 @@ interface ComplaintCardProps {
 
 export function ComplaintCard({ complaint, caption, chips, children, actions }: ComplaintCardProps): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const [photoUrl] = complaint.photoUrls;
 
   return (
@@ -30,7 +33,7 @@ export function ComplaintCard({ complaint, caption, chips, children, actions }: 
         {photoUrl !== undefined && <Photo url={photoUrl} label={t('complaints.photo')} style={styles.photo} />}
         <View style={layout.fill}>
           <Text variant="title">{t(`complaintTypes.${complaint.type}`)}</Text>
-          <Text variant="caption" numberOfLines={2}>
+          <Text variant="caption" numberOfLines={Math.ceil(CAPTION_LINE_COUNT * fontScale)}>
             {complaint.supporterCount > 0
               ? `${caption} · ${t('support.households', { count: complaint.supporterCount + 1 })}`
               : caption}
