@@ -5,7 +5,7 @@ import { LANGUAGES } from '@/domain/language';
 import { readSessionValue, type AppOptions, type AppPage } from '@/tests/e2e/support/appPage';
 import { test } from '@/tests/e2e/support/fixtures';
 
-import { OUTPUT_DIRECTORY, recordCapture } from './routeCoverage';
+import { recordCapture } from './routeCoverage';
 
 // The last size is the one at which the test continues.
 const VIEWPORTS = [
@@ -54,7 +54,7 @@ async function captureScreen({ page, language }: AppPage, name: string): Promise
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
     await page.waitForTimeout(SETTLE_MS);
-    await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${language}-${viewport.width}/${name}.png` });
+    await page.screenshot({ path: `artifacts/screenshots/${language}-${viewport.width}/${name}.png` });
   }
   recordCapture(language, await readViewer(page), new URL(page.url()).pathname);
 

@@ -1,9 +1,9 @@
 import { appendFileSync, readdirSync, readFileSync } from 'node:fs';
 
+import { test } from '@playwright/test';
+
 import { ADMIN_ROLES, OFFICIAL_ROLES, ROLES, type Role } from '@/domain/accounts/roles';
 import type { Language } from '@/domain/language';
-
-export const OUTPUT_DIRECTORY = 'artifacts/screenshots';
 
 type Viewer = Role | 'signedOut';
 
@@ -26,8 +26,9 @@ const VIEWERS_BY_FILE_PREFIX: [string, readonly Viewer[]][] = [
   ['', ['signedOut', 'citizen']],
 ];
 
+/** Playwright empties its output directory before each run. */
 function getLogPath(language: Language): string {
-  return `${OUTPUT_DIRECTORY}/routes-${language}.txt`;
+  return `${test.info().project.outputDir}/routes-${language}.txt`;
 }
 
 /** Layouts and +not-found, which redirects, have no screen of their own. */
