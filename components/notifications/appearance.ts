@@ -20,6 +20,9 @@ const APPEARANCES_BY_KIND: Record<string, StatusAppearance> = {
   supportedComplaintChanged: { tone: 'info', icon: 'home-group' },
   attendanceVoided: { tone: 'danger', icon: 'calendar-remove-outline' },
   eventPublished: { tone: 'verified', icon: 'calendar-star' },
+  eventChanged: { tone: 'warning', icon: 'calendar-edit' },
+  eventMoved: { tone: 'warning', icon: 'calendar-edit' },
+  eventCancelled: { tone: 'danger', icon: 'calendar-remove-outline' },
 };
 
 /** A newer server can send a `kind` that this build lacks. */

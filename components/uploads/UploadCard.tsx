@@ -45,35 +45,35 @@ export function UploadCard({ item }: { item: QueueItem }): ReactElement {
               key={url}
               url={url}
               galleryUrls={photoUrls}
-              label={t('media.photoPosition', { position: index + 1, total: photoUrls.length })}
+              label={t('media.photoPosition', { position: index + 1, fileCount: photoUrls.length })}
               style={styles.photo}
             />
           ))}
         </View>
       )}
       {delivery.status === 'failed' ? (
-        <Failure itemId={item.id} refusal={delivery.refusal} />
+        <UploadFailure itemId={item.id} refusal={delivery.refusal} />
       ) : (
-        <Progress item={item} />
+        <UploadProgress item={item} />
       )}
     </Card>
   );
 }
 
-function Progress({ item }: { item: QueueItem }): ReactElement {
+function UploadProgress({ item }: { item: QueueItem }): ReactElement {
   const { t } = useTranslation();
   const liveFraction = useUploadProgress(item.id);
-  const total = Object.keys(item.media).length;
-  const sent = Object.values(item.media).filter(Boolean).length;
-  if (total === 0) return <DeliveryChip status="pending" />;
+  const fileCount = Object.keys(item.media).length;
+  const sentCount = Object.values(item.media).filter(Boolean).length;
+  if (fileCount === 0) return <DeliveryChip status="pending" />;
 
   const label =
     liveFraction === null
-      ? t('uploads.filesSent', { sent, total })
+      ? t('uploads.filesSent', { sentCount, fileCount })
       : t('uploads.sending', { percent: Math.round(liveFraction * 100) });
   return (
     <>
-      <ProgressBar fraction={liveFraction ?? sent / total} label={label} />
+      <ProgressBar fraction={liveFraction ?? sentCount / fileCount} label={label} />
       <View style={layout.spreadRow}>
         <DeliveryChip status="pending" />
         <Text variant="caption">{label}</Text>
@@ -82,7 +82,7 @@ function Progress({ item }: { item: QueueItem }): ReactElement {
   );
 }
 
-function Failure({ itemId, refusal }: { itemId: string; refusal: Refusal }): ReactElement {
+function UploadFailure({ itemId, refusal }: { itemId: string; refusal: Refusal }): ReactElement {
   const { t } = useTranslation();
   const { queue } = useServices();
   const retry = useAction(() => queue.retry(itemId));

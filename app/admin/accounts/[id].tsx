@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { AccountDetail } from '@/components/accounts/AccountDetail';
+import { AccountDetail } from '@/components/admin/accounts/AccountDetail';
 
 export default function AccountDetailScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();

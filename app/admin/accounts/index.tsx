@@ -1,1 +1,1 @@
-export { AccountList as default } from '@/components/accounts/AccountList';
+export { AccountList as default } from '@/components/admin/accounts/AccountList';

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { NewAccount } from '@/components/accounts/NewAccount';
+import { NewAccount } from '@/components/admin/accounts/NewAccount';
 import type { PostingSuggestion } from '@/lib/accounts/initialPosting';
 
 export default function NewAccountScreen(): ReactElement {

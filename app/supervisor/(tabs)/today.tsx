@@ -5,6 +5,7 @@ import { TodayAttendanceCard } from '@/components/attendance/TodayAttendanceCard
 import { JobCard } from '@/components/complaints/list/JobCard';
 import { CachedList } from '@/components/data/CachedList';
 import { TabScreen } from '@/components/navigation/TabScreen';
+import { joinDetails } from '@/components/ui/joinDetails';
 import { EmptyState } from '@/components/ui/MessageState';
 import { Text } from '@/components/ui/Text';
 import { useArea } from '@/lib/areas/useAreas';
@@ -25,7 +26,7 @@ export default function TodayScreen(): ReactElement {
   const subtitleParts = [formatPattern(new Date(), 'EEEE, d MMMM'), gp && formatAreaName(gp)];
 
   return (
-    <TabScreen title={t('tabs.today')} subtitle={subtitleParts.filter(Boolean).join(' · ')}>
+    <TabScreen title={t('tabs.today')} subtitle={joinDetails(subtitleParts)}>
       <CachedList
         query={jobs}
         header={

@@ -2,14 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { CachedList } from '@/components/data/CachedList';
-import { ListRow } from '@/components/ui/ListRow';
+import { PickerSheet } from '@/components/data/PickerSheet';
 import { MessageState } from '@/components/ui/MessageState';
-import { NoMatchState } from '@/components/ui/NoMatchState';
-import { SearchField } from '@/components/ui/SearchField';
 import { SelectField } from '@/components/ui/SelectField';
-import { Sheet } from '@/components/ui/Sheet';
-import { matchesSearch } from '@/domain/search';
 import { useContractor } from '@/lib/contractors/districtQueries';
 import { useDistrictContractors } from '@/lib/contractors/useDistrictContractors';
 
@@ -26,10 +21,8 @@ export function FormContractorField<Values extends FieldValues, Output>({
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
   const [isOpen, setIsOpen] = useState(false);
-  const [searchText, setSearchText] = useState('');
   const selected = useContractor(field.value);
   const contractors = useDistrictContractors(isOpen ? districtId : null);
-  const matches = contractors.data?.filter((item) => matchesSearch([item.name, item.registrationNo], searchText));
 
   function selectContractor(contractorId: string): void {
     field.onChange(contractorId);
@@ -46,29 +39,22 @@ export function FormContractorField<Values extends FieldValues, Output>({
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Sheet title={props.label} onClose={() => setIsOpen(false)} isScrollable={false}>
-          <CachedList
-            query={{ ...contractors, data: matches }}
-            hasSyncBanner={false}
-            header={
-              <SearchField label={t('contractors.searchLabel')} value={searchText} onChangeText={setSearchText} />
-            }
-            renderItem={(item) => (
-              <ListRow title={item.name} description={item.registrationNo} onPress={() => selectContractor(item.id)} />
-            )}
-            emptyState={
-              searchText ? (
-                <NoMatchState />
-              ) : (
-                <MessageState
-                  icon={RECORD_ICONS.contractor}
-                  title={t('contractors.districtEmptyTitle')}
-                  message={t('adminRecords.project.addContractorFirst')}
-                />
-              )
-            }
-          />
-        </Sheet>
+        <PickerSheet
+          title={props.label}
+          searchLabel={t('contractors.searchLabel')}
+          query={contractors}
+          getSearchTerms={(item) => [item.name, item.registrationNo]}
+          describeItem={(item) => ({ title: item.name, description: item.registrationNo })}
+          emptyState={
+            <MessageState
+              icon={RECORD_ICONS.contractor}
+              title={t('contractors.districtEmptyTitle')}
+              message={t('adminRecords.project.addContractorFirst')}
+            />
+          }
+          onSelect={(item) => selectContractor(item.id)}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   );

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
+import { joinDetails } from '@/components/ui/joinDetails';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
 import type { OfficialUser } from '@/domain/accounts/user';
@@ -42,7 +43,7 @@ function AccountRow({ account, areaLabel, trailing }: AccountCardProps & { trail
       />
       <View style={layout.fill}>
         <Text variant="label">{account.name}</Text>
-        <Text variant="caption">{[t(`accounts.roles.${account.role}`), areaLabel].filter(Boolean).join(' · ')}</Text>
+        <Text variant="caption">{joinDetails([t(`accounts.roles.${account.role}`), areaLabel])}</Text>
         <View style={layout.wrappingRow}>
           <Text variant="caption" style={layout.shrink}>
             {account.officialId}
