@@ -2,7 +2,7 @@ import { privacy } from './privacy';
 
 const en = {
   profile: {
-    scorecardHint: 'How many complaints were fixed',
+    scorecardHint: 'How fast work gets done',
     notifications: 'Get notifications',
     notificationsOn: 'News reaches this phone',
     notificationsOff: 'No news is sent to you',

@@ -7,6 +7,7 @@ import { colors, spacing, type Tone } from '@/styles/tokens';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
+import { useHasLargeText } from './useHasLargeText';
 
 interface MessageProps {
   title: string;
@@ -17,6 +18,7 @@ interface MessageProps {
 
 /** Fills a list that has no items with the village scene and what to do next. */
 export function EmptyState({ icon, ...props }: MessageProps & { icon?: IconName }): ReactElement {
+  const hasLargeText = useHasLargeText();
   const illustration = (
     <View>
       <View style={styles.scene}>
@@ -29,7 +31,7 @@ export function EmptyState({ icon, ...props }: MessageProps & { icon?: IconName 
       )}
     </View>
   );
-  return <MessageLayout {...props} illustration={illustration} />;
+  return <MessageLayout {...props} illustration={!hasLargeText && illustration} />;
 }
 
 /** Reports an outcome, an error or a missing permission. */

@@ -44,6 +44,12 @@ export function MetricRow({ children }: { children: ReactNode }): ReactElement {
 const styles = StyleSheet.create({
   // The smaller right padding lets "100%" keep its size at 320 dp.
   card: { flexGrow: 1, gap: 0, paddingRight: spacing.xs },
-  fullWidthCard: { flexBasis: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  fullWidthCard: {
+    flexBasis: '100%',
+    flexDirection: 'row-reverse',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingRight: spacing.md,
+  },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

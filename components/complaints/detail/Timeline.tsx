@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { IconText } from '@/components/ui/IconText';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import type { ComplaintView } from '@/lib/complaints/complaintView';
 import { useTimeline, type TimelineEvent } from '@/lib/complaints/useTimeline';
 import { useFormat } from '@/lib/i18n/useFormat';
@@ -47,6 +48,7 @@ interface TimelineRowProps {
 function TimelineRow({ event, isLast, showsPhoto }: TimelineRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatPattern } = useFormat();
+  const hasLargeText = useHasLargeText();
   const systemTitle = event.toStatus === 'closed' ? t('timeline.autoClosed') : t('timeline.unassigned');
   const title =
     event.actorRole === 'system' ? systemTitle : t(`timeline.${event.toStatus}`, { name: event.assigneeName ?? '' });
@@ -64,7 +66,7 @@ function TimelineRow({ event, isLast, showsPhoto }: TimelineRowProps): ReactElem
       <View style={[layout.fill, !isLast && styles.spaced]}>
         <View style={[layout.spreadRow, styles.heading]}>
           {' '}
-          <Text variant="label" style={layout.shrink}>
+          <Text variant="label" style={hasLargeText ? layout.shrink : layout.fill}>
             {title}
           </Text>
           <Text variant="caption">{formatPattern(event.at, `d ${t('time.shortMonthPattern')}`)}</Text>
@@ -82,7 +84,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
   iconColumn: { alignItems: 'center' },
   connector: { flex: 1, width: 2, backgroundColor: colors.border },
-  heading: { paddingTop: 2 },
+  heading: { alignItems: 'flex-start', paddingTop: 2 },
   spaced: { paddingBottom: spacing.lg },
   photo: { width: 72, height: 72, marginTop: spacing.xs },
 });
