@@ -20,7 +20,7 @@ let areas;
 let citizenIds;
 
 beforeEach(async () => {
-  await context.firestore.recursiveDelete(events);
+  for (const { ref } of (await events.get()).docs) await ref.delete();
   areas = await createAreas(context);
   citizenIds = await createCitizenUsers(context, areas.gp, CITIZEN_COUNT);
 });
