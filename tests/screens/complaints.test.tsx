@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createWrites, writeDocuments } from '@/dev/seed/history/writeDocuments';
 import { formatComplaintNumber } from '@/domain/complaints/complaintNumber';
 import { createTransitionOperation } from '@/lib/complaints/useStatusChange';
-import { createComplaintInStatus, fileComplaint } from '@/tests/support/complaints';
+import { changeStatus, createComplaintInStatus, fileComplaint } from '@/tests/support/complaints';
 import { createUniqueId } from '@/tests/support/context';
 import { readComplaint, readGpComplaints } from '@/tests/support/documents';
 import { createPosition } from '@/tests/support/requests';
@@ -249,6 +249,25 @@ describe('a VDO', () => {
 
     await waitForComplaint(complaint.id, { status: 'assigned', assigneeId: idleSupervisor.uid });
   });
+});
+
+it("a supervisor sees the citizen's reason on a job that was reopened", async () => {
+  const complaint = await createComplaintInStatus(fixture, 'reopened');
+  await changeStatus(fixture, complaint, 'assigned');
+
+  await launchAsOfficial(fixture.supervisor);
+
+  expect(await screen.findByText(`“${complaint.concernReason}”`)).toBeOnTheScreen();
+});
+
+it('a supervisor who opens a reassigned job is told that it is no longer theirs', async () => {
+  const complaint = await createComplaintInStatus(fixture, 'assigned');
+  const otherSupervisor = await createOfficial(fixture.context, 'supervisor', fixture.gp);
+  await changeStatus(fixture, complaint, 'assigned', { assigneeId: otherSupervisor.uid });
+
+  await launchAsOfficial(fixture.supervisor, `/complaints/${complaint.id}`);
+
+  expect(await screen.findByText('This job is no longer yours')).toBeOnTheScreen();
 });
 
 it('a supervisor with more jobs than one page sees their exact number', async () => {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ComplaintFooter } from '@/components/complaints/detail/ComplaintFooter';
 import { ComplaintOverview } from '@/components/complaints/detail/ComplaintOverview';
+import { ReassignedJobScreen } from '@/components/complaints/detail/ReassignedJobScreen';
 import { StatusActions } from '@/components/complaints/detail/StatusActions';
 import { Timeline } from '@/components/complaints/detail/Timeline';
 import { CachedView } from '@/components/data/CachedView';
@@ -11,6 +12,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { formatComplaintNumber } from '@/domain/complaints/complaintNumber';
 import { getAllowedStatuses } from '@/domain/complaints/stateMachine';
+import { getRefusal } from '@/lib/api/errors';
 import { useComplaint } from '@/lib/complaints/useComplaint';
 import { useIdentity } from '@/lib/session/useIdentity';
 
@@ -21,6 +23,7 @@ export default function ComplaintScreen(): ReactElement {
   const query = useComplaint(id);
   const { data } = query;
 
+  if (role === 'supervisor' && getRefusal(query.error)) return <ReassignedJobScreen />;
   return (
     <Screen
       title={data ? t(`complaintTypes.${data.type}`) : t('complaints.complaint')}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Text } from '@/components/ui/Text';
 import { DeliveryChip } from '@/components/uploads/DeliveryChip';
 import { getPreciseCoordinates } from '@/domain/complaints/duplicates';
 import { getDistanceM, type Position } from '@/domain/position';
@@ -8,7 +9,7 @@ import type { ComplaintView } from '@/lib/complaints/complaintView';
 import { useFormat } from '@/lib/i18n/useFormat';
 
 import { ComplaintActions } from '../actions/ComplaintActions';
-import { DueChip } from '../ComplaintChips';
+import { ComplaintStatusChip, DueChip } from '../ComplaintChips';
 import { ComplaintCard } from './ComplaintCard';
 
 interface JobCardProps {
@@ -21,6 +22,7 @@ export function JobCard({ complaint, currentPosition }: JobCardProps): ReactElem
   const { t } = useTranslation();
   const { formatAge, formatDistance } = useFormat();
   const coordinates = getPreciseCoordinates(complaint);
+  const wasReopened = complaint.reopenCount > 0;
 
   const caption =
     coordinates && currentPosition
@@ -34,10 +36,17 @@ export function JobCard({ complaint, currentPosition }: JobCardProps): ReactElem
       chips={
         <>
           <DueChip complaint={complaint} />
+          {wasReopened && <ComplaintStatusChip status="reopened" />}
           {complaint.hasPendingChange && <DeliveryChip status="pending" />}
         </>
       }
       actions={<ComplaintActions complaint={complaint} />}
-    />
+    >
+      {wasReopened && (
+        <Text variant="caption" numberOfLines={2}>
+          “{complaint.concernReason}”
+        </Text>
+      )}
+    </ComplaintCard>
   );
 }

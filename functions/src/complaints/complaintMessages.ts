@@ -21,6 +21,10 @@ function describeAge({ gpName, createdAt, updatedAt }: Complaint): LocalizedText
   };
 }
 
+function describeAssignee({ assigneeName }: Complaint): LocalizedText {
+  return { en: `${assigneeName} will do the work.`, hi: `यह काम ${assigneeName} को सौंपा गया है।` };
+}
+
 const TEMPLATES = {
   complaintSubmitted: {
     title: { en: 'New complaint', hi: 'नई शिकायत' },
@@ -36,14 +40,15 @@ const TEMPLATES = {
   },
   complaintAssigned: {
     title: { en: 'Complaint assigned', hi: 'शिकायत सौंपी गई' },
-    getDetail: ({ assigneeName }) => ({
-      en: `${assigneeName} will do the work.`,
-      hi: `यह काम ${assigneeName} को सौंपा गया है।`,
-    }),
+    getDetail: describeAssignee,
   },
   workAssigned: {
     title: { en: 'New work for you', hi: 'आपके लिए नया काम' },
     getDetail: () => ({ en: 'See the photo and start the work.', hi: 'फ़ोटो देखकर काम शुरू करें।' }),
+  },
+  workReassigned: {
+    title: { en: 'This job is no longer yours', hi: 'यह काम अब आपके पास नहीं है' },
+    getDetail: describeAssignee,
   },
   workReturned: {
     title: { en: 'Assign this complaint again', hi: 'यह शिकायत फिर से सौंपें' },

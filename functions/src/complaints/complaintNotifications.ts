@@ -1,5 +1,5 @@
 import type { OfficialUser } from '@/domain/accounts/user';
-import type { Complaint, ComplaintStatus } from '@/domain/complaints/complaint';
+import { ASSIGNED_STATUSES, type Complaint, type ComplaintStatus } from '@/domain/complaints/complaint';
 
 import type { ServerContext } from '../core/context';
 import { notifyOfficers, notifyRecipients, notifyUser } from '../notifications/notify';
@@ -33,8 +33,12 @@ export async function notifySubmission(
   }
 }
 
-/** Sends the notifications for the status that a transition has just given `complaint`. */
-export async function notifyStatusChange(context: ServerContext, complaint: Complaint): Promise<void> {
+/** Sends the notifications for the transition that changed `previous` into `complaint`. */
+export async function notifyStatusChange(
+  context: ServerContext,
+  previous: Complaint,
+  complaint: Complaint,
+): Promise<void> {
   const { citizenId, assigneeId, status } = complaint;
   const kinds = MESSAGE_KINDS_BY_STATUS[status];
 
@@ -43,6 +47,9 @@ export async function notifyStatusChange(context: ServerContext, complaint: Comp
   }
   if (kinds.assignee && assigneeId) {
     await notifyUser(context, assigneeId, createComplaintMessage(kinds.assignee, complaint));
+  }
+  if (ASSIGNED_STATUSES.includes(previous.status) && previous.assigneeId && previous.assigneeId !== assigneeId) {
+    await notifyUser(context, previous.assigneeId, createComplaintMessage('workReassigned', complaint));
   }
   if (kinds.vdo) {
     await notifyOfficers(context, 'vdo', complaint, createComplaintMessage(kinds.vdo, complaint));

@@ -49,7 +49,7 @@ export const transitionComplaint = defineHandler(
 
       return {
         result: { status: changedComplaint.status },
-        afterCommit: () => notifyStatusChange(context, changedComplaint),
+        afterCommit: () => notifyStatusChange(context, complaint, changedComplaint),
       };
     }),
 );

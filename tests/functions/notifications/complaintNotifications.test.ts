@@ -6,7 +6,7 @@ import { createArea } from '@/tests/support/areas';
 import { changeStatus, createComplaintInStatus, fileComplaint } from '@/tests/support/complaints';
 import { readNotifications } from '@/tests/support/documents';
 import { createStaffedGp } from '@/tests/support/staffedGp';
-import { createCitizen, deactivateOfficial } from '@/tests/support/users';
+import { createCitizen, createOfficial, deactivateOfficial } from '@/tests/support/users';
 
 jest.mock('firebase-functions/logger');
 
@@ -26,6 +26,18 @@ it('notifies each party of the steps that concern them', async () => {
   expect(await readKinds(citizenId)).toEqual(['complaintVerified', 'complaintAssigned', 'complaintResolved']);
   expect(await readKinds(fixture.vdo.uid)).toEqual(['complaintSubmitted', 'complaintReopened']);
   expect(await readKinds(fixture.supervisor.uid)).toEqual(['workAssigned']);
+});
+
+it.each([
+  ['inProgress', ['workAssigned', 'workReassigned']],
+  ['reopened', ['workAssigned']],
+])('after a reassignment from %s the earlier supervisor has %j', async (status, expectedKinds) => {
+  const complaint = await createComplaintInStatus(fixture, status);
+  const otherSupervisor = await createOfficial(context, 'supervisor', fixture.gp);
+
+  await changeStatus(fixture, complaint, 'assigned', { assigneeId: otherSupervisor.uid });
+
+  expect(await readKinds(fixture.supervisor.uid)).toEqual(expectedKinds);
 });
 
 it("gives the reason for a rejection in the citizen's language", async () => {
