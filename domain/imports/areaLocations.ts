@@ -1,14 +1,14 @@
 import { geohashForLocation } from 'geofire-common';
 
 import type { Area } from '../areas/area';
+import { getCentroid } from '../areas/centroid';
 import type { Coordinates } from '../position';
 
 // Five decimals of a degree are about 1 m.
 const CENTROID_DECIMAL_COUNT = 5;
 
-function getActiveGpCoordinates({ type, isArchived, centroidLat, centroidLng }: Area): Coordinates | null {
-  if (type !== 'gp' || isArchived || centroidLat === null || centroidLng === null) return null;
-  return { lat: centroidLat, lng: centroidLng };
+function getActiveGpCoordinates(area: Area): Coordinates | null {
+  return area.type === 'gp' && !area.isArchived ? getCentroid(area) : null;
 }
 
 function getMeanDegrees(values: number[]): number | null {

@@ -2,6 +2,7 @@ import { collection, endBefore, getDocsFromServer, orderBy, query, startAt, type
 import { geohashQueryBounds } from 'geofire-common';
 
 import { areaSchema, type Area } from '@/domain/areas/area';
+import { getCentroid } from '@/domain/areas/centroid';
 import { getDistanceM, type Coordinates } from '@/domain/position';
 
 // Most villages are this close to a GP's centroid, so the first round trip is usually the last.
@@ -29,8 +30,9 @@ async function findNearestInCells(
   let nearest: Candidate | null = null;
   for (const document of snapshots.flatMap((snapshot) => snapshot.docs)) {
     const gp = areaSchema.parse(document.data());
-    if (gp.centroidLat === null || gp.centroidLng === null) continue;
-    const distanceM = getDistanceM(center, { lat: gp.centroidLat, lng: gp.centroidLng });
+    const centroid = getCentroid(gp);
+    if (!centroid) continue;
+    const distanceM = getDistanceM(center, centroid);
     if (!nearest || distanceM < nearest.distanceM) nearest = { gp, distanceM };
   }
   return nearest;

@@ -21,6 +21,7 @@ import { layout } from '@/styles/layout';
 
 import { BeforeAfter } from '../detail/BeforeAfter';
 import { PositionLine } from '../filing/PositionLine';
+import { DistantPhotoNotice } from './DistantPhotoNotice';
 
 export function ResolutionForm({ complaint }: { complaint: Complaint }): ReactElement {
   const { t } = useTranslation();
@@ -77,6 +78,7 @@ export function ResolutionForm({ complaint }: { complaint: Complaint }): ReactEl
           {photoUrl !== null && (
             <>
               <PositionLine status={photoPosition.status} position={position} />
+              <DistantPhotoNotice complaint={complaint} position={position} />
               <Button
                 variant="tonal"
                 icon="camera-retake-outline"

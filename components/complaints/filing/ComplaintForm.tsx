@@ -17,6 +17,7 @@ import { useVoiceRecorder } from '@/lib/voice/useVoiceRecorder';
 import { spacing } from '@/styles/tokens';
 
 import { NearbyComplaintCard } from '../shared/NearbyComplaintCard';
+import { DistantGpNotice } from './DistantGpNotice';
 import { PhotoStrip } from './PhotoStrip';
 import { PositionLine } from './PositionLine';
 import { SubmitComplaintButton } from './SubmitComplaintButton';
@@ -54,6 +55,7 @@ export function ComplaintForm({ draft, photoPosition, onAddPhoto }: ComplaintFor
       }
     >
       <ScrollContent ref={scrollRef}>
+        <DistantGpNotice position={draft.values.position} />
         <PhotoStrip urls={photoUrls} onAdd={onAddPhoto} onChange={(urls) => draft.update({ photoUrls: urls })} />
         {showsErrors && photoUrls.length === 0 && <FieldError message={t('filing.photoRequired')} />}
         <Field label={t('filing.chooseType')}>
