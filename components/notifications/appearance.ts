@@ -15,6 +15,7 @@ const APPEARANCES_BY_KIND: Record<string, StatusAppearance> = {
   complaintFlagged: ALERT_APPEARANCE,
   complaintWithoutVdo: ALERT_APPEARANCE,
   workAssigned: STATUS_APPEARANCES.inProgress,
+  workReassigned: { tone: 'neutral', icon: 'account-switch-outline' },
   workReturned: { tone: 'warning', icon: 'account-switch-outline' },
   proofFlagged: { tone: 'warning', icon: 'map-marker-alert-outline' },
   supportedComplaintChanged: { tone: 'info', icon: 'home-group' },

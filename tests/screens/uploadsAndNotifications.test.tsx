@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { runBackgroundSync } from '@/lib/backgroundSync';
 import { setDailyUsage } from '@/tests/functions/support/dailyUsage';
 import { changeStatus, createComplaintInStatus, fileComplaint } from '@/tests/support/complaints';
-import { readComplaint } from '@/tests/support/documents';
+import { readComplaint, readNotifications } from '@/tests/support/documents';
 import { enqueueComplaint } from '@/tests/support/phone/queuedComplaint';
 import { createJpeg } from '@/tests/support/photos';
 import { createStaffedGp, type StaffedGp } from '@/tests/support/staffedGp';
@@ -158,6 +158,33 @@ describe('for a citizen', () => {
 
     expect(await screen.findByText('Verified by officer')).toBeOnTheScreen();
     expect(listShownTitles()).toEqual([]);
+  });
+
+  it('closing a banner leaves its notification unread', async () => {
+    await launchUntilListening();
+    await createVerifiedComplaint();
+
+    await pressButton('Hide this notification');
+
+    expect(screen.queryByText('Complaint verified')).toBeNull();
+    expect(screen.getByRole('button', { name: 'Notifications, 1 unread' })).toBeOnTheScreen();
+  });
+
+  it("opening a complaint marks its notifications as read, and no other complaint's", async () => {
+    const openedComplaint = await createComplaintInStatus(fixture, 'assigned', {
+      citizen: phone.getCitizen(),
+      type: 'sweeping',
+    });
+    const otherComplaint = await createVerifiedComplaint();
+
+    await phone.launchApp(`/complaints/${openedComplaint.id}`);
+
+    await waitFor(async () => {
+      const notifications = await readNotifications(fixture.context, phone.getCitizen().uid);
+      expect(notifications.filter(({ readAt }) => !readAt)).toMatchObject([
+        { data: { complaintId: otherComplaint.id } },
+      ]);
+    });
   });
 
   it('the listener raises a system notification in the background, and the task does not repeat it', async () => {
