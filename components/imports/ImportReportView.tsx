@@ -34,6 +34,7 @@ export function ImportReportView({ report }: { report: ImportReport }): ReactEle
   const { totals, records, problems, problemCount, refusedRowCount } = report;
   const { createdCount, changedCount, unchangedCount } = sumTotals(totals);
   const status = getReportStatus(report);
+  const hasNewAccounts = totals.some((total) => total.recordType === 'account' && total.createdCount > 0);
 
   return (
     <>
@@ -42,6 +43,14 @@ export function ImportReportView({ report }: { report: ImportReport }): ReactEle
         title={t(`imports.statuses.${status}.title`)}
         message={t(`imports.statuses.${status}.message`)}
       />
+      {report.isApplied && hasNewAccounts && (
+        <Notice
+          tone="info"
+          icon="key-outline"
+          title={t('imports.noPasswordTitle')}
+          message={t('imports.noPasswordMessage')}
+        />
+      )}
       {totals.length > 0 && (
         <MetricRow>
           <MetricCard value={formatNumber(createdCount)} label={t('imports.outcomes.created')} tone="success" />

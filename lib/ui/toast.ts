@@ -25,6 +25,10 @@ export function hideToast(): void {
   useToast.setState(null, true);
 }
 
+export function hideErrorToast(): void {
+  if (useToast.getState()?.kind === 'error') hideToast();
+}
+
 export function playHaptic(kind: ResultKind): void {
   notificationAsync(kind === 'success' ? NotificationFeedbackType.Success : NotificationFeedbackType.Error).catch(
     logError,

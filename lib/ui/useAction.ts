@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 
 import { logError } from '@/lib/logError';
 
-import { showToast } from './toast';
+import { hideErrorToast, showToast } from './toast';
 
 export interface Action<Parameters extends unknown[]> {
   /** Never rejects. A call during a run is ignored, so a double tap acts once. */
@@ -23,6 +23,8 @@ export function useAction<Parameters extends unknown[]>(
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setIsRunning(true);
+    // An earlier attempt's error would otherwise stay on screen beside this attempt's success.
+    hideErrorToast();
     try {
       await perform(...parameters);
     } catch (error) {

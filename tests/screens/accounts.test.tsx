@@ -47,7 +47,7 @@ describe('a district administrator', () => {
     expect(await screen.findByText(`Supervisor · ${fixture.gp.name} Gram Panchayat`)).toBeOnTheScreen();
   });
 
-  it('keeps the form when the official ID is taken', async () => {
+  it('keeps the form, with an error on the field, when the official ID is taken', async () => {
     await launchAsDistrictAdmin(`/admin/accounts/new?areaId=${nextGp.id}`);
 
     await fillField('Official ID', fixture.vdo.officialId);
@@ -55,7 +55,24 @@ describe('a district administrator', () => {
     await pressButton('Create account');
 
     expect(await screen.findByText('Another account already has this official ID.')).toBeOnTheScreen();
+    expect(screen.getByText('Correct the fields marked in red.')).toBeOnTheScreen();
     expect(screen.getByDisplayValue('Geeta Bhil')).toBeOnTheScreen();
+  });
+
+  it("does not see a failed attempt's error beside the created account", async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    const phone = await launchAsDistrictAdmin(`/admin/accounts/new?areaId=${nextGp.id}`);
+    await fillField('Official ID', createUniqueId());
+    await fillField('Full name', 'Geeta Bhil');
+    phone.network.setMode('offline', ['functions']);
+    await pressButton('Create account');
+    await screen.findByText(/Could not reach the server/);
+
+    phone.network.setMode('online');
+    await pressButton('Create account');
+
+    await screen.findByText('Account created');
+    expect(screen.queryByText(/Could not reach the server/)).toBeNull();
   });
 
   it('finds a supervisor and transfers them after a warning about their open work', async () => {
@@ -156,6 +173,14 @@ describe('the import screen', () => {
 
     await screen.findByText('Import complete');
     expect(await readUser(context, createOfficialUid(officialId))).toMatchObject({ name: 'आशा राठौड़' });
+  });
+
+  it('says how imported accounts get a password', async () => {
+    await chooseFile(`official_id,name,role\n${createUniqueId()},Asha,SMD`);
+
+    await pressButton('Import 1 record');
+
+    expect(await screen.findByText('New accounts have no password yet')).toBeOnTheScreen();
   });
 
   it('shows the progress that the server reports', async () => {

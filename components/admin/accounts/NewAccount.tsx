@@ -29,6 +29,7 @@ export function NewAccount({ suggestion }: { suggestion: PostingSuggestion }): R
     <AdminFormScreen
       title={t('accounts.new')}
       form={form}
+      uniqueFieldName="officialId"
       submitLabel={t('accounts.form.create')}
       onSubmit={async (values) => {
         setPasswordLink(await createAccount(values));

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useFormState, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { AppBarProps } from '@/components/ui/AppBar';
@@ -7,16 +7,21 @@ import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { FieldError } from '@/components/ui/Field';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
-import { describeRequestError } from '@/lib/api/describeError';
+import { describeRefusal, describeRequestError } from '@/lib/api/describeError';
+import { getRefusal } from '@/lib/api/errors';
 import { navigateBack } from '@/lib/ui/navigateBack';
 import { useAction } from '@/lib/ui/useAction';
 import { useBackHandler } from '@/lib/ui/useBackHandler';
+
+const DUPLICATE_REASONS = ['officialIdTaken', 'alreadyExists'];
 
 interface AdminFormScreenProps<Values extends FieldValues, Output> extends Omit<AppBarProps, 'onBack'> {
   form: UseFormReturn<Values, unknown, Output>;
   /** Receives valid values and leaves the screen. If it rejects, the cause is shown and the input stays. */
   onSubmit: (values: Output) => Promise<void>;
   submitLabel?: string;
+  /** The field under which the server's refusal of a duplicate is shown. */
+  uniqueFieldName?: FieldPath<Values>;
   children: ReactNode;
 }
 
@@ -25,10 +30,20 @@ export function AdminFormScreen<Values extends FieldValues, Output>(
   props: AdminFormScreenProps<Values, Output>,
 ): ReactElement {
   const { t } = useTranslation();
-  const { form, onSubmit, submitLabel = t('common.save'), children, ...appBar } = props;
+  const { form, onSubmit, submitLabel = t('common.save'), uniqueFieldName, children, ...appBar } = props;
   const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
   const [isLeaving, setIsLeaving] = useState(false);
-  const submit = useAction(() => form.handleSubmit((values) => onSubmit(values))(), describeRequestError);
+  const submit = useAction(() => form.handleSubmit(submitValues)(), describeRequestError);
+
+  async function submitValues(values: Output): Promise<void> {
+    try {
+      await onSubmit(values);
+    } catch (error) {
+      const refusal = getRefusal(error);
+      if (!uniqueFieldName || !refusal || !DUPLICATE_REASONS.includes(refusal.reason)) throw error;
+      form.setError(uniqueFieldName, { message: describeRefusal(refusal) }, { shouldFocus: true });
+    }
+  }
 
   function handleBack(): void {
     if (isSubmitting) return;

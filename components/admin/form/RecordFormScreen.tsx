@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
@@ -20,6 +20,7 @@ interface RecordFormScreenProps<Values extends FieldValues, Request> {
   record: { isArchived: boolean } | undefined;
   /** Its output is the request of the kind's save function. */
   form: UseFormReturn<Values, unknown, Request>;
+  uniqueFieldName?: FieldPath<Values>;
   onSaved?: () => void;
   children: ReactNode;
 }
@@ -28,7 +29,7 @@ interface RecordFormScreenProps<Values extends FieldValues, Request> {
 export function RecordFormScreen<Values extends FieldValues, Request extends object>(
   props: RecordFormScreenProps<Values, Request>,
 ): ReactElement {
-  const { kind, record, form, onSaved = navigateBack, children } = props;
+  const { kind, record, form, uniqueFieldName, onSaved = navigateBack, children } = props;
   const { t } = useTranslation();
   const callFunction = useAdminCall();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -49,6 +50,7 @@ export function RecordFormScreen<Values extends FieldValues, Request extends obj
     <AdminFormScreen
       title={t(`adminRecords.${kind}.${record ? 'edit' : 'new'}`)}
       form={form}
+      uniqueFieldName={uniqueFieldName}
       onSubmit={(request) => saveRecord(request, t('admin.form.saved'))}
     >
       {record?.isArchived && <ArchivedNotice kind={kind} />}

@@ -37,7 +37,7 @@ export function AreaForm({ area }: { area?: Area }): ReactElement {
   const { control } = form;
 
   return (
-    <RecordFormScreen kind="area" record={area} form={form}>
+    <RecordFormScreen kind="area" record={area} form={form} uniqueFieldName="code">
       <Card>
         <ListRow
           icon={RECORD_ICONS.area}

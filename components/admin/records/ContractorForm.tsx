@@ -27,7 +27,7 @@ export function ContractorForm({ contractor }: { contractor?: Contractor }): Rea
   const { control } = form;
 
   return (
-    <RecordFormScreen kind="contractor" record={contractor} form={form}>
+    <RecordFormScreen kind="contractor" record={contractor} form={form} uniqueFieldName="registrationNo">
       <Card>
         <FormTextField control={control} name="name" label={t('adminFields.name')} autoCapitalize="words" />
         <FormTextField
