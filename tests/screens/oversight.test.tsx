@@ -136,6 +136,12 @@ describe('dashboard', () => {
     expect(await screen.findByLabelText('4.0 out of 5 stars')).toBeOnTheScreen();
   });
 
+  it('tells a CEO, who cannot act on it, that a complaint needs attention', async () => {
+    await launchAsOfficial(ceo);
+
+    expect(await screen.findByText('1 complaint needs attention')).toBeOnTheScreen();
+  });
+
   it('opens from the cache after an offline restart', async () => {
     const phone = await launchAsOfficial(bdo);
     await screen.findByText('1 complaint needs you');

@@ -20,6 +20,7 @@ export function PrimaryMetrics({ totals, onSelect }: MetricsProps): ReactElement
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
   const { role } = useIdentity();
+  const canAct = role === 'vdo' || role === 'bdo';
 
   return (
     <>
@@ -46,7 +47,7 @@ export function PrimaryMetrics({ totals, onSelect }: MetricsProps): ReactElement
         <Notice
           tone="danger"
           icon="flag"
-          title={t(role === 'smd' ? 'dashboard.needAttention' : 'dashboard.needYou', { count: totals.attentionCount })}
+          title={t(canAct ? 'dashboard.needYou' : 'dashboard.needAttention', { count: totals.attentionCount })}
           onPress={() => onSelect('attention')}
         />
       )}
