@@ -40,6 +40,10 @@ module.exports = defineConfig([
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
       'no-nested-ternary': 'error',
+      'no-restricted-properties': [
+        'error',
+        { object: 'router', property: 'push', message: 'Use router.navigate: push opens two screens on a double tap.' },
+      ],
     },
   },
   {

@@ -26,7 +26,7 @@ export default function AccountScreen(): ReactElement {
           <ListRow icon="badge-account-outline" title={official.officialId} description={t('login.officialId')} />
           <ListRow icon="map-marker-outline" title={areaLabel ?? NO_VALUE} description={t('account.area')} />
           {official.isAdmin && (
-            <Button icon="shield-account" label={t('profile.openAdmin')} onPress={() => router.push('/admin')} />
+            <Button icon="shield-account" label={t('profile.openAdmin')} onPress={() => router.navigate('/admin')} />
           )}
         </Card>
         <SettingsCard />

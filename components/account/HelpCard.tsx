@@ -17,13 +17,13 @@ export function HelpCard(): ReactElement {
         icon="message-text-outline"
         title={t('feedback.title')}
         description={t('feedback.subtitle')}
-        onPress={() => router.push('/feedback')}
+        onPress={() => router.navigate('/feedback')}
       />
       <ListRow
         icon="shield-lock-outline"
         title={t('welcome.privacy')}
         description={t('privacy.subtitle')}
-        onPress={() => router.push('/privacy')}
+        onPress={() => router.navigate('/privacy')}
       />
     </Card>
   );

@@ -95,7 +95,9 @@ export function LoginForm(): ReactElement {
         <Button
           variant="text"
           label={t('login.forgotPassword')}
-          onPress={() => router.push({ pathname: '/reset-password', params: { officialId: getValues('officialId') } })}
+          onPress={() =>
+            router.navigate({ pathname: '/reset-password', params: { officialId: getValues('officialId') } })
+          }
         />
       </ScrollContent>
     </Screen>

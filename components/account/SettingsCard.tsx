@@ -33,7 +33,7 @@ export function SettingsCard(): ReactElement {
         icon="cloud-upload-outline"
         title={t('uploads.title')}
         description={unsentCount > 0 ? t('sync.waiting', { count: unsentCount }) : t('uploads.emptyTitle')}
-        onPress={() => router.push('/uploads')}
+        onPress={() => router.navigate('/uploads')}
       />
     </Card>
   );

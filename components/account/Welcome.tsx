@@ -49,12 +49,16 @@ export function Welcome(): ReactElement {
       </View>
       <View style={styles.actions}>
         {signOutReason && <Notice tone="pending" icon="logout" title={t(`login.failures.${signOutReason}`)} />}
-        <Button icon="arrow-right" label={t('welcome.continueAsCitizen')} onPress={() => router.push('/location')} />
+        <Button
+          icon="arrow-right"
+          label={t('welcome.continueAsCitizen')}
+          onPress={() => router.navigate('/location')}
+        />
         <Button
           variant="outlined"
           icon="badge-account-outline"
           label={t('login.title')}
-          onPress={() => router.push('/login')}
+          onPress={() => router.navigate('/login')}
         />
         <View style={[layout.wrappingRow, layout.center]}>
           <Button
@@ -67,7 +71,7 @@ export function Welcome(): ReactElement {
             variant="text"
             icon="shield-lock-outline"
             label={t('welcome.privacy')}
-            onPress={() => router.push('/privacy')}
+            onPress={() => router.navigate('/privacy')}
           />
         </View>
       </View>

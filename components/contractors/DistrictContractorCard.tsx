@@ -22,7 +22,7 @@ export function DistrictContractorCard({ contractor }: { contractor: ContractorW
   const chips = COUNT_CHIPS.filter(({ name }) => contractor[name] > 0);
 
   return (
-    <Card onPress={() => router.push(`/contractors/${contractor.id}`)}>
+    <Card onPress={() => router.navigate(`/contractors/${contractor.id}`)}>
       <ContractorHeading contractor={contractor} hasChevron />
       <View style={layout.wrappingRow}>
         {chips.map(({ name, appearance }) => (

@@ -28,7 +28,7 @@ export function OverdueProjects({ districtId, contractors, header }: OverdueProj
     const contractor = contractors.find(({ id }) => id === project.contractorId);
     const caption = joinDetails([formatAreaName(project.gpName), contractor?.name]);
     return (
-      <Card onPress={() => router.push(`/contractors/${project.contractorId}`)}>
+      <Card onPress={() => router.navigate(`/contractors/${project.contractorId}`)}>
         <ProjectProgress project={project} caption={caption} />
       </Card>
     );

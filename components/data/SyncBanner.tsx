@@ -48,7 +48,7 @@ function BannerRow({ tone, icon, text }: StatusAppearance & { text: string }): R
   return (
     <Touchable
       aria-live="polite"
-      onPress={() => router.push('/uploads')}
+      onPress={() => router.navigate('/uploads')}
       style={[layout.row, styles.banner, { backgroundColor: background }]}
     >
       <Icon name={icon} size={20} color={color} />

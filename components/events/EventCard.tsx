@@ -18,7 +18,7 @@ export function EventCard({ event }: { event: LocalEvent }): ReactElement {
   const startText = `${describeEventDay(event, formatter)}, ${formatter.formatTime(event.startsAt)}`;
 
   return (
-    <Card onPress={() => router.push(`/citizen/event/${event.id}`)}>
+    <Card onPress={() => router.navigate(`/citizen/event/${event.id}`)}>
       <EventSummary event={event} />
       <View style={layout.row}>
         <View style={layout.fill}>

@@ -37,7 +37,7 @@ export function TabScreen({
               <AppBarAction
                 icon="account-circle-outline"
                 label={t('account.title')}
-                onPress={() => router.push('/account')}
+                onPress={() => router.navigate('/account')}
               />
             )}
           </>

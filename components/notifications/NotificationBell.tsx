@@ -26,7 +26,7 @@ function BellButton({ count }: { count: number }): ReactElement {
       <AppBarAction
         icon="bell-outline"
         label={t('notifications.bell', { count })}
-        onPress={() => router.push('/notifications')}
+        onPress={() => router.navigate('/notifications')}
       />
       {count > 0 && (
         <Badge aria-hidden allowFontScaling={false} size={20} style={styles.badge}>

@@ -32,7 +32,7 @@ export function NotificationCard({ notification, onOpen }: NotificationCardProps
   function openRecord(): void {
     if (isUnread) markRead([notification]).catch(logError);
     onOpen?.();
-    router.push(getNotificationPath(notification.data));
+    router.navigate(getNotificationPath(notification.data));
   }
 
   return (

@@ -29,7 +29,7 @@ export function NotificationHost(): ReactElement | null {
   const hasLeftIndex = usePathname() !== '/';
 
   useEffect(() => {
-    if (hasLeftIndex) return notifier.subscribeToTaps((data) => router.push(getNotificationPath(data)));
+    if (hasLeftIndex) return notifier.subscribeToTaps((data) => router.navigate(getNotificationPath(data)));
   }, [notifier, hasLeftIndex]);
 
   if (!banner) return null;

@@ -27,7 +27,7 @@ export function InspectionScoresCard({ inspections }: { inspections: Inspection[
         items={inspections}
         collapsedItemCount={COLLAPSED_ROW_COUNT}
         renderItem={({ id, score, scoreBand, siteName, capturedAt }) => (
-          <Touchable key={id} onPress={() => router.push(`/inspections/${id}`)} style={layout.row}>
+          <Touchable key={id} onPress={() => router.navigate(`/inspections/${id}`)} style={layout.row}>
             <ScoreRing score={score} size="small" />
             <View style={layout.fill}>
               <Text variant="label">{siteName}</Text>

@@ -12,7 +12,7 @@ export function ProfileHint(): ReactElement {
       icon="account-edit-outline"
       title={t('schemes.hintTitle')}
       message={t('schemes.hintMessage')}
-      onPress={() => router.push('/citizen/eligibility')}
+      onPress={() => router.navigate('/citizen/eligibility')}
     />
   );
 }

@@ -31,7 +31,7 @@ export function SchemeCard({ scheme, assessment, isSaved, showsReason }: SchemeC
 
   return (
     <View>
-      <Card onPress={() => router.push(`/citizen/scheme/${scheme.id}`)} style={styles.card}>
+      <Card onPress={() => router.navigate(`/citizen/scheme/${scheme.id}`)} style={styles.card}>
         <SchemeHeading scheme={scheme} />
         <View style={layout.spreadRow}>
           <Text variant="title" style={layout.shrink}>

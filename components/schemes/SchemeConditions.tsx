@@ -43,7 +43,7 @@ export function SchemeConditions({ scheme, eligibility }: { scheme: Scheme; elig
           variant="tonal"
           icon="account-edit-outline"
           label={countAnswers(eligibility) < QUESTION_COUNT ? t('schemes.hintTitle') : t('eligibility.change')}
-          onPress={() => router.push('/citizen/eligibility')}
+          onPress={() => router.navigate('/citizen/eligibility')}
         />
       )}
     </Card>

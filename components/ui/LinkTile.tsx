@@ -18,7 +18,7 @@ interface LinkTileProps {
 
 export function LinkTile({ icon, label, path, style }: LinkTileProps): ReactElement {
   return (
-    <Touchable onPress={() => router.push(path)} style={[styles.tile, style]}>
+    <Touchable onPress={() => router.navigate(path)} style={[styles.tile, style]}>
       <IconTile icon={icon} />
       <Text variant="tab" align="center">
         {label}

@@ -20,7 +20,7 @@ export function useDuplicateRedirect(): void {
     useCallback(() => {
       const complaintId = item && getDuplicatedComplaintId(item);
       if (!complaintId) return;
-      queue.discard(item.id).then(() => router.push(getDuplicatePath(complaintId)), logError);
+      queue.discard(item.id).then(() => router.navigate(getDuplicatePath(complaintId)), logError);
     }, [queue, item]),
   );
 }

@@ -3,9 +3,9 @@ import { router } from 'expo-router';
 import type { ComplaintSelection } from './complaintSelection';
 
 export function openAreaDashboard(areaId: string, month: string): void {
-  router.push(`/areas/${areaId}?month=${month}`);
+  router.navigate(`/areas/${areaId}?month=${month}`);
 }
 
 export function openSelectedComplaints(selection: ComplaintSelection): void {
-  router.push({ pathname: '/area-complaints', params: selection });
+  router.navigate({ pathname: '/area-complaints', params: selection });
 }

@@ -29,13 +29,13 @@ export default function ProfileScreen(): ReactElement {
             icon="map-marker-outline"
             title={formatAreaLabel('gp', gp)}
             description={`${formatAreaLabel('block', block)}, ${formatAreaLabel('district', district)}`}
-            onPress={() => router.push('/location')}
+            onPress={() => router.navigate('/location')}
           />
           <ListRow
             icon="home-account"
             title={t('eligibility.title')}
             description={t('eligibility.answeredCount', { count: countAnswers(eligibility), total: QUESTION_COUNT })}
-            onPress={() => router.push('/citizen/eligibility')}
+            onPress={() => router.navigate('/citizen/eligibility')}
           />
           <ScorecardLink />
         </Card>
@@ -45,7 +45,7 @@ export default function ProfileScreen(): ReactElement {
           variant="outlined"
           icon="badge-account-outline"
           label={t('login.title')}
-          onPress={() => router.push('/login')}
+          onPress={() => router.navigate('/login')}
         />
       </ScrollContent>
     </TabScreen>

@@ -21,7 +21,7 @@ interface AccountCardProps {
 
 export function AccountCard({ account, areaLabel }: AccountCardProps): ReactElement {
   return (
-    <Card onPress={() => router.push(`/admin/accounts/${account.id}`)}>
+    <Card onPress={() => router.navigate(`/admin/accounts/${account.id}`)}>
       <AccountRow account={account} areaLabel={areaLabel} trailing={<Icon name="chevron-right" />} />
     </Card>
   );

@@ -33,7 +33,7 @@ export function AccountList(): ReactElement {
         <AppBarAction
           icon="file-upload-outline"
           label={t('accounts.import')}
-          onPress={() => router.push('/admin/import?kind=accounts')}
+          onPress={() => router.navigate('/admin/import?kind=accounts')}
         />
       }
       list={accounts}
@@ -43,7 +43,7 @@ export function AccountList(): ReactElement {
         <EmptyState icon="account-group" title={t('accounts.emptyTitle')} message={t('accounts.emptyMessage')} />
       }
       addLabel={t('accounts.new')}
-      onAdd={() => router.push({ pathname: '/admin/accounts/new', params: { role: filter.role, areaId } })}
+      onAdd={() => router.navigate({ pathname: '/admin/accounts/new', params: { role: filter.role, areaId } })}
     />
   );
 }

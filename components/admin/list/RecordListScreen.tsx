@@ -31,7 +31,7 @@ export function RecordListScreen<Item extends { id: string }>(props: RecordListS
   /** The form reads the area with `useRouteArea`. */
   function openNewRecord(): void {
     const params = areaPathSchema.parse(area);
-    router.push({ pathname: `/admin/${RECORD_KINDS[kind].collectionName}/new`, params });
+    router.navigate({ pathname: `/admin/${RECORD_KINDS[kind].collectionName}/new`, params });
   }
 
   return (

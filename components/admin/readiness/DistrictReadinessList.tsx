@@ -12,6 +12,11 @@ import { NoGpsNotice } from './NoGpsNotice';
 import { ReadinessCard } from './ReadinessCard';
 import { RequirementsCard } from './RequirementsCard';
 
+function openDistrict(districtId: string): void {
+  // eslint-disable-next-line no-restricted-properties -- navigate would replace the state's screen, which has this path.
+  router.push(`/admin/readiness?districtId=${districtId}`);
+}
+
 /** The state's districts, each leading to its unready GPs. */
 export function DistrictReadinessList(): ReactElement {
   const { t } = useTranslation();
@@ -39,7 +44,7 @@ export function DistrictReadinessList(): ReactElement {
         <ReadinessCard
           title={formatAreaName(district)}
           gpCounts={district.gpCounts}
-          onPress={() => router.push(`/admin/readiness?districtId=${district.id}`)}
+          onPress={() => openDistrict(district.id)}
         />
       )}
     />

@@ -33,7 +33,7 @@ export function HomeReadiness({ districts }: { districts: CachedQuery<Readiness[
     <ReadinessCard
       title={t('adminReadiness.title')}
       gpCounts={gpCounts}
-      onPress={() => router.push('/admin/readiness')}
+      onPress={() => router.navigate('/admin/readiness')}
     />
   );
 }

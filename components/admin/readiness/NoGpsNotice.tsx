@@ -12,7 +12,7 @@ export function NoGpsNotice(): ReactElement {
       icon="map-plus"
       title={t('adminReadiness.noGpsTitle')}
       message={t('adminReadiness.noGpsMessage')}
-      onPress={() => router.push('/admin/import')}
+      onPress={() => router.navigate('/admin/import')}
     />
   );
 }

@@ -85,7 +85,7 @@ function UnreadyGpCard({ gp, block }: { gp: UnreadyGp; block: AreaName }): React
             key={requirement}
             variant="tonal"
             label={t(`adminReadiness.add.${requirement}`)}
-            onPress={() => router.push(getFormPath(requirement, gp.id))}
+            onPress={() => router.navigate(getFormPath(requirement, gp.id))}
           />
         ))}
       </ButtonRow>

@@ -20,7 +20,7 @@ export function AreaList(): ReactElement {
   const parentId = getAreaId(areas.filter.area);
 
   function openArea(area: Area): void {
-    if (area.type === 'gp' || area.isArchived) return router.push(`/admin/areas/${area.id}`);
+    if (area.type === 'gp' || area.isArchived) return router.navigate(`/admin/areas/${area.id}`);
     areas.setSearchText('');
     areas.updateFilter({ area });
   }
@@ -35,7 +35,7 @@ export function AreaList(): ReactElement {
           <AppBarAction
             icon="pencil-outline"
             label={t('adminRecords.area.edit')}
-            onPress={() => router.push(`/admin/areas/${parentId}`)}
+            onPress={() => router.navigate(`/admin/areas/${parentId}`)}
           />
         )
       }

@@ -25,7 +25,7 @@ export function SchemeRecordCard({ scheme }: { scheme: Scheme }): ReactElement {
       title={scheme.title[language]}
       details={[describeSchemeKind(scheme)]}
       isArchived={scheme.isArchived}
-      onPress={() => router.push(`/admin/schemes/${scheme.id}`)}
+      onPress={() => router.navigate(`/admin/schemes/${scheme.id}`)}
     />
   );
 }
@@ -40,7 +40,7 @@ export function EventRecordCard({ event }: { event: LocalEvent }): ReactElement 
       details={[formatDate(event.startsAt), formatTime(event.startsAt)]}
       areaLabel={areaLabel}
       isArchived={event.isArchived}
-      onPress={() => router.push(`/admin/events/${event.id}`)}
+      onPress={() => router.navigate(`/admin/events/${event.id}`)}
     />
   );
 }
@@ -54,7 +54,7 @@ export function ContractorRecordCard({ contractor }: { contractor: Contractor })
       details={[contractor.registrationNo, contractor.phoneMasked]}
       areaLabel={areaLabel}
       isArchived={contractor.isArchived}
-      onPress={() => router.push(`/admin/contractors/${contractor.id}`)}
+      onPress={() => router.navigate(`/admin/contractors/${contractor.id}`)}
     />
   );
 }
@@ -69,7 +69,7 @@ export function ProjectRecordCard({ project }: { project: Project }): ReactEleme
       details={[t(`projectStatuses.${project.status}`), `${project.progressPct}%`]}
       areaLabel={formatAreaLabel('gp', project.gpName)}
       isArchived={project.isArchived}
-      onPress={() => router.push(`/admin/projects/${project.id}`)}
+      onPress={() => router.navigate(`/admin/projects/${project.id}`)}
     >
       <ProgressBar fraction={project.progressPct / 100} label={t('adminFields.progressPct')} />
     </RecordCard>
@@ -86,7 +86,7 @@ export function SiteRecordCard({ site }: { site: Site }): ReactElement {
       details={[gpLabel]}
       areaLabel={blockLabel}
       isArchived={site.isArchived}
-      onPress={() => router.push(`/admin/sites/${site.id}`)}
+      onPress={() => router.navigate(`/admin/sites/${site.id}`)}
     />
   );
 }
@@ -103,7 +103,7 @@ export function HolidayRecordCard({ holiday }: { holiday: Holiday }): ReactEleme
       details={[formatFullDate(holiday.date)]}
       areaLabel={areaLabel}
       isArchived={holiday.isArchived}
-      onPress={canEdit ? () => router.push(`/admin/holidays/${holiday.id}`) : undefined}
+      onPress={canEdit ? () => router.navigate(`/admin/holidays/${holiday.id}`) : undefined}
     />
   );
 }

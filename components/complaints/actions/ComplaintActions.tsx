@@ -58,7 +58,7 @@ export function ComplaintActions({ complaint }: { complaint: ComplaintView }): R
   function handlePress(toStatus: TargetStatus): void {
     if (toStatus === 'verified' || toStatus === 'inProgress') void change.run({ toStatus });
     else if (toStatus === 'closed') void change.run({ toStatus, rating });
-    else if (toStatus === 'resolved') router.push(`/supervisor/resolve/${complaint.id}`);
+    else if (toStatus === 'resolved') router.navigate(`/supervisor/resolve/${complaint.id}`);
     else setOpenSheet(toStatus);
   }
 

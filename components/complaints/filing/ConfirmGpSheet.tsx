@@ -16,7 +16,7 @@ export function ConfirmGpSheet({ onConfirm, onClose }: { onConfirm: () => void; 
 
   function changeLocation(): void {
     onClose();
-    router.push('/location');
+    router.navigate('/location');
   }
 
   return (

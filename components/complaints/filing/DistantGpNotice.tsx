@@ -21,7 +21,7 @@ export function DistantGpNotice({ position }: { position: Position | null }): Re
       icon="map-marker-alert-outline"
       title={t('filing.distantGpTitle', { name: formatAreaName(gp) })}
       message={t('filing.distantGpMessage')}
-      onPress={() => router.push('/location')}
+      onPress={() => router.navigate('/location')}
     />
   );
 }

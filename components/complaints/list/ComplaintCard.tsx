@@ -29,7 +29,7 @@ export function ComplaintCard({ complaint, caption, chips, children, actions }: 
 
   return (
     <Card>
-      <Touchable onPress={() => router.push(`/complaints/${complaint.id}`)} style={styles.summary}>
+      <Touchable onPress={() => router.navigate(`/complaints/${complaint.id}`)} style={styles.summary}>
         {photoUrl !== undefined && <Photo url={photoUrl} label={t('complaints.photo')} style={styles.photo} />}
         <View style={layout.fill}>
           <Text variant="title">{t(`complaintTypes.${complaint.type}`)}</Text>

@@ -7,6 +7,6 @@ import { AppBarAction } from '@/components/ui/AppBar';
 export function ComplaintSearchAction(): ReactElement {
   const { t } = useTranslation();
   return (
-    <AppBarAction icon="magnify" label={t('inbox.searchTitle')} onPress={() => router.push('/complaint-search')} />
+    <AppBarAction icon="magnify" label={t('inbox.searchTitle')} onPress={() => router.navigate('/complaint-search')} />
   );
 }

@@ -13,7 +13,7 @@ export function SupportedComplaintCard({ complaintId }: { complaintId: string })
   const { data, isPending } = useSupportedComplaint(complaintId);
 
   return (
-    <Card onPress={() => router.push(`/citizen/supported/${complaintId}`)}>
+    <Card onPress={() => router.navigate(`/citizen/supported/${complaintId}`)}>
       {data ? (
         <SummaryRow summary={data} caption={t('support.shared')} isPending={isPending} />
       ) : (

@@ -32,7 +32,7 @@ export function InspectionCard({ inspection }: { inspection: InspectionView }): 
   ];
 
   return (
-    <Card onPress={() => router.push(`/inspections/${inspection.id}`)} style={layout.row}>
+    <Card onPress={() => router.navigate(`/inspections/${inspection.id}`)} style={layout.row}>
       <ScoreRing score={inspection.score} size="small" />
       <View style={layout.fill}>
         <Text variant="title">{inspection.siteName}</Text>

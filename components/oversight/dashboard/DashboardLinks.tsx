@@ -24,7 +24,7 @@ export function DashboardLinks({ area, month }: { area: AreaPath; month: string 
             variant="outlined"
             icon="tray-arrow-down"
             label={t('tabs.export')}
-            onPress={() => router.push('/export')}
+            onPress={() => router.navigate('/export')}
           />
         )}
         {official.isAdmin && (
@@ -32,7 +32,7 @@ export function DashboardLinks({ area, month }: { area: AreaPath; month: string 
             variant="outlined"
             icon="shield-account-outline"
             label={t('admin.title')}
-            onPress={() => router.push('/admin')}
+            onPress={() => router.navigate('/admin')}
           />
         )}
       </ButtonRow>

@@ -11,7 +11,7 @@ export function ScorecardLink(): ReactElement {
       icon="chart-box-outline"
       title={t('scorecard.title')}
       description={t('profile.scorecardHint')}
-      onPress={() => router.push('/citizen/scorecard')}
+      onPress={() => router.navigate('/citizen/scorecard')}
     />
   );
 }

@@ -34,7 +34,7 @@ export default function AdminSiteScreen(): ReactElement {
           <AppBarAction
             icon="pencil-outline"
             label={t('adminRecords.site.edit')}
-            onPress={() => router.push(`/admin/sites/${site.id}/edit`)}
+            onPress={() => router.navigate(`/admin/sites/${site.id}/edit`)}
           />
         )
       }

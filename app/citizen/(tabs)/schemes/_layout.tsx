@@ -18,7 +18,7 @@ export default function SchemesLayout(): ReactElement {
         <AppBarAction
           icon="magnify"
           label={t('schemes.searchTitle')}
-          onPress={() => router.push('/citizen/scheme-search')}
+          onPress={() => router.navigate('/citizen/scheme-search')}
         />
       }
     >
