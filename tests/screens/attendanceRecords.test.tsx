@@ -111,3 +111,14 @@ it("a CEO reaches a rejected scan through its date and the supervisor's block", 
 
   expect(await screen.findByText('Too far')).toBeOnTheScreen();
 });
+
+it("a CEO's map marks the supervisor who was present on the chosen date", async () => {
+  await launchAsOfficial(await createOfficial(fixture.context, 'ceo', fixture.district), '/ceo/attendance');
+
+  await pressButton(/^Date:/);
+  await pressButton('Previous month');
+  await pressButton(formatFullDate(monday));
+  await pressControl('radio', 'Map');
+
+  expect(await screen.findByText(`Marker: ${fixture.supervisor.name}`)).toBeOnTheScreen();
+});

@@ -64,6 +64,16 @@ it('acceptance check 8: a scan 300 m away is rejected as too far, and is recorde
   expect(await readScans(fixture)).toMatchObject([{ accepted: false, reason: 'tooFar', distanceM: 300 }]);
 });
 
+it('a scan without the location permission is refused, and is recorded', async () => {
+  phone.device.location.requestPermission.mockResolvedValue(false);
+
+  await scanCode();
+
+  expect(await screen.findByText('Location not found')).toBeOnTheScreen();
+  await phone.getServices().queue.flush();
+  expect(await readScans(fixture)).toMatchObject([{ accepted: false, reason: 'locationOff' }]);
+});
+
 it('F16: 30 identical camera events give one scan and one confirmation', async () => {
   for (let index = 0; index < 30; index++) await scanCode();
 

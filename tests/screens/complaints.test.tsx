@@ -1,8 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { createWrites, writeDocuments } from '@/dev/seed/history/writeDocuments';
 import { formatComplaintNumber } from '@/domain/complaints/complaintNumber';
 import { createTransitionOperation } from '@/lib/complaints/useStatusChange';
+import { createArea } from '@/tests/support/areas';
 import { changeStatus, createComplaintInStatus, fileComplaint } from '@/tests/support/complaints';
 import { createUniqueId } from '@/tests/support/context';
 import { readComplaint, readGpComplaints } from '@/tests/support/documents';
@@ -67,6 +69,48 @@ describe('a citizen', () => {
 
       expect(await screen.findByTestId('viewfinder')).toBeOnTheScreen();
     });
+  });
+
+  it('cannot submit without a photo and a type', async () => {
+    await phone.launchApp('/citizen/new-complaint');
+    await pressButton('Take photo');
+    await pressButton('Remove photo 1');
+
+    await pressButton('Submit');
+
+    expect(screen.getByText('Add at least one photo.')).toBeOnTheScreen();
+    expect(screen.getByText('Tap the picture that matches the problem.')).toBeOnTheScreen();
+  });
+
+  it('is offered no fourth photo', async () => {
+    await phone.launchApp('/citizen/new-complaint');
+    await pressButton('Take photo');
+
+    for (const addLabel of ['1 of 3', '2 of 3']) {
+      await pressButton(addLabel);
+      await pressButton('Take photo');
+    }
+
+    await screen.findByRole('button', { name: 'Remove photo 3' });
+    expect(screen.queryByText('Add')).toBeNull();
+  });
+
+  it('can type a note of at most 300 characters', async () => {
+    await phone.launchApp('/citizen/new-complaint');
+
+    await pressButton('Take photo');
+
+    expect(await screen.findByLabelText('Add a note (optional)')).toHaveProp('maxLength', 300);
+  });
+
+  it('sees their newest complaint first', async () => {
+    await fileComplaint(fixture, { citizen: phone.getCitizen(), type: 'drainage' });
+    await fileComplaint(fixture, { citizen: phone.getCitizen(), type: 'sweeping' });
+
+    await phone.launchApp();
+
+    const titles = await screen.findAllByText(/^(Drainage|Road sweeping)$/);
+    expect(titles.map((title) => title.props.children)).toEqual(['Road sweeping', 'Drainage']);
   });
 
   it('who denies location confirms the GP and files without a position', async () => {
@@ -137,6 +181,23 @@ describe('a citizen', () => {
 
     expect(await readComplaints()).toMatchObject([{ status: 'withdrawn' }]);
   });
+});
+
+it('a citizen who is warned of the distance from their GP files in another one', async () => {
+  const { lat, lng } = createPosition({ distanceM: 15_000 });
+  const distantGp = await createArea(fixture.context, 'gp', fixture.block, { centroidLat: lat, centroidLng: lng });
+  phone = await createCitizenPhone({ ...fixture, gp: distantGp });
+  await phone.launchApp();
+  await fillComplaintForm();
+
+  await pressButton(`You are far from ${distantGp.name}`);
+  await pressButton(`Gram Panchayat: ${distantGp.name}`);
+  await pressButton(fixture.gp.name);
+  await pressButton('Continue');
+  await pressButton('Submit');
+
+  await screen.findByText('Submitted');
+  expect(await readGpComplaints(fixture.context, fixture.gp.id)).toHaveLength(1);
 });
 
 describe('a VDO', () => {
@@ -268,6 +329,31 @@ it('a supervisor who opens a reassigned job is told that it is no longer theirs'
   await launchAsOfficial(fixture.supervisor, `/complaints/${complaint.id}`);
 
   expect(await screen.findByText('This job is no longer yours')).toBeOnTheScreen();
+});
+
+it('a supervisor is warned of a distant after photo before submitting it', async () => {
+  const complaint = await createComplaintInStatus(fixture, 'inProgress', {
+    position: createPosition({ distanceM: 300 }),
+  });
+  await launchAsOfficial(fixture.supervisor, `/supervisor/resolve/${complaint.id}`);
+
+  await pressButton('Take photo');
+
+  expect(await screen.findByText('This photo is 300 m from the complaint')).toBeOnTheScreen();
+});
+
+it.each(['Drainage', 'Resolve with photo'])('a double tap on "%s" opens one screen', async (name) => {
+  await createComplaintInStatus(fixture, 'inProgress');
+  await launchAsOfficial(fixture.supervisor);
+  const button = await screen.findByRole('button', { name });
+
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await act(async () => router.back());
+
+  expect(screen.getPathname()).toBe('/supervisor/today');
 });
 
 it('a supervisor with more jobs than one page sees their exact number', async () => {

@@ -92,6 +92,16 @@ describe('Schemes', () => {
     expect(screen.getByText('Information as of February 2026')).toBeOnTheScreen();
   });
 
+  it('lists only the schemes of the chosen category', async () => {
+    await launchAsCitizen('/citizen/schemes/all');
+    await screen.findByText('Household toilet');
+
+    await pressControl('checkbox', 'Organic waste');
+
+    expect(screen.getByText('GOBARdhan')).toBeOnTheScreen();
+    expect(screen.queryByText('Household toilet')).toBeNull();
+  });
+
   it('gives the reason for a match after the hint leads to an answer', async () => {
     const phone = await launchAsCitizen('/citizen/schemes/all');
     await pressControl('checkbox', 'Eligible for me');
@@ -193,6 +203,34 @@ describe('Profile and account', () => {
     await act(async () => fireEvent.press(switchRow));
 
     await waitForUser(phone.getCitizen().uid, { pushEnabled: false });
+  });
+
+  it('changes the GP from Profile', async () => {
+    const nextGp = await createArea(context, 'gp', areas.block);
+    const phone = await launchAsCitizen('/citizen/profile');
+
+    await pressButton(`${areas.gp.name} Gram Panchayat`);
+    await pressButton(`Gram Panchayat: ${areas.gp.name}`);
+    await pressButton(nextGp.name);
+    await pressButton('Continue');
+
+    expect(await screen.findByText(`${nextGp.name} Gram Panchayat`)).toBeOnTheScreen();
+    await waitForUser(phone.getCitizen().uid, { gpId: nextGp.id });
+  });
+
+  it('changes the language of the app and of notifications', async () => {
+    const phone = await launchAsCitizen('/citizen/profile');
+
+    await pressControl('radio', 'हिन्दी');
+
+    expect(await screen.findByRole('tab', { name: 'शिकायतें' })).toBeOnTheScreen();
+    await waitForUser(phone.getCitizen().uid, { language: 'hi' });
+  });
+
+  it('offers the helpline on Welcome', async () => {
+    await (await createEnglishPhone()).launchApp();
+
+    expect(await screen.findByRole('button', { name: 'Helpline 181' })).toBeOnTheScreen();
   });
 
   it('dials the helpline', async () => {

@@ -48,6 +48,16 @@ it('"Use my location" preselects the nearest GP, in which the citizen is registe
   expect(await readUser(fixture.context, phone.getCitizen().uid)).toMatchObject({ gpId: fixture.gp.id });
 });
 
+it('"Use my location" without the permission leads to the pickers', async () => {
+  phone = await createEnglishPhone();
+  phone.device.location.requestPermission.mockResolvedValue(false);
+  await phone.launchApp('/location');
+
+  await pressButton('Use my location');
+
+  expect(await screen.findByText(/^Choose from the list below/)).toBeOnTheScreen();
+});
+
 describe('routing', () => {
   /** The root stack has only the routes whose guard is true. */
   function listOpenDirectories() {
