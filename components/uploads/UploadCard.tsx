@@ -45,7 +45,7 @@ export function UploadCard({ item }: { item: QueueItem }): ReactElement {
               key={url}
               url={url}
               galleryUrls={photoUrls}
-              label={t('media.photoPosition', { position: index + 1, fileCount: photoUrls.length })}
+              label={t('media.photoPosition', { position: index + 1, total: photoUrls.length })}
               style={styles.photo}
             />
           ))}

@@ -67,6 +67,7 @@ describe('the Uploads screen', () => {
     await pressButton('1 item could not be sent');
     await screen.findByText('The limit is 30 a day. Try again tomorrow.');
     expect(screen.getByText(/Behind the school/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Photo 1 of 1' })).toBeOnTheScreen();
     await setComplaintCount(0);
     await pressButton('Try again');
 
