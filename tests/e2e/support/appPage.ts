@@ -86,7 +86,10 @@ export async function openAppPage(browser: Browser, options: AppOptions = {}) {
 }
 
 export function readSessionValue(page: Page, key: string) {
-  return page.evaluate((storageKey) => JSON.parse(localStorage.getItem(storageKey) ?? '{}').value, `ujla-gaon/session/${key}`);
+  return page.evaluate(
+    (storageKey) => JSON.parse(localStorage.getItem(storageKey) ?? '{}').value,
+    `ujla-gaon/session/${key}`,
+  );
 }
 
 function collectErrors(page: Page): string[] {
