@@ -16,7 +16,7 @@ import { saveLanguage } from '@/lib/account/profile';
 import { logError } from '@/lib/logError';
 import { requestNotificationPermission } from '@/lib/notifications/requestNotificationPermission';
 import { useSessionState } from '@/lib/session/useIdentity';
-import { playHaptic } from '@/lib/ui/toast';
+import { playHaptic } from '@/lib/ui/haptics';
 import { useValidatedForm } from '@/lib/ui/useValidatedForm';
 
 const loginSchema = z.object({ officialId: z.string().trim().min(1), password: z.string().min(1) });

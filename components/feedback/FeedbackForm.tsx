@@ -9,7 +9,8 @@ import { TextField } from '@/components/ui/TextField';
 import { MAX_TEXT_LENGTH } from '@/domain/limits';
 import { useFeedbackDraft } from '@/lib/feedback/useFeedbackDraft';
 import { navigateBack } from '@/lib/ui/navigateBack';
-import { playHaptic, showToast } from '@/lib/ui/toast';
+import { playHaptic } from '@/lib/ui/haptics';
+import { showToast } from '@/lib/ui/toast';
 import { useAction } from '@/lib/ui/useAction';
 
 import { ScreenshotField } from './ScreenshotField';

@@ -6,7 +6,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import type { Scheme } from '@/domain/schemes/scheme';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { useSetSchemeSaved } from '@/lib/schemes/useSavedSchemes';
-import { playHaptic } from '@/lib/ui/toast';
+import { playHaptic } from '@/lib/ui/haptics';
 import { useAction } from '@/lib/ui/useAction';
 import { colors, spacing } from '@/styles/tokens';
 

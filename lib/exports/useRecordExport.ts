@@ -10,7 +10,7 @@ import { MAX_EXPORT_DAY_COUNT } from '@/domain/limits';
 import { describeRefusal, describeRequestError } from '@/lib/api/describeError';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { useIdentity } from '@/lib/session/useIdentity';
-import { playHaptic } from '@/lib/ui/toast';
+import { playHaptic } from '@/lib/ui/haptics';
 import { useAction } from '@/lib/ui/useAction';
 
 export type ExportOutcome =

@@ -6,7 +6,7 @@ import { createProblem, importReportSchema, type ImportKind, type ImportReport }
 import { IMPORT_TIMEOUT_SECONDS, type ImportRecordsRequest } from '@/domain/imports/request';
 import { MAX_IMPORT_BYTES } from '@/domain/limits';
 import { useIdentity } from '@/lib/session/useIdentity';
-import { playHaptic } from '@/lib/ui/toast';
+import { playHaptic } from '@/lib/ui/haptics';
 
 const OVERSIZED_FILE_REPORT: ImportReport = {
   totals: [],

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { listIncompleteQuestions } from '@/domain/inspections/answers';
 import type { ChecklistSection } from '@/domain/inspections/checklist';
 import type { Answer } from '@/domain/inspections/inspection';
-import { playHaptic } from '@/lib/ui/toast';
+import { playHaptic } from '@/lib/ui/haptics';
 
 /** A question to scroll to. Each new object scrolls again. */
 export interface QuestionFocus {

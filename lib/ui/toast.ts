@@ -1,10 +1,7 @@
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 
-import { logError } from '@/lib/logError';
-
-type ResultKind = 'success' | 'error';
+import { playHaptic, type ResultKind } from './haptics';
 
 const TOAST_DURATION_MS: Record<ResultKind, number> = { success: 3000, error: 6000 };
 
@@ -27,10 +24,4 @@ export function hideToast(): void {
 
 export function hideErrorToast(): void {
   if (useToast.getState()?.kind === 'error') hideToast();
-}
-
-export function playHaptic(kind: ResultKind): void {
-  notificationAsync(kind === 'success' ? NotificationFeedbackType.Success : NotificationFeedbackType.Error).catch(
-    logError,
-  );
 }

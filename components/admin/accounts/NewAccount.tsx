@@ -12,7 +12,7 @@ import { useAccountActions, type PasswordLink } from '@/lib/accounts/useAccountA
 import { useAccountForm } from '@/lib/accounts/useAccountForm';
 import { useOfficial } from '@/lib/session/useIdentity';
 import { navigateBack } from '@/lib/ui/navigateBack';
-import { playHaptic } from '@/lib/ui/toast';
+import { playHaptic } from '@/lib/ui/haptics';
 import { useAction } from '@/lib/ui/useAction';
 
 import { AccountFields } from './AccountFields';

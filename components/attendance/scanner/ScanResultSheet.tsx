@@ -9,7 +9,7 @@ import type { StatusAppearance } from '@/components/ui/StatusChip';
 import { useServices } from '@/context/services';
 import type { ScanOutcome } from '@/lib/attendance/useScanOutcome';
 import { useFormat } from '@/lib/i18n/useFormat';
-import { playHaptic } from '@/lib/ui/toast';
+import { playHaptic } from '@/lib/ui/haptics';
 import { useBackHandler } from '@/lib/ui/useBackHandler';
 import { colors, radius } from '@/styles/tokens';
 

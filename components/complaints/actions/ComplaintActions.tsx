@@ -12,7 +12,8 @@ import { getAllowedStatuses } from '@/domain/complaints/stateMachine';
 import type { ComplaintView } from '@/lib/complaints/complaintView';
 import { useStatusChange, type StatusChange } from '@/lib/complaints/useStatusChange';
 import { useIdentity } from '@/lib/session/useIdentity';
-import { playHaptic, showToast } from '@/lib/ui/toast';
+import { playHaptic } from '@/lib/ui/haptics';
+import { showToast } from '@/lib/ui/toast';
 import { useAction } from '@/lib/ui/useAction';
 
 import { AssignSheet } from './AssignSheet';

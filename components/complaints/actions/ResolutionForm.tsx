@@ -15,7 +15,8 @@ import { requiredNoteSchema } from '@/domain/schemas';
 import { useResolutionDraft } from '@/lib/complaints/useResolutionDraft';
 import { usePhotoPosition } from '@/lib/location/usePhotoPosition';
 import { navigateBack } from '@/lib/ui/navigateBack';
-import { playHaptic, showToast } from '@/lib/ui/toast';
+import { playHaptic } from '@/lib/ui/haptics';
+import { showToast } from '@/lib/ui/toast';
 import { useAction } from '@/lib/ui/useAction';
 import { layout } from '@/styles/layout';
 

@@ -8,7 +8,8 @@ import { useFindDuplicate } from '@/lib/complaints/useFindDuplicate';
 import { getDuplicatePath } from '@/lib/complaints/useDuplicateRedirect';
 import type { PhotoPosition } from '@/lib/location/usePhotoPosition';
 import { navigateBack } from '@/lib/ui/navigateBack';
-import { playHaptic, showToast } from '@/lib/ui/toast';
+import { playHaptic } from '@/lib/ui/haptics';
+import { showToast } from '@/lib/ui/toast';
 import { useAction } from '@/lib/ui/useAction';
 import type { VoiceRecorder } from '@/lib/voice/useVoiceRecorder';
 
