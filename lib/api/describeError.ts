@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import { complaintStatusSchema } from '@/domain/complaints/complaint';
 import { REFUSAL_REASONS, type Refusal } from '@/domain/refusals';
 
-import { getRefusal } from './errors';
+import { getRefusal, isServerFault } from './errors';
 
 /** Returns a refusal's cause in the user's language. */
 export function describeRefusal(refusal: Refusal): string {
@@ -18,5 +18,6 @@ export function describeRefusal(refusal: Refusal): string {
 /** Returns why a request that needs a connection failed, in the user's language. */
 export function describeRequestError(error: unknown): string {
   const refusal = getRefusal(error);
-  return refusal ? describeRefusal(refusal) : t('common.unreachable');
+  if (refusal) return describeRefusal(refusal);
+  return t(isServerFault(error) ? 'sync.errorMessage' : 'common.unreachable');
 }

@@ -13,6 +13,8 @@ export class RequestError extends Error {
   }
 }
 
+const FIRESTORE_FAULT_CODES = ['failed-precondition', 'internal', 'resource-exhausted'];
+
 const codedErrorSchema = z.object({ code: z.string() });
 const refusedErrorSchema = z.object({ details: refusalSchema });
 const errorBodySchema = z.object({
@@ -27,6 +29,13 @@ export function parseErrorBody(body: string): RequestError {
 
 export function getErrorCode(error: unknown): string | undefined {
   return codedErrorSchema.safeParse(error).data?.code;
+}
+
+/** Returns whether the server answered with a fault of its own, as opposed to not being reached. */
+export function isServerFault(error: unknown): boolean {
+  // A callable has the code "functions/internal" in both cases. Its message ends in the HTTP status, or in "[0]".
+  const hasFaultStatus = error instanceof Error && /\[(429|5\d\d)\]$/.test(error.message);
+  return hasFaultStatus || FIRESTORE_FAULT_CODES.includes(getErrorCode(error) ?? '');
 }
 
 /** Returns the server's final refusal, or null for an error that a later attempt may not meet. */

@@ -1,5 +1,5 @@
 import type { Backend } from '@/context/backend';
-import { getRefusal } from '@/lib/api/errors';
+import { getRefusal, isServerFault } from '@/lib/api/errors';
 
 import { useCachedQuery, type CachedQuery, type QuerySource } from './useCachedQuery';
 
@@ -20,7 +20,7 @@ export function useCachedFetch<T>(source: FetchSource<T> | null): CachedQuery<T>
           },
           (error) => {
             if (!isSubscribed) return;
-            if (getRefusal(error)) observer.onError(error);
+            if (getRefusal(error) || isServerFault(error)) observer.onError(error);
             else observer.onDisconnect();
           },
         );
