@@ -8,8 +8,9 @@ import { CachedList } from '@/components/data/CachedList';
 import { ChipGroup } from '@/components/ui/Chips';
 import { EmptyState } from '@/components/ui/MessageState';
 import { Screen } from '@/components/ui/Screen';
+import { getAreaId } from '@/domain/areas/area';
 import { createFeedbackSource } from '@/lib/admin/recordSources';
-import { useHomeAreaLabel } from '@/lib/areas/useAreaLabel';
+import { useHomeAreaLabel, useRowAreaLabels } from '@/lib/areas/useAreaLabel';
 import { useCachedList } from '@/lib/cache/useCachedList';
 import { useIdentity } from '@/lib/session/useIdentity';
 
@@ -18,6 +19,7 @@ export default function FeedbackInboxScreen(): ReactElement {
   const areaLabel = useHomeAreaLabel();
   const [area, setArea] = useState(useIdentity().area);
   const messages = useCachedList(createFeedbackSource(area));
+  const getAreaLabel = useRowAreaLabels('feedback', messages.data?.map(getAreaId));
 
   return (
     <Screen title={t('admin.links.feedback')} subtitle={areaLabel}>
@@ -28,7 +30,7 @@ export default function FeedbackInboxScreen(): ReactElement {
             <AreaChips value={area} onChange={setArea} lowestType="block" />
           </ChipGroup>
         }
-        renderItem={(feedback) => <FeedbackCard feedback={feedback} />}
+        renderItem={(feedback) => <FeedbackCard feedback={feedback} areaLabel={getAreaLabel(getAreaId(feedback))} />}
         emptyState={
           <EmptyState
             icon={RECORD_ICONS.feedback}

@@ -1,12 +1,12 @@
 import { useServices } from '@/context/services';
-import { getAreaId, type Area, type AreaPath } from '@/domain/areas/area';
+import { getAreaId, type Area } from '@/domain/areas/area';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { useSessionState } from '@/lib/session/useIdentity';
 
 import { useArea, useListedAreas } from './useAreas';
 
 /** Returns "Rajsamand block", or the state's name for a null `areaId`; undefined until the area is known. */
-type AreaLabelGetter = (areaId: string | null) => string | undefined;
+export type AreaLabelGetter = (areaId: string | null) => string | undefined;
 
 function useAreaLabelGetter(areas: Area[]): AreaLabelGetter {
   const { config } = useServices();
@@ -25,10 +25,14 @@ export function useAreaLabel(areaId: string | null): string | undefined {
   return getAreaLabel(areaId);
 }
 
-/** Labels the area of each of the `rows` of the list `listKey`. */
-export function useRowAreaLabels(listKey: string, rows: AreaPath[] = []): AreaLabelGetter {
-  const areaIds = rows.flatMap((row) => getAreaId(row) ?? []);
-  return useAreaLabelGetter(useListedAreas(listKey, areaIds));
+/** Labels the areas that the rows of the list `listKey` name, with one request. */
+export function useRowAreaLabels(listKey: string, areaIds: (string | null)[] = []): AreaLabelGetter {
+  return useAreaLabelGetter(
+    useListedAreas(
+      listKey,
+      areaIds.filter((areaId) => areaId !== null),
+    ),
+  );
 }
 
 /** Names an official's posting, or a citizen's GP and district. */

@@ -7,10 +7,15 @@ import { BlockPostersSheet } from '@/components/admin/sites/BlockPostersSheet';
 import { AppBarAction } from '@/components/ui/AppBar';
 import { createSiteSource } from '@/lib/admin/recordSources';
 import { useRecordList } from '@/lib/admin/useRecordList';
+import { useRowAreaLabels } from '@/lib/areas/useAreaLabel';
 
 export default function AdminSitesScreen(): ReactElement {
   const { t } = useTranslation();
   const sites = useRecordList(createSiteSource, ({ name }) => [name]);
+  const getAreaLabel = useRowAreaLabels(
+    'sites',
+    sites.data?.flatMap(({ gpId, blockId }) => [gpId, blockId]),
+  );
   const [isPrinting, setIsPrinting] = useState(false);
 
   return (
@@ -19,7 +24,7 @@ export default function AdminSitesScreen(): ReactElement {
         kind="site"
         list={sites}
         lowestAreaType="gp"
-        renderItem={(site) => <SiteRecordCard site={site} />}
+        renderItem={(site) => <SiteRecordCard site={site} getAreaLabel={getAreaLabel} />}
         actions={
           <AppBarAction
             icon="printer-outline"

@@ -23,7 +23,7 @@ export function AccountList(): ReactElement {
   const accounts = useAccounts(filter);
   const areaId = getAreaId(filter.area);
   const areaLabel = useAreaLabel(areaId);
-  const getAreaLabel = useRowAreaLabels('accounts', accounts.data);
+  const getAreaLabel = useRowAreaLabels('accounts', accounts.data?.map(getAreaId));
 
   return (
     <AdminListScreen

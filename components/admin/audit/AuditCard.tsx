@@ -9,7 +9,6 @@ import { StatusChip, type StatusAppearance } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
 import type { AuditItem, AuditOperation } from '@/domain/admin/auditLog';
 import { describeChanges } from '@/lib/admin/describeChanges';
-import { useAreaLabel } from '@/lib/areas/useAreaLabel';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { layout } from '@/styles/layout';
 import { colors, spacing } from '@/styles/tokens';
@@ -27,10 +26,9 @@ const OPERATION_APPEARANCES: Record<AuditOperation, StatusAppearance> = {
   voided: { tone: 'danger', icon: 'close-circle-outline' },
 };
 
-export function AuditCard({ item }: { item: AuditItem }): ReactElement {
+export function AuditCard({ item, areaLabel }: { item: AuditItem; areaLabel?: string }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormat();
-  const areaLabel = useAreaLabel(item.areaId);
   const recordType = t(`adminAudit.recordTypes.${item.collectionName}`);
   const changeLines = describeChanges(item, formatter);
 

@@ -5,6 +5,7 @@ import { CachedView } from '@/components/data/CachedView';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/MessageState';
 import { useAuditLog } from '@/lib/admin/useAuditLog';
+import { useRowAreaLabels } from '@/lib/areas/useAreaLabel';
 
 import { RECORD_ICONS } from '../recordIcons';
 import { AuditCard } from './AuditCard';
@@ -13,6 +14,10 @@ import { AuditCard } from './AuditCard';
 export function AuditPages({ districtId, header }: { districtId: string | null; header: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const { page, pageIndex, showOlder, showNewer } = useAuditLog(districtId);
+  const getAreaLabel = useRowAreaLabels(
+    'auditLog',
+    page.data?.items.map(({ areaId }) => areaId),
+  );
 
   return (
     <CachedView key={pageIndex} query={page} header={header}>
@@ -26,7 +31,7 @@ export function AuditPages({ districtId, header }: { districtId: string | null; 
             />
           )}
           {items.map((item) => (
-            <AuditCard key={item.id} item={item} />
+            <AuditCard key={item.id} item={item} areaLabel={getAreaLabel(item.areaId)} />
           ))}
           <ButtonRow>
             {pageIndex > 0 && <Button variant="outlined" label={t('adminAudit.newer')} onPress={showNewer} />}

@@ -4,17 +4,14 @@ import { StyleSheet } from 'react-native';
 
 import { ViewablePhoto } from '@/components/media/ViewablePhoto';
 import { Text } from '@/components/ui/Text';
-import { getAreaId } from '@/domain/areas/area';
 import type { Feedback } from '@/domain/feedback/feedback';
-import { useAreaLabel } from '@/lib/areas/useAreaLabel';
 import { useFormat } from '@/lib/i18n/useFormat';
 
 import { RecordCard } from '../list/RecordCard';
 
-export function FeedbackCard({ feedback }: { feedback: Feedback }): ReactElement {
+export function FeedbackCard({ feedback, areaLabel }: { feedback: Feedback; areaLabel?: string }): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
-  const areaLabel = useAreaLabel(getAreaId(feedback));
   const { role, text, screenshotUrl, createdAt } = feedback;
 
   return (

@@ -10,12 +10,16 @@ import type { Contractor, Project } from '@/domain/contractors/contractor';
 import type { LocalEvent } from '@/domain/events/event';
 import type { Scheme } from '@/domain/schemes/scheme';
 import type { Site } from '@/domain/sites/site';
-import { useAreaLabel } from '@/lib/areas/useAreaLabel';
+import type { AreaLabelGetter } from '@/lib/areas/useAreaLabel';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { useIdentity } from '@/lib/session/useIdentity';
 
 import { RecordCard } from '../list/RecordCard';
 import { RECORD_ICONS } from '../recordIcons';
+
+interface AreaLabelProps {
+  getAreaLabel: AreaLabelGetter;
+}
 
 export function SchemeRecordCard({ scheme }: { scheme: Scheme }): ReactElement {
   const { language } = useFormat();
@@ -30,9 +34,9 @@ export function SchemeRecordCard({ scheme }: { scheme: Scheme }): ReactElement {
   );
 }
 
-export function EventRecordCard({ event }: { event: LocalEvent }): ReactElement {
+export function EventRecordCard({ event, getAreaLabel }: { event: LocalEvent } & AreaLabelProps): ReactElement {
   const { language, formatDate, formatTime } = useFormat();
-  const areaLabel = useAreaLabel(event.areaId);
+  const areaLabel = getAreaLabel(event.areaId);
   return (
     <RecordCard
       icon={RECORD_ICONS.event}
@@ -45,8 +49,11 @@ export function EventRecordCard({ event }: { event: LocalEvent }): ReactElement 
   );
 }
 
-export function ContractorRecordCard({ contractor }: { contractor: Contractor }): ReactElement {
-  const areaLabel = useAreaLabel(contractor.districtId);
+export function ContractorRecordCard({
+  contractor,
+  getAreaLabel,
+}: { contractor: Contractor } & AreaLabelProps): ReactElement {
+  const areaLabel = getAreaLabel(contractor.districtId);
   return (
     <RecordCard
       icon={RECORD_ICONS.contractor}
@@ -76,9 +83,9 @@ export function ProjectRecordCard({ project }: { project: Project }): ReactEleme
   );
 }
 
-export function SiteRecordCard({ site }: { site: Site }): ReactElement {
-  const gpLabel = useAreaLabel(site.gpId);
-  const blockLabel = useAreaLabel(site.blockId);
+export function SiteRecordCard({ site, getAreaLabel }: { site: Site } & AreaLabelProps): ReactElement {
+  const gpLabel = getAreaLabel(site.gpId);
+  const blockLabel = getAreaLabel(site.blockId);
   return (
     <RecordCard
       icon={RECORD_ICONS.site}
@@ -91,10 +98,10 @@ export function SiteRecordCard({ site }: { site: Site }): ReactElement {
   );
 }
 
-export function HolidayRecordCard({ holiday }: { holiday: Holiday }): ReactElement {
+export function HolidayRecordCard({ holiday, getAreaLabel }: { holiday: Holiday } & AreaLabelProps): ReactElement {
   const { role } = useIdentity();
   const { language, formatFullDate } = useFormat();
-  const areaLabel = useAreaLabel(holiday.districtId);
+  const areaLabel = getAreaLabel(holiday.districtId);
   const canEdit = role === 'smd' || holiday.districtId !== null;
   return (
     <RecordCard
