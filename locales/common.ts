@@ -35,6 +35,7 @@ const en = {
   },
   validation: {
     required: 'Please fill this in.',
+    choiceRequired: 'Please choose one.',
     invalid: 'This does not look right. Please check it.',
     tooShort: 'Use at least {{limit}} characters.',
     tooLong: 'Use at most {{limit}} characters.',
@@ -114,6 +115,7 @@ const hi: typeof en = {
   },
   validation: {
     required: 'इसे भरना ज़रूरी है।',
+    choiceRequired: 'कोई एक चुनें।',
     invalid: 'यह सही नहीं लग रहा। एक बार जाँच लें।',
     tooShort: 'कम से कम {{limit}} अक्षर लिखें।',
     tooLong: 'ज़्यादा से ज़्यादा {{limit}} अक्षर लिखें।',

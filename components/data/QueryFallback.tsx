@@ -7,8 +7,13 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { getRefusal } from '@/lib/api/errors';
 import type { CachedQuery } from '@/lib/cache/useCachedQuery';
 
+interface QueryFallbackProps {
+  query: CachedQuery<unknown>;
+  skeleton?: ReactElement;
+}
+
 /** The loading, offline or error state of a `query` that has no data. */
-export function QueryFallback({ query }: { query: CachedQuery<unknown> }): ReactElement {
+export function QueryFallback({ query, skeleton = <Skeleton /> }: QueryFallbackProps): ReactElement {
   const { t } = useTranslation();
   const retryButton = <Button icon="refresh" label={t('common.retry')} onPress={query.refresh} />;
 
@@ -43,5 +48,5 @@ export function QueryFallback({ query }: { query: CachedQuery<unknown> }): React
       </MessageState>
     );
   }
-  return <Skeleton />;
+  return skeleton;
 }

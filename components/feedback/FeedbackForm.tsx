@@ -45,7 +45,6 @@ export function FeedbackForm(): ReactElement {
           label={t('feedback.label')}
           placeholder={t('feedback.placeholder')}
           maxLength={MAX_TEXT_LENGTH}
-          hint={`${text.length} / ${MAX_TEXT_LENGTH}`}
           error={showsError && !draft.isValid ? t('validation.required') : undefined}
           value={text}
           onChangeText={(newText) => draft.update({ text: newText })}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { hideToast } from '@/lib/ui/toast';
 import { useBottomInset } from '@/lib/ui/useBottomInset';
 import { layout } from '@/styles/layout';
 import { colors, MAX_FIXED_AREA_FONT_SCALE, radius, spacing } from '@/styles/tokens';
@@ -27,8 +28,11 @@ export function Sheet({ title, onClose, children, footer, isScrollable = true }:
   const insets = useSafeAreaInsets();
   const bottomInsetDp = useBottomInset();
 
-  // A keyboard that the screen below left open would cover the sheet.
-  useEffect(() => Keyboard.dismiss(), []);
+  // A keyboard or a toast that the screen below left open would cover the sheet.
+  useEffect(() => {
+    Keyboard.dismiss();
+    hideToast();
+  }, []);
 
   return (
     <Modal

@@ -28,6 +28,21 @@ export function Skeleton({ cardCount = 3 }: { cardCount?: number }): ReactElemen
   );
 }
 
+/** Holds the space of one card whose height is known. */
+export function CardSkeleton({ heightDp }: { heightDp: number }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <View
+        accessible
+        role="progressbar"
+        aria-label={t('common.loading')}
+        style={[styles.line, { height: heightDp }]}
+      />
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
   thumbnail: { width: 80, height: 80, borderRadius: radius.sm, backgroundColor: colors.skeleton },
   line: { height: 14, borderRadius: radius.sm, backgroundColor: colors.skeleton },

@@ -40,8 +40,9 @@ export function Input({ isInvalid, leading, trailing, onBlur, ...props }: InputP
 export type TextFieldProps = FieldProps & InputProps;
 
 export function TextField({ label, hint, error, ...props }: TextFieldProps): ReactElement {
+  const lengthHint = props.maxLength && props.value ? `${props.value.length} / ${props.maxLength}` : undefined;
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field label={label} hint={lengthHint ?? hint} error={error}>
       <Input aria-label={label} isInvalid={error !== undefined} {...props} />
     </Field>
   );

@@ -14,6 +14,7 @@ export function useValidatedForm<Input extends FieldValues, Output>(
 function describeIssue(issue: core.$ZodRawIssue): string {
   // A refinement names its own translation key as `params.messageKey`.
   if (issue.code === 'custom' && issue.params?.messageKey) return t(issue.params.messageKey);
+  if (issue.code === 'invalid_value') return t('validation.choiceRequired');
   if (issue.input === '' || issue.input === null || issue.input === undefined) return t('validation.required');
   if (issue.code === 'too_small') {
     return t(issue.origin === 'string' ? 'validation.tooShort' : 'validation.tooSmall', {

@@ -7,6 +7,7 @@ import { QueryFallback } from '@/components/data/QueryFallback';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { CardSkeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useSiteCode } from '@/lib/admin/useSiteCode';
 import { describeRequestError } from '@/lib/api/describeError';
@@ -16,6 +17,7 @@ import { layout } from '@/styles/layout';
 import { spacing } from '@/styles/tokens';
 
 const QR_SIZE_DP = 200;
+const CONTENT_HEIGHT_DP = 316;
 
 export function SiteCodeCard({ siteId }: { siteId: string }): ReactElement {
   const { t } = useTranslation();
@@ -28,7 +30,9 @@ export function SiteCodeCard({ siteId }: { siteId: string }): ReactElement {
     showToast('success', t('adminSites.rotated'));
   }, describeRequestError);
 
-  if (qrPayload.data === undefined) return <QueryFallback query={qrPayload} />;
+  if (qrPayload.data === undefined) {
+    return <QueryFallback query={qrPayload} skeleton={<CardSkeleton heightDp={CONTENT_HEIGHT_DP} />} />;
+  }
   return (
     <Card>
       <View accessible role="img" aria-label={t('adminSites.qrCode')} style={layout.center}>
