@@ -4,6 +4,9 @@ const expoConfig = require('eslint-config-expo/flat');
 const TOOLING_DIRECTORIES = ['./dev', './tests', './bench'];
 const TEST_FILES = ['tests/**', '**/*.test.{ts,tsx}'];
 
+const NON_TEXT_ELEMENT = 'JSXElement[openingElement.name.name!=/Text$/]';
+const RAW_TEXT = ':matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.value=type(string)])';
+
 // Imports run one way: app → components → lib → context → domain, and scripts → functions → domain.
 const FORBIDDEN_IMPORTS = {
   './index.tsx': ['./functions', './scripts'],
@@ -40,6 +43,10 @@ module.exports = defineConfig([
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
       'no-nested-ternary': 'error',
+      'no-restricted-syntax': [
+        'error',
+        { selector: `${NON_TEXT_ELEMENT} > ${RAW_TEXT}`, message: 'React Native renders a string only inside <Text>.' },
+      ],
       'no-restricted-properties': [
         'error',
         { object: 'router', property: 'push', message: 'Use router.navigate: push opens two screens on a double tap.' },

@@ -65,7 +65,6 @@ function TimelineRow({ event, isLast, showsPhoto }: TimelineRowProps): ReactElem
       </View>
       <View style={[layout.fill, !isLast && styles.spaced]}>
         <View style={[layout.spreadRow, styles.heading]}>
-          {' '}
           <Text variant="label" style={hasLargeText ? layout.shrink : layout.fill}>
             {title}
           </Text>
