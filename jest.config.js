@@ -19,6 +19,7 @@ function createNodeProject(displayName, testMatch, setup = {}) {
     ...setup,
     moduleNameMapper,
     testEnvironment: 'node',
+    transform: { '\\.[jt]sx?$': '@swc/jest' },
     transformIgnorePatterns: ['/node_modules/(?!p-timeout)'],
   };
 }
