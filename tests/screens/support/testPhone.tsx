@@ -54,7 +54,8 @@ export async function createPhone() {
   }
 
   async function launchApp(initialUrl = '/'): Promise<void> {
-    const wrapper = ({ children }) => <AppProviders services={getServices()}>{children}</AppProviders>;
+    const screenServices = { ...getServices(), api: appProcess.bind(getServices().api) };
+    const wrapper = ({ children }) => <AppProviders services={screenServices}>{children}</AppProviders>;
     await getServices().start();
     unmountApp = renderRouter('./app', { initialUrl, wrapper }).unmount;
     // renderRouter installs fake timers, under which no request to the emulators would finish.
@@ -63,10 +64,12 @@ export async function createPhone() {
   }
 
   async function killApp(): Promise<void> {
+    appProcess.kill();
+    // expo-router queues navigation in a module variable, so an action left there would run in the next launch.
+    await act(async () => {});
     unmountApp?.();
     hideToast();
     services?.stop();
-    appProcess.kill();
     appProcess = createAppProcess();
     services = unmountApp = undefined;
     await Promise.all(getApps().map(deleteApp));
