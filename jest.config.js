@@ -1,7 +1,7 @@
 const ESM_PACKAGES = 'react-native|@react-native|expo|@expo|@react-navigation|p-timeout';
 
 const EMULATOR_SETUP = {
-  setupFiles: ['<rootDir>/tests/support/avoidMidnight.ts'],
+  setupFiles: ['<rootDir>/tests/support/avoidMidnight.ts', '<rootDir>/tests/support/createProjectId.ts'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/installHttpClients.ts', '<rootDir>/tests/support/checkIndexes.ts'],
 };
 

@@ -8,7 +8,7 @@ import { createDevFunctions } from './devFunctions';
 
 /**
  * `callInProject/<projectId>/<functionName>` runs that function on the Firestore data of `projectId`. The Functions
- * emulator serves one project, while each screen test file has its own.
+ * emulator serves one project, while each test file has its own.
  */
 export const callInProject = onRequest({ region: FUNCTIONS_REGION }, (request, response) => {
   const [, projectId, functionName = ''] = request.path.split('/');

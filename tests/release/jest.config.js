@@ -5,5 +5,7 @@ module.exports = {
   displayName: 'release',
   rootDir: '../..',
   testMatch: ['<rootDir>/tests/release/*.test.ts'],
+  // The production entry serves the default project only.
+  setupFiles: [],
   testTimeout,
 };

@@ -20,7 +20,6 @@ import { launchAsOfficial } from './support/launch';
 import { createCitizenPhone, createEnglishPhone, createOfficialPhone } from './support/testPhone';
 import { waitForComplaint } from './support/waits';
 
-// No other test files a complaint this early, so escalating in this month changes only this file's complaints.
 const month = '2021-03';
 const createdAt = new Date('2021-03-01T06:00:00Z');
 const escalatedAt = new Date('2021-03-20T06:00:00Z');
@@ -53,7 +52,6 @@ beforeAll(async () => {
   await fileComplaint(fixture, { type: 'doorToDoor', now: new Date('2021-03-31T18:30:00Z') });
   await escalateComplaints(context, escalatedAt);
 
-  // This backlog sorts the district first among those of all test files.
   const otherBlock = await createArea(context, 'block', fixture.district);
   const backlog = { receivedCount: 900, openCount: 900, overdueCount: 900 };
   await addCounts(context, await createArea(context, 'gp', otherBlock, { name: 'Gilund' }), month, backlog);

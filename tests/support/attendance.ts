@@ -74,7 +74,7 @@ export async function readScans({
     .sort((first, second) => first.createdAt.localeCompare(second.createdAt));
 }
 
-/** A state-wide holiday would change the day counts of other test files. */
+/** A state-wide holiday would change the day counts of other tests. */
 export async function createDistrictHoliday({ context, district }: StaffedGp, date: string): Promise<Holiday> {
   const name = { en: 'District fair', hi: 'ज़िला मेला' };
   const holiday = { id: createUniqueId(), date, name, districtId: district.id, isArchived: false };

@@ -6,7 +6,7 @@ import type { ServerContext } from '@/functions/src/core/context';
 
 export const SHARED_FIRESTORE_PROJECT_ID = process.env.TEST_FIRESTORE_PROJECT_ID ?? DEV_PROJECT_ID;
 
-/** The data that the app and the emulated functions see. Other test files may use it too, so never clear it. */
+/** The data that the app and the emulated functions see. */
 export const sharedContext: ServerContext = {
   ...createEmulatorContext(SHARED_FIRESTORE_PROJECT_ID),
   // The Auth emulator signs every client in to its default project.

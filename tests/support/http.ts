@@ -3,10 +3,13 @@ import { createOfficialEmail } from '@/domain/accounts/officialId';
 import type { Refusal } from '@/domain/refusals';
 import { FUNCTIONS_REGION } from '@/domain/region';
 
+import { SHARED_FIRESTORE_PROJECT_ID } from './context';
 import { createCitizen, type TestCitizen, type TestOfficial } from './users';
 
 const AUTH_URL = `http://127.0.0.1:${EMULATOR_PORTS.auth}/identitytoolkit.googleapis.com/v1`;
-const FUNCTIONS_URL = `http://127.0.0.1:${EMULATOR_PORTS.functions}/${DEV_PROJECT_ID}/${FUNCTIONS_REGION}`;
+const PROJECT_PATH =
+  SHARED_FIRESTORE_PROJECT_ID === DEV_PROJECT_ID ? '' : `/callInProject/${SHARED_FIRESTORE_PROJECT_ID}`;
+const FUNCTIONS_URL = `http://127.0.0.1:${EMULATOR_PORTS.functions}/${DEV_PROJECT_ID}/${FUNCTIONS_REGION}${PROJECT_PATH}`;
 
 export interface Session {
   uid: string;

@@ -1,16 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
-import { DEV_PROJECT_ID, EMULATOR_PORTS } from '@/dev/emulators';
+import { EMULATOR_PORTS } from '@/dev/emulators';
 import { createArea } from '@/tests/support/areas';
 import { fileComplaint } from '@/tests/support/complaints';
-import { sharedContext as context } from '@/tests/support/context';
+import { SHARED_FIRESTORE_PROJECT_ID, sharedContext as context } from '@/tests/support/context';
 import { callFunction, fetchMedia, postMedia, signInOfficial } from '@/tests/support/http';
 import { createJpeg } from '@/tests/support/photos';
 import { createQueuedFields } from '@/tests/support/requests';
 import { createStaffedGp } from '@/tests/support/staffedGp';
 import { changeOfficial } from '@/tests/support/users';
 
-const DOCUMENTS_URL = `http://127.0.0.1:${EMULATOR_PORTS.firestore}/v1/projects/${DEV_PROJECT_ID}/databases/(default)/documents`;
+const DOCUMENTS_URL = `http://127.0.0.1:${EMULATOR_PORTS.firestore}/v1/projects/${SHARED_FIRESTORE_PROJECT_ID}/databases/(default)/documents`;
 
 let fixture, complaint, session;
 

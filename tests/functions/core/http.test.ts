@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import sharp from 'sharp';
 
-import { DEV_EMAIL_DOMAIN, DEV_PROJECT_ID } from '@/dev/emulators';
+import { DEV_EMAIL_DOMAIN } from '@/dev/emulators';
 import { createArea } from '@/tests/support/areas';
 import { createSubmission, fileComplaint } from '@/tests/support/complaints';
-import { createUniqueId } from '@/tests/support/context';
+import { createUniqueId, SHARED_FIRESTORE_PROJECT_ID } from '@/tests/support/context';
 import {
   callAuthApi,
   callFunction,
@@ -49,7 +49,7 @@ describe('acceptance check 11: a VDO who requests complaints from another GP is 
   });
 
   function queryComplaints(session) {
-    const databaseUrl = `http://${process.env.FIRESTORE_EMULATOR_HOST}/v1/projects/${DEV_PROJECT_ID}/databases/(default)`;
+    const databaseUrl = `http://${process.env.FIRESTORE_EMULATOR_HOST}/v1/projects/${SHARED_FIRESTORE_PROJECT_ID}/databases/(default)`;
     const fieldFilter = { field: { fieldPath: 'gpId' }, op: 'EQUAL', value: { stringValue: fixture.gp.id } };
     return postJson(`${databaseUrl}/documents:runQuery`, session, {
       structuredQuery: { from: [{ collectionId: 'complaints' }], where: { fieldFilter } },

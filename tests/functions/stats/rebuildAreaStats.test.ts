@@ -1,4 +1,4 @@
-import * as areaStatsRecount from '@/functions/src/stats/areaStatsRecount';
+import { recountRecords } from '@/functions/src/stats/areaStatsRecount';
 import { rebuildAreaStats } from '@/functions/src/stats/rebuildAreaStats';
 import { scanSite } from '@/tests/support/attendance';
 import { fileComplaint } from '@/tests/support/complaints';
@@ -8,6 +8,11 @@ import { inspectSite } from '@/tests/support/inspections';
 import { runScript } from '@/tests/support/scripts';
 import { createSite } from '@/tests/support/sites';
 import { createStaffedGp } from '@/tests/support/staffedGp';
+
+jest.mock('@/functions/src/stats/areaStatsRecount', () => {
+  const actualModule = jest.requireActual('@/functions/src/stats/areaStatsRecount');
+  return { ...actualModule, recountRecords: jest.fn(actualModule.recountRecords) };
+});
 
 let fixture, context, areaStats;
 beforeEach(async () => {
@@ -57,8 +62,7 @@ describe('rebuildAreaStats', () => {
 
   it('skips a document that a new complaint changes during the run', async () => {
     await areaStats.doc(`${fixture.gp.id}_allTime`).update({ rejectedCount: 9 });
-    const { recountRecords } = areaStatsRecount;
-    jest.spyOn(areaStatsRecount, 'recountRecords').mockImplementationOnce(async () => {
+    jest.mocked(recountRecords).mockImplementationOnce(async () => {
       const recount = await recountRecords(context);
       await fileComplaint(fixture);
       return recount;

@@ -1,15 +1,11 @@
+// The app must be killed before it is unmounted, so testPhone.tsx does the cleanup.
+import '@testing-library/react-native/dont-cleanup-after-each';
 import 'react-native-gesture-handler/jestSetup';
-
-import { randomUUID } from 'node:crypto';
 
 import { configure } from '@testing-library/react-native';
 import { setLogLevel } from 'firebase/firestore';
 
 configure({ asyncUtilTimeout: 20_000 });
-
-// Each file gets a Firestore project of its own. The emulator keeps the listeners of a disconnected client and runs
-// their queries after every write to that project, so on a shared project each test would slow all later ones.
-process.env.TEST_FIRESTORE_PROJECT_ID = `demo-${randomUUID()}`;
 
 // React records a stack for each element that it creates, which is slow at Jest's limit of 100 frames.
 Error.stackTraceLimit = 10;
@@ -18,6 +14,4 @@ Error.stackTraceLimit = 10;
 setLogLevel('silent');
 
 // Listeners update screens whenever the emulators answer, which is outside any act() scope by nature.
-beforeAll(() => {
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-});
+globalThis.IS_REACT_ACT_ENVIRONMENT = false;

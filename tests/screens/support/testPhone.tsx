@@ -1,4 +1,4 @@
-import { act, renderRouter } from 'expo-router/testing-library';
+import { act, cleanup, renderRouter } from 'expo-router/testing-library';
 import { deleteApp, getApps } from 'firebase/app';
 import { getReactNativePersistence } from 'firebase/auth';
 
@@ -36,7 +36,6 @@ export async function createPhone() {
   const persistence = getReactNativePersistence(createAuthStorage(device.storage));
   let appProcess = createAppProcess();
   let services: Services | undefined;
-  let unmountApp: (() => void) | undefined;
 
   /** Builds the services as an entry point does, without starting them. */
   function getServices(): Services {
@@ -57,7 +56,7 @@ export async function createPhone() {
     const screenServices = { ...getServices(), api: appProcess.bind(getServices().api) };
     const wrapper = ({ children }) => <AppProviders services={screenServices}>{children}</AppProviders>;
     await getServices().start();
-    unmountApp = renderRouter('./app', { initialUrl, wrapper }).unmount;
+    renderRouter('./app', { initialUrl, wrapper });
     // renderRouter installs fake timers, under which no request to the emulators would finish.
     jest.useRealTimers();
     await act(async () => {});
@@ -67,11 +66,11 @@ export async function createPhone() {
     appProcess.kill();
     // expo-router queues navigation in a module variable, so an action left there would run in the next launch.
     await act(async () => {});
-    unmountApp?.();
+    cleanup();
     hideToast();
     services?.stop();
     appProcess = createAppProcess();
-    services = unmountApp = undefined;
+    services = undefined;
     await Promise.all(getApps().map(deleteApp));
   }
 
