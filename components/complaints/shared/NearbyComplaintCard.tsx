@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type LayoutChangeEvent } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -17,7 +17,7 @@ import { useAction } from '@/lib/ui/useAction';
 
 interface NearbyComplaintCardProps {
   draft: ComplaintDraft;
-  /** Receives the card's vertical offset in the form. */
+  /** Receives the card's vertical offset in the form, when it first shows a complaint. */
   onShow: (offsetDp: number) => void;
 }
 
@@ -35,12 +35,20 @@ export function NearbyComplaintCard({ draft, onShow }: NearbyComplaintCardProps)
     showToast('success', t('support.joined'));
   });
 
+  // `onLayout` also fires whenever the content above the card changes its height.
+  const shownComplaintId = useRef<string | undefined>(undefined);
+  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    if (shownComplaintId.current === summary?.id) return;
+    shownComplaintId.current = summary?.id;
+    onShow(nativeEvent.layout.y);
+  }
+
   if (!summary) return null;
   const description = t('support.nearbyCaption', {
     age: formatAge(summary.createdAt),
   });
   return (
-    <View onLayout={({ nativeEvent }) => onShow(nativeEvent.layout.y)}>
+    <View onLayout={handleLayout}>
       <Card>
         <ListRow icon="home-group" title={t('support.nearbyTitle')} description={description} />
         <Button
