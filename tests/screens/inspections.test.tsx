@@ -203,7 +203,7 @@ describe("the BDO's inspections", () => {
   });
 
   it('are counted beyond the first page, as they arrive', async () => {
-    await Promise.all(Array.from({ length: 5 }, () => inspectSite(fixture, site)));
+    for (let count = 0; count < 5; count += 1) await inspectSite(fixture, site);
     await launchAsBdo();
     await screen.findByText('5');
 
@@ -213,7 +213,7 @@ describe("the BDO's inspections", () => {
   });
 
   it('grow past the first page on request', async () => {
-    await Promise.all(Array.from({ length: 5 }, () => inspectSite(fixture, site)));
+    for (let count = 0; count < 5; count += 1) await inspectSite(fixture, site);
     await launchAsBdo();
     await waitForScores(Array(4).fill(100));
 

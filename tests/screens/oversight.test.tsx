@@ -87,13 +87,11 @@ describe('dashboard', () => {
     expect(await screen.findByText('Behind the school')).toBeOnTheScreen();
   });
 
-  it('lists for the CEO exactly the complaints behind each number, at each level', async () => {
+  it.each(['district', 'block', 'gp'])('lists exactly the complaints behind each number of a %s', async (areaType) => {
     await launchAsOfficial(ceo, '/account');
 
-    for (const area of [fixture.district, fixture.block, fixture.gp]) {
-      for (const [selection, expectedTypes] of EXPECTED_LISTS) {
-        expect([selection, await readListedTypes(area, selection)]).toEqual([selection, expectedTypes]);
-      }
+    for (const [selection, expectedTypes] of EXPECTED_LISTS) {
+      expect([selection, await readListedTypes(fixture[areaType], selection)]).toEqual([selection, expectedTypes]);
     }
   });
 

@@ -168,7 +168,7 @@ describe('for a citizen', () => {
     await pressButton('Hide this notification');
 
     expect(screen.queryByText('Complaint verified')).toBeNull();
-    expect(screen.getByRole('button', { name: 'Notifications, 1 unread' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Notifications, 1 unread' })).toBeOnTheScreen();
   });
 
   it("opening a complaint marks its notifications as read, and no other complaint's", async () => {
