@@ -20,7 +20,7 @@ const en = {
     sending: 'Sending {{percent}}%',
     failed: 'Not sent',
     explanation: 'These are safe on your phone, and are sent by themselves when there is signal.',
-    filesSent: '{{sentCount}} of {{fileCount}} files sent',
+    filesSent: 'Files sent: {{sentCount}} of {{fileCount}}',
     sendNow: 'Send now',
     seeReason: 'See why it was not sent',
     emptyTitle: 'Everything is sent',

@@ -44,3 +44,10 @@ it.each([
 it('labels an area with its type and its Hindi name', () => {
   expect(hindi.formatAreaLabel('gp', { name: 'Mohi', nameHi: 'मोही' })).toBe('ग्राम पंचायत मोही');
 });
+
+it.each([
+  ['2027-01-21T14:29:00Z', 'शाम 7:59'],
+  ['2027-01-21T14:30:00Z', 'रात 8:00'],
+])('names the Hindi day period of %s', (instant, expected) => {
+  expect(hindi.formatTime(instant)).toBe(expected);
+});

@@ -9,6 +9,8 @@ import { getAreaName, type AreaName, type AreaType } from '@/domain/areas/area';
 import type { Language } from '@/domain/language';
 import { countCalendarDays, getLocalDateTime } from '@/domain/time';
 
+const HINDI_NIGHT_START_HOUR = 20;
+
 const METRES_PER_KM = 1000;
 
 /** Each `instant` may also be a yyyy-MM-dd date. Times are at +05:30. */
@@ -47,9 +49,14 @@ export function createFormatter(language: Language): Formatter {
   const formatPattern: Formatter['formatPattern'] = (instant, pattern) =>
     format(parseISO(getLocalDateTime(instant)), pattern, { locale });
   const formatFullDate: Formatter['formatFullDate'] = (instant) => formatPattern(instant, 'd MMMM yyyy');
-  const formatTime: Formatter['formatTime'] = (instant) =>
-    formatPattern(instant, language === 'hi' ? 'BBBB h:mm' : 'h:mm aaa');
   const formatDateTime: Formatter['formatDateTime'] = (instant) => `${formatDate(instant)}, ${formatTime(instant)}`;
+
+  function formatTime(instant: string): string {
+    if (language !== 'hi') return formatPattern(instant, 'h:mm aaa');
+    // date-fns calls every hour from 17:00 to midnight evening.
+    const isNight = Number(formatPattern(instant, 'H')) >= HINDI_NIGHT_START_HOUR;
+    return formatPattern(instant, isNight ? "'रात' h:mm" : 'BBBB h:mm');
+  }
 
   function formatDate(instant: string): string {
     const isCurrentYear = formatPattern(instant, 'yyyy') === formatPattern(new Date(), 'yyyy');

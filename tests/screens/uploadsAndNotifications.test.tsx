@@ -46,7 +46,7 @@ describe('the Uploads screen', () => {
     uploadBytes.mockImplementationOnce(uploadNormally).mockRejectedValue(new Error('network error'));
     await queueComplaint(3);
     await phone.launchApp('/uploads');
-    await screen.findByText('1 of 3 files sent');
+    await screen.findByText('Files sent: 1 of 3');
 
     await phone.killApp();
     uploadBytes.mockClear().mockImplementation(uploadNormally);
