@@ -59,6 +59,8 @@ export interface CacheEntry<T> {
 }
 
 export interface QueryCache {
+  /** The pages loaded, by list key. All readers of a list share it, so none stores a shorter list over another's. */
+  pageCounts: StoreApi<Record<string, number>>;
   read<T>(ownerId: string, key: string, schema: ZodType<T>): CacheEntry<T> | undefined;
   /** Returns the entries whose key starts with `keyPrefix`, newest first. */
   readAll<T>(ownerId: string, keyPrefix: string, schema: ZodType<T>): CacheEntry<T>[];

@@ -1,4 +1,5 @@
 import { z, type ZodType } from 'zod';
+import { createStore } from 'zustand';
 
 import type { CacheEntry, QueryCache, RecordStore } from '@/context/offline';
 
@@ -10,6 +11,8 @@ const MAX_ENTRY_LENGTH = 300_000;
 const timestampSchema = z.object({ updatedAt: z.string() });
 
 export function createQueryCache(records: RecordStore): QueryCache {
+  const pageCounts = createStore<Record<string, number>>(() => ({}));
+
   function readEntry<T>(recordKey: string, schema: ZodType<T>): CacheEntry<T> | undefined {
     return records.get(recordKey, timestampSchema.extend({ data: schema }));
   }
@@ -31,6 +34,7 @@ export function createQueryCache(records: RecordStore): QueryCache {
   }
 
   return {
+    pageCounts,
     read: (ownerId, key, schema) => readEntry(`${ownerId}/${key}`, schema),
 
     readAll: (ownerId, keyPrefix, schema) =>
@@ -47,6 +51,7 @@ export function createQueryCache(records: RecordStore): QueryCache {
     },
 
     async clear(ownerId) {
+      pageCounts.setState({}, true);
       await Promise.all(records.listKeys(`${ownerId}/`).map(records.remove));
     },
   };

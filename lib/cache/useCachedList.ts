@@ -1,6 +1,8 @@
 import { limit, onSnapshot, query, type Firestore, type Query } from 'firebase/firestore';
-import { useState } from 'react';
 import { z, type ZodType } from 'zod';
+import { useStore } from 'zustand';
+
+import { useServices } from '@/context/services';
 
 import { useCachedQuery, type CachedQuery } from './useCachedQuery';
 
@@ -21,8 +23,8 @@ export interface CachedListQuery<T> extends CachedQuery<T[]> {
 }
 
 export function useCachedList<T>(source: ListSource<T> | null): CachedListQuery<T> {
-  const [paging, setPaging] = useState({ key: source?.key, pageCount: 1 });
-  const pageCount = paging.key === source?.key ? paging.pageCount : 1;
+  const { pageCounts } = useServices().cache;
+  const pageCount = useStore(pageCounts, (countByKey) => (source && countByKey[source.key]) ?? 1);
   const itemLimit = pageCount * (source?.pageSize ?? DEFAULT_PAGE_SIZE);
 
   const result = useCachedQuery<T[]>(
@@ -52,7 +54,7 @@ export function useCachedList<T>(source: ListSource<T> | null): CachedListQuery<
     isLoadingMore: pageCount > 1 && result.status === 'loading',
     loadMore() {
       // A new limit downloads the earlier pages again. Doubling it keeps the total below twice the list's length.
-      if (hasMore) setPaging({ key: source?.key, pageCount: pageCount * 2 });
+      if (source && hasMore) pageCounts.setState({ [source.key]: pageCount * 2 });
     },
   };
 }

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { createWrites, writeDocuments } from '@/dev/seed/history/writeDocuments';
@@ -267,6 +267,20 @@ describe('a VDO', () => {
       await fileComplaint(fixture);
 
       expect(await screen.findByRole('tab', { name: 'To do (26)' })).toBeOnTheScreen();
+    });
+
+    it('keeps the scrolled list in storage when its first page changes', async () => {
+      const writeCache = jest.spyOn(phone.getServices().cache, 'write');
+      const listStoredLengths = () =>
+        writeCache.mock.calls.filter(([, key]) => key.includes('inbox/submitted')).map(([, , { data }]) => data.length);
+      fireEvent((await screen.findAllByText('Road sweeping'))[0], 'endReached');
+      await waitFor(() => expect(listStoredLengths()).toContain(25));
+      writeCache.mockClear();
+
+      await createComplaintInStatus(fixture, 'submitted', { now: new Date('2021-03-01T06:00:00Z') });
+      await waitFor(() => expect(listStoredLengths()).toContain(26));
+
+      expect(listStoredLengths()).not.toContain(20);
     });
 
     it('sees a rejection that is queued offline in the count', async () => {
