@@ -1,5 +1,12 @@
 const ESM_PACKAGES = 'react-native|@react-native|expo|@expo|@react-navigation|p-timeout';
 
+// These need the preset's Babel plugins. SWC compiles the rest, which is much faster on an empty cache.
+const BABEL_PACKAGES = '@?expo|@?react-native/';
+const SWC_TRANSFORMER = [
+  '@swc/jest',
+  { jsc: { parser: { syntax: 'typescript', tsx: true }, transform: { react: { runtime: 'automatic' } } } },
+];
+
 const EMULATOR_SETUP = {
   setupFiles: ['<rootDir>/tests/support/avoidMidnight.ts', '<rootDir>/tests/support/createProjectId.ts'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/installHttpClients.ts', '<rootDir>/tests/support/checkIndexes.ts'],
@@ -19,7 +26,7 @@ function createNodeProject(displayName, testMatch, setup = {}) {
     ...setup,
     moduleNameMapper,
     testEnvironment: 'node',
-    transform: { '\\.[jt]sx?$': '@swc/jest' },
+    transform: { '\\.[jt]sx?$': SWC_TRANSFORMER },
     transformIgnorePatterns: ['/node_modules/(?!p-timeout)'],
   };
 }
@@ -37,6 +44,7 @@ function createScreenProject(platform) {
     // Screens talk to the real emulators, which takes Node's network stack.
     testEnvironment: 'node',
     testEnvironmentOptions: { customExportConditions: ['node', 'require', 'react-native'] },
+    transform: { [`^(?!.*/node_modules/(${BABEL_PACKAGES})).*\\.[jt]sx?$`]: SWC_TRANSFORMER },
     transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES})`],
     setupFiles: EMULATOR_SETUP.setupFiles,
     setupFilesAfterEnv: [...EMULATOR_SETUP.setupFilesAfterEnv, '<rootDir>/tests/screens/support/setup.ts'],
