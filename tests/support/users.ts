@@ -49,7 +49,7 @@ export async function changeOfficial(
   await changeAccount(context, { uid, ...changes }, { administrator: null, now });
 }
 
-/** Makes the official's existing ID tokens stale, as any account edit does. */
+/** Makes the official's existing ID tokens stale, as every account edit does. */
 export async function incrementAccessVersion(context: ServerContext, { uid }: TestOfficial): Promise<void> {
   const userRef = getCollection(context, 'users').doc(uid);
   const claims = officialClaimsSchema.parse((await userRef.get()).data());
